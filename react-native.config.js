@@ -1,0 +1,6 @@
+module.exports = {
+  project: {
+    android: { packageName: 'com.wasteops.app' },
+    ios: { automaticPodsInstallation: true },
+  },
+};
