@@ -55,7 +55,7 @@ for (const [density, scale] of Object.entries(DENSITIES)) {
 }
 
 // The App Store refuses an icon with an alpha channel.
-await save(`${IOS}/AppIcon.appiconset/icon.png`, icon, 1024, { opaque: true });
+await save(`${IOS}/WasteOps.appiconset/icon.png`, icon, 1024, { opaque: true });
 for (const scale of [2, 3]) {
   await save(
     `${IOS}/LaunchMark.imageset/mark@${scale}x.png`,
