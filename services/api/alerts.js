@@ -1,0 +1,5 @@
+import { defineResource } from './defineResource';
+
+const alerts = defineResource({ type: 'alert', path: '/alerts' });
+
+export default alerts;

@@ -1,0 +1,5 @@
+import { defineResource } from './defineResource';
+
+const facilities = defineResource({ type: 'facility', path: '/facilities' });
+
+export default facilities;

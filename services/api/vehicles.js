@@ -1,0 +1,5 @@
+import { defineResource } from './defineResource';
+
+const vehicles = defineResource({ type: 'vehicle', path: '/vehicles' });
+
+export default vehicles;

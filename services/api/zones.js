@@ -1,0 +1,5 @@
+import { defineResource } from './defineResource';
+
+const zones = defineResource({ type: 'zone', path: '/zones' });
+
+export default zones;

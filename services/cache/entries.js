@@ -1,0 +1,28 @@
+// A resource has three kinds of cache entry. `list` and `all` hold `{items, nextCursor}`
+// and take `{filters}`; `one` holds a record and takes its id.
+export const endpointName = (kind, type) => `${kind}:${type}`;
+
+export const describeEndpoint = name => {
+  const [kind, type] = name.split(':');
+  return { kind, type };
+};
+
+export const isUnfiltered = ({ filters }) => Object.keys(filters).length === 0;
+
+/** A list of every record of its type: the feed alone keeps it complete. */
+export const isWholeList = ({ endpointName: name, originalArgs }) =>
+  describeEndpoint(name).kind === 'all' && isUnfiltered(originalArgs);
+
+export const selectEntries = state => state.api.queries;
+
+/** The record from whichever cached entry holds it. */
+export const selectCachedRecord = (state, type, id) => {
+  for (const entry of Object.values(selectEntries(state))) {
+    const held = describeEndpoint(entry.endpointName);
+    if (held.type !== type || !entry.data) continue;
+    const records = held.kind === 'one' ? [entry.data] : entry.data.items;
+    const record = records.find(item => item.id === id);
+    if (record) return record;
+  }
+  return undefined;
+};

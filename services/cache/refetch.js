@@ -1,0 +1,65 @@
+import { api, derivedFrom } from '../api/base';
+import { cacheOutdated } from '../live/connectionSlice';
+import { isWholeList, selectEntries } from './entries';
+
+const MAX_HIDDEN_ENTRIES = 200;
+
+/** The cache's entries as `[key, entry]`: those on a screen, or else the rest. */
+const findEntries = shown => (dispatch, getState) => {
+  const { getSubscriptionCount } = dispatch(
+    api.internalActions.internal_getRTKQSubscriptions(),
+  );
+  return Object.entries(selectEntries(getState())).filter(
+    ([key]) => getSubscriptionCount(key) > 0 === shown,
+  );
+};
+
+const refetchShown = matches => dispatch =>
+  dispatch(findEntries(true))
+    .filter(([, entry]) => matches(entry))
+    .forEach(async ([, { endpointName, originalArgs }]) => {
+      await dispatch(api.util.getRunningQueryThunk(endpointName, originalArgs));
+      dispatch(
+        api.endpoints[endpointName].initiate(originalArgs, {
+          subscribe: false,
+          forceRefetch: true,
+        }),
+      );
+    });
+
+const evict = ([queryCacheKey]) =>
+  api.internalActions.removeQueryResult({ queryCacheKey, evict: true });
+
+/** Refetches the shown lists and figures that depend on these record types. */
+export const refetchDerived = (...types) =>
+  api.util.invalidateTags(derivedFrom(...types));
+
+/** Reloads what is shown now, and the rest when it is next shown. */
+export const reloadAll = () => dispatch => {
+  dispatch(cacheOutdated(Date.now()));
+  dispatch(refetchShown(() => true));
+};
+
+export const retryFailed = () =>
+  refetchShown(
+    ({ status, error }) =>
+      status === 'rejected' && (error.status === 0 || error.status >= 500),
+  );
+
+/** Forgets all that no screen shows, since the user may no longer see it. */
+export const dropHidden = () => dispatch =>
+  dispatch(findEntries(false)).map(evict).forEach(dispatch);
+
+const worth = ([, entry]) =>
+  isWholeList(entry)
+    ? Number.MAX_SAFE_INTEGER
+    : (entry.fulfilledTimeStamp ?? 0);
+
+/** Bounds the cache by forgetting the entries that were loaded longest ago. */
+export const dropOldest = () => dispatch =>
+  dispatch(findEntries(false))
+    .filter(([, entry]) => entry.status !== 'pending')
+    .sort((a, b) => worth(b) - worth(a))
+    .slice(MAX_HIDDEN_ENTRIES)
+    .map(evict)
+    .forEach(dispatch);

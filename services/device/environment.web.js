@@ -1,0 +1,7 @@
+export const canChangeServer = false;
+
+export const allowsPlainHttp = () => window.location.protocol === 'http:';
+
+export const defaultServerUrl = window.location.origin;
+
+export const deviceLocale = () => navigator.language;

@@ -1,0 +1,44 @@
+import Geolocation from '@react-native-community/geolocation';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { readFix } from './locationFix';
+
+const PERMISSION_DENIED = 1;
+const PROMPT_TIMEOUT_MS = 60_000;
+
+Geolocation.setRNConfiguration({
+  // On Android the library would ask again at every fix.
+  skipPermissionRequests: Platform.OS === 'android',
+  authorizationLevel: 'whenInUse',
+  locationProvider: 'auto',
+});
+
+const askAndroid = async () => {
+  const { PERMISSIONS, RESULTS } = PermissionsAndroid;
+  const answers = await PermissionsAndroid.requestMultiple([
+    PERMISSIONS.ACCESS_FINE_LOCATION,
+    PERMISSIONS.ACCESS_COARSE_LOCATION,
+  ]);
+  return Object.values(answers).includes(RESULTS.GRANTED);
+};
+
+// `requestAuthorization` calls back only when the answer changes; a fix always does.
+const askIos = () =>
+  new Promise(resolve =>
+    Geolocation.getCurrentPosition(
+      () => resolve(true),
+      error => resolve(error.code !== PERMISSION_DENIED),
+      { timeout: PROMPT_TIMEOUT_MS },
+    ),
+  );
+
+/** Asks if it has not been settled. Gives `granted` or `denied`. */
+export const requestLocationPermission = async () =>
+  (await (Platform.OS === 'android' ? askAndroid() : askIos()))
+    ? 'granted'
+    : 'denied';
+
+/** `{lat, lng, accuracyM}`, or null when denied, switched off or too slow. */
+export const currentLocation = async ({ timeout = 5000 } = {}) => {
+  if (Platform.OS === 'android' && !(await askAndroid())) return null;
+  return readFix(Geolocation, timeout);
+};

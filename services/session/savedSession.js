@@ -1,0 +1,42 @@
+import { defaultServerUrl } from '../device/environment';
+import { readTokens } from '../device/keychain';
+import storage from '../device/storage';
+import { selectSession } from './sessionSlice';
+
+const KEY = 'session';
+
+/** Thunk: the session as it was saved, without its user if the tokens are gone. */
+export const readSavedSession = () => async (dispatch, getState, runtime) => {
+  const saved = await storage
+    .getItem(KEY)
+    .then(JSON.parse)
+    .catch(() => null);
+  const { account, ...device } = saved ?? {};
+  runtime.tokens = account ? await readTokens().catch(() => null) : null;
+  return runtime.tokens ? { ...device, ...account } : device;
+};
+
+const serialise = ({ locale, serverUrl, user, settings, localeUnsent }) =>
+  JSON.stringify({
+    locale,
+    // The built-in address is left out, so that a later build can move it.
+    ...(serverUrl !== defaultServerUrl && { serverUrl }),
+    ...(user && { account: { user, settings, localeUnsent } }),
+  });
+
+export const keepSessionSaved = store => {
+  let saved = selectSession(store.getState());
+  let queue = Promise.resolve();
+  const unsubscribe = store.subscribe(() => {
+    const session = selectSession(store.getState());
+    if (session === saved) return;
+    saved = session;
+    queue = queue
+      .then(() => storage.setItem(KEY, serialise(session)))
+      .catch(() => (saved = null));
+  });
+  return () => {
+    unsubscribe();
+    return queue;
+  };
+};
