@@ -61,6 +61,7 @@ export const teamInput = z.object({
 export const settingsInput = z.object({
   name: text(2, 150),
   timeZone,
+  locale: locale.optional(),
   fullThresholdPct: wholeNumber(1, 100),
   sensorOfflineMin: wholeNumber(1, 43200),
   vehicleStaleMin: wholeNumber(1, 1440),

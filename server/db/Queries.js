@@ -1,0 +1,90 @@
+import {
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+} from 'kysely';
+import { camelCase } from './names.js';
+
+const MAX_PREPARED_STATEMENTS = 1000;
+
+// Kysely composes the SQL; `pg` runs it, prepared and pipelined.
+const compiler = new Kysely({
+  dialect: {
+    createAdapter: () => new PostgresAdapter(),
+    createDriver: () => new DummyDriver(),
+    createIntrospector: db => new PostgresIntrospector(db),
+    createQueryCompiler: () => new PostgresQueryCompiler(),
+  },
+});
+
+const statementNames = new Map();
+
+const statementName = text => {
+  if (
+    !statementNames.has(text) &&
+    statementNames.size < MAX_PREPARED_STATEMENTS
+  ) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+};
+
+/**
+ * Runs Kysely `sql` templates on one connection. Rows have camelCase keys.
+ * Queries started together travel together and run in the order given.
+ */
+export class Queries {
+  constructor(client) {
+    this.client = client;
+  }
+
+  /** `replan` suits a query whose best plan depends on its values. */
+  #execute(query, { replan = false } = {}) {
+    const { sql: text, parameters } = query.compile(compiler);
+    return this.client.query({
+      name: replan ? undefined : statementName(text),
+      text,
+      values: parameters,
+      rowMode: 'array',
+    });
+  }
+
+  async rows(query, options) {
+    const { fields, rows } = await this.#execute(query, options);
+    const keys = fields.map(field => camelCase(field.name));
+    const shape = Object.fromEntries(keys.map(key => [key, null]));
+    return rows.map(values => {
+      const row = { ...shape };
+      for (let index = 0; index < keys.length; index += 1)
+        row[keys[index]] = values[index];
+      return row;
+    });
+  }
+
+  /** The first row, or undefined. */
+  async row(query, options) {
+    return (await this.rows(query, options))[0];
+  }
+
+  /** The first column of every row. */
+  async column(query, options) {
+    return (await this.#execute(query, options)).rows.map(values => values[0]);
+  }
+
+  /** The first column of the first row, or undefined. */
+  async value(query, options) {
+    return (await this.column(query, options))[0];
+  }
+
+  /** The number of rows written. */
+  async run(query, options) {
+    return (await this.#execute(query, options)).rowCount;
+  }
+
+  /** Plain SQL text of any number of statements, with no values. */
+  script(text) {
+    return this.client.query(text);
+  }
+}

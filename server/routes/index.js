@@ -1,0 +1,7 @@
+import { resourceRoutes } from '../records/resourceRoutes.js';
+import { savedRoutes } from './savedRoutes.js';
+
+export default {
+  resources: [savedRoutes],
+  routes: resourceRoutes(savedRoutes),
+};

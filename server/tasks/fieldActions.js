@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { distanceM } from '../../domain/geometry.js';
+import {
+  actionTime,
+  eventAtVersion,
+  viewOfSender,
+} from '../../domain/lateActions.js';
+import {
+  canMove,
+  isOpen,
+  isReasonLongEnough,
+  siteCheckOf,
+} from '../../domain/taskMoves.js';
+import { raiseAlerts } from '../alerts/raise.js';
+import { forbidden, notFound, Problem } from '../http/Problem.js';
+import { isWorker } from '../http/roles.js';
+import { ALL_STAFF, notify } from '../notifications/notify.js';
+import { assigneeOf } from './access.js';
+import { changeTasks } from './changeTasks.js';
+import { SITE, tasks } from './tasks.js';
+import { changedNote, tellHolders } from './tellHolders.js';
+import { readEvent, recordEvents } from './timeline.js';
+
+/**
+ * Locks a task for an action from a phone's queue and works out where the action
+ * stands: `repeat` if its id is stored already, `seenStatus` as its sender knew it,
+ * the sender's `teamId` when it was made, and the `event` fields it should carry.
+ */
+export const beginAction = async (tx, taskId, input) => {
+  const { user } = tx;
+  const [task, history] = await Promise.all([
+    tx.row(
+      sql`select r.*, ${SITE} as site from tasks r where r.id = ${taskId} for no key update of r`,
+    ),
+    tx.rows(
+      sql`select * from task_events where task_id = ${taskId} order by position`,
+    ),
+  ]);
+  if (!task) throw notFound();
+  if (
+    history.some(event => event.id === input.id && event.userId === user.id)
+  ) {
+    return { task, repeat: true, event: { id: input.id } };
+  }
+  const at = actionTime(input, tx.now, task.createdAt);
+  const teamId = await tx.value(sql`select team_at(${user.id}, ${at})`);
+  const version = Math.min(input.version ?? task.version, task.version);
+  const holds = (holder, ...teamIds) =>
+    Boolean(holder && assigneeOf(holder)) &&
+    [user.id, ...teamIds].includes(assigneeOf(holder));
+  const heldThen =
+    input.version &&
+    holds(eventAtVersion(history, version), user.teamId, teamId);
+  if (isWorker(user) && !holds(task, user.teamId) && !heldThen)
+    throw notFound();
+
+  const view = viewOfSender(history, user.id, version);
+  const located = task.site && input.lat != null && input.lng != null;
+  return {
+    task,
+    teamId,
+    seenStatus: view.conflict ? view.status : task.status,
+    event: {
+      id: input.id ?? randomUUID(),
+      at,
+      lat: input.lat,
+      lng: input.lng,
+      distanceM: located ? Math.round(distanceM(task.site, input)) : null,
+      conflict: view.conflict,
+      applied: !view.conflict || isOpen(task.status),
+    },
+  };
+};
+
+/** The reply to an action. A former assignee gets the task too, since they held it. */
+export const actionReply = async (tx, { task, event }) => {
+  const [stored, record] = await Promise.all([
+    readEvent(tx, event.id),
+    tx.row(
+      sql`select ${tasks.columns(tx)} from tasks r where r.id = ${task.id}`,
+    ),
+  ]);
+  return { event: stored, task: record };
+};
+
+const checkMove = (tx, { seenStatus }, { toStatus, note }) => {
+  if (toStatus === 'cancelled' && isWorker(tx.user)) throw forbidden();
+  // A task becomes assigned only by getting an assignee.
+  if (toStatus === 'assigned' || !canMove(seenStatus, toStatus))
+    throw new Problem(422, 'illegal_transition');
+  if (toStatus === 'blocked' && !isReasonLongEnough(note)) {
+    throw new Problem(422, 'reason_too_short', {
+      fields: { note: { key: 'reason_too_short' } },
+    });
+  }
+};
+
+const valuesAfterMove = (tx, { event, teamId }, { toStatus, note }) => ({
+  status: toStatus,
+  ...{
+    blocked: { blockedReason: note },
+    cancelled: { cancelledAt: event.at, cancelCause: 'operator' },
+    done: {
+      completedAt: event.at,
+      completedBy: tx.user.id,
+      completedTeamId: teamId,
+      siteCheck: siteCheckOf(event.distanceM),
+      siteDistanceM: event.distanceM,
+    },
+  }[toStatus],
+});
+
+const keepAsNotApplied = async (
+  tx,
+  { task, event, seenStatus },
+  { toStatus, note },
+) => {
+  await recordEvents(tx, [
+    { ...event, task, kind: 'move', fromStatus: seenStatus, toStatus, note },
+  ]);
+  const told = {
+    kind: 'task_conflict',
+    message: 'task_not_applied',
+    params: { title: task.title, name: tx.user.name },
+    data: { taskId: task.id },
+  };
+  await notify(tx, [
+    { ...told, to: ALL_STAFF },
+    { ...told, to: tx.user.id, evenToActor: true },
+  ]);
+};
+
+/** Stores a move, or a note when there is no `toStatus`. */
+export const storeEvent = async (tx, action, input) => {
+  const { task, event } = action;
+  const { toStatus, note } = input;
+  if (!toStatus)
+    return recordEvents(tx, [{ ...event, task, kind: 'note', note }]);
+  checkMove(tx, action, input);
+  if (!event.applied) return keepAsNotApplied(tx, action, input);
+  await changeTasks(tx, [
+    {
+      task,
+      values: valuesAfterMove(tx, action, input),
+      event: { ...event, kind: 'move', note },
+    },
+  ]);
+  if (toStatus === 'blocked') {
+    await raiseAlerts(tx, [
+      {
+        kind: 'task_blocked',
+        refId: task.id,
+        params: { title: task.title, reason: note },
+      },
+    ]);
+  }
+  if (toStatus === 'cancelled')
+    await tellHolders(tx, [changedNote(task, 'task_cancelled')]);
+};

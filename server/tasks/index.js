@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import { raiseAlerts } from '../alerts/raise.js';
+import { taskChanged } from './access.js';
+import { IS_OVERDUE } from './filters.js';
+import { taskRoutes } from './taskRoutes.js';
+import { tasks } from './tasks.js';
+
+const checkOverdue = async tx => {
+  // The lock keeps a task from being finished before its alert exists to be resolved.
+  const late = await tx.rows(sql`
+    select r.id, r.title, r.assignee_user_id, r.assignee_team_id from tasks r
+    where ${IS_OVERDUE} and not exists (select from alerts where ref_id = r.id and kind = 'task_overdue')
+    for share skip locked`);
+  late.forEach(task => taskChanged(tx, task));
+  await raiseAlerts(
+    tx,
+    late.map(({ id, title }) => ({
+      kind: 'task_overdue',
+      refId: id,
+      params: { title },
+    })),
+  );
+};
+
+const moveContractDays = async (tx, previous) => {
+  if (previous.timeZone === tx.org.timeZone) return;
+  const localDay = sql`(due_at at time zone ${tx.org.timeZone})::date`;
+  await tx.run(
+    sql`update tasks set contract_day = ${localDay} where scheduled_for is null and contract_day <> ${localDay}`,
+  );
+};
+
+export default {
+  resources: [tasks],
+  routes: taskRoutes,
+  jobs: [{ name: 'overdue tasks', run: checkOverdue }],
+  listeners: { settingsChanged: moveContractDays },
+};

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { createOrganisation } from '../accounts/organisations.js';
+import { readConfig } from '../config.js';
+import { startServer } from '../startServer.js';
+import { apiClient, signIn } from './client.js';
+import { fixturesFor, PASSWORD, unique } from './fixtures.js';
+
+const onCluster = async statement => {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+};
+
+/** The settings of an empty store: a new database at TEST_DATABASE_URL, or else embedded. */
+export const createTestStore = async () => {
+  if (!process.env.TEST_DATABASE_URL) {
+    const DATA_DIR = await mkdtemp(join(tmpdir(), 'wasteops-test-'));
+    return {
+      env: { DATA_DIR },
+      remove: () => rm(DATA_DIR, { recursive: true, force: true }),
+    };
+  }
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await onCluster(`create database ${name}`);
+  const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), {
+    pathname: name,
+  });
+  return {
+    env: { DATABASE_URL: url.href },
+    remove: () => onCluster(`drop database ${name} with (force)`),
+  };
+};
+
+/** Follows real time until `set` stops it at an instant; `release` lets it go again. */
+const movableClock = () => {
+  let fixed;
+  const now = () => new Date(fixed ?? Date.now());
+  return {
+    now,
+    set: instant => {
+      fixed = new Date(instant).getTime();
+    },
+    advance: ms => {
+      fixed = now().getTime() + ms;
+    },
+    release: () => {
+      fixed = undefined;
+    },
+  };
+};
+
+/**
+ * A real server on loopback, with no timed jobs (an admin's POST /jobs/run runs them).
+ * A second node passes the first one's `store` and `clock`.
+ */
+export const startTestServer = async ({
+  env,
+  store,
+  clock = movableClock(),
+} = {}) => {
+  const ownStore = store ?? (await createTestStore());
+  const config = readConfig({
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    ...ownStore.env,
+    ...env,
+  });
+  const server = await startServer(config, {
+    clock: clock.now,
+    withJobs: false,
+  });
+  const { url, services } = server;
+
+  /** A new organisation, with signed-in clients for each role and `add` for its records. */
+  const newOrganisation = async fields => {
+    const email = `${unique('admin')}@example.com`;
+    const { orgId } = await createOrganisation(services.db, {
+      organisationName: unique('Contractor'),
+      timeZone: 'Asia/Riyadh',
+      locale: 'en',
+      name: 'Test admin',
+      email,
+      password: PASSWORD,
+      ...fields,
+    });
+    const admin = await signIn(url, email, PASSWORD);
+    const add = fixturesFor(url, admin, clock.now);
+    const [operator, worker] = await Promise.all([
+      add.user('operator'),
+      add.user('worker'),
+    ]);
+    return {
+      id: orgId,
+      admin,
+      operator,
+      worker,
+      add,
+      transact: work => services.db.transaction({ orgId }, work),
+    };
+  };
+
+  return {
+    ...server,
+    clock,
+    store: ownStore,
+    anonymous: apiClient(url),
+    newOrganisation,
+    close: async () => {
+      await server.close();
+      if (!store) await ownStore.remove();
+    },
+  };
+};
