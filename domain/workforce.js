@@ -1,0 +1,1 @@
+export const CREW_STATES = ['working', 'blocked', 'idle', 'off'];
