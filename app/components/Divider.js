@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+import { useTheme } from '../config/theme';
+
+const Divider = () => (
+  <View style={{ height: 1, backgroundColor: useTheme().colors.border }} />
+);
+
+export default Divider;

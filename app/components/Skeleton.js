@@ -1,0 +1,90 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { space, useTheme } from '../config/theme';
+import Card from './Card';
+import Column from './Column';
+import Divider from './Divider';
+import Row from './Row';
+
+const Bone = ({ width = '100%', height = 12 }) => {
+  const backgroundColor = useTheme().tones.neutral.tint;
+  return (
+    <View
+      style={{
+        width,
+        height,
+        borderRadius: Math.min(12, height / 2),
+        backgroundColor,
+      }}
+    />
+  );
+};
+
+const RowBones = () => (
+  <Row gap={space.md}>
+    <Bone width={42} height={42} />
+    <Column fill gap={space.sm}>
+      <Bone width="60%" />
+      <Bone width="35%" height={10} />
+    </Column>
+  </Row>
+);
+
+const CardBones = () => (
+  <>
+    <Row spread>
+      <Bone width={70} />
+      <Bone width={84} height={22} />
+    </Row>
+    <RowBones />
+    <Divider />
+    <Row spread>
+      <Bone width="30%" />
+      <Bone width="25%" />
+    </Row>
+  </>
+);
+
+const BlockBones = () => (
+  <>
+    <Bone width="40%" />
+    <Bone height={140} />
+  </>
+);
+
+const SHAPES = { row: RowBones, card: CardBones, block: BlockBones };
+
+/** Stands in for what is loading. `shape` is row, card or block. */
+const Skeleton = ({ shape = 'row', count = 5 }) => {
+  const { t } = useTranslation();
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.value = withRepeat(withTiming(0.45, { duration: 800 }), -1, true);
+  }, [opacity]);
+  const fade = useAnimatedStyle(() => ({ opacity: opacity.value }));
+  const Shape = SHAPES[shape];
+  return (
+    <Animated.View
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={fade}
+    >
+      <Column>
+        {Array.from({ length: count }, (_, index) => (
+          <Card key={index}>
+            <Shape />
+          </Card>
+        ))}
+      </Column>
+    </Animated.View>
+  );
+};
+
+export default Skeleton;

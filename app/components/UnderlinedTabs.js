@@ -1,0 +1,80 @@
+import { ScrollView, View } from 'react-native';
+import { radius, space, themedStyles } from '../config/theme';
+import useFormat from '../i18n/useFormat';
+import Tap from './Tap';
+import Text from './Text';
+
+/** `tabs` is `[{value, label, count?}]`. They share the width, and scroll when they must. */
+const UnderlinedTabs = ({ tabs, value, onChange }) => {
+  const styles = useStyles();
+  const format = useFormat();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.line}
+    >
+      {tabs.map(tab => {
+        const active = tab.value === value;
+        return (
+          <Tap
+            key={tab.value}
+            role="tab"
+            aria-selected={active}
+            onPress={() => onChange(tab.value)}
+            style={styles.tab}
+          >
+            <Text variant="label" color={active ? 'brand' : 'muted'}>
+              {tab.label}
+            </Text>
+            {tab.count != null && (
+              <View style={[styles.count, active && styles.activeCount]}>
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  tone={active ? 'brand' : 'neutral'}
+                >
+                  {format.number(tab.count)}
+                </Text>
+              </View>
+            )}
+            {active && <View style={styles.underline} />}
+          </Tap>
+        );
+      })}
+    </ScrollView>
+  );
+};
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  line: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+  },
+  count: {
+    paddingHorizontal: 6,
+    borderRadius: radius.pill,
+    backgroundColor: tones.neutral.tint,
+  },
+  activeCount: { backgroundColor: tones.brand.tint },
+  underline: {
+    position: 'absolute',
+    bottom: 0,
+    start: space.sm,
+    end: space.sm,
+    height: 3,
+    borderRadius: 2,
+    backgroundColor: colors.brand,
+  },
+}));
+
+export default UnderlinedTabs;

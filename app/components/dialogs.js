@@ -1,0 +1,40 @@
+// Dialogs and toasts can be asked for from anywhere; `DialogHost` draws them.
+let state = { dialogs: [], toast: null, hosts: [] };
+const listeners = new Set();
+
+export const dialogStore = {
+  read: () => state,
+  update: change => {
+    state = { ...state, ...change(state) };
+    listeners.forEach(listener => listener());
+  },
+  subscribe: listener => {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};
+
+const present = content =>
+  new Promise(resolve => {
+    const dialog = {
+      ...content,
+      answer: value => {
+        dialogStore.update(({ dialogs }) => ({
+          dialogs: dialogs.filter(other => other !== dialog),
+        }));
+        resolve(value);
+      },
+    };
+    dialogStore.update(({ dialogs }) => ({ dialogs: [...dialogs, dialog] }));
+  });
+
+/** Takes `{title, message?, confirmLabel?, cancelLabel?, danger?}`; resolves to a boolean. */
+export const askToConfirm = question =>
+  present({ ...question, kind: 'question' });
+
+/** Takes `{ok?, title?, message?}`; resolves once it is dismissed. */
+export const showResult = ({ ok = true, ...result }) =>
+  present({ ...result, kind: ok ? 'success' : 'failure' });
+
+export const showToast = message =>
+  dialogStore.update(() => ({ toast: { message } }));

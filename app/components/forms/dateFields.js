@@ -1,0 +1,89 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import DateTimePicker from '../../../services/device/DateTimePicker';
+import useFormat from '../../i18n/useFormat';
+import Column from '../Column';
+import Row from '../Row';
+import { ValueBox } from './choiceFields';
+import Field from './Field';
+
+const END_OF_WORKDAY = '17:00';
+
+const MomentBox = ({ mode, value, onChange, label, invalid }) => {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const isDate = mode === 'date';
+  return (
+    <DateTimePicker
+      mode={mode}
+      value={value}
+      onChange={onChange}
+      label={label}
+      locale={i18n.language}
+    >
+      <ValueBox
+        icon={isDate ? 'calendar-outline' : 'time-outline'}
+        endIcon={null}
+        text={value ? (isDate ? format.date(value) : value) : null}
+        placeholder={t('common.choose')}
+        invalid={invalid}
+      />
+    </DateTimePicker>
+  );
+};
+
+const MomentField = ({ control, name, mode, ...frame }) => {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field error={fieldState.error} {...frame}>
+      <MomentBox
+        mode={mode}
+        label={frame.label}
+        value={field.value}
+        onChange={field.onChange}
+        invalid={fieldState.invalid}
+      />
+    </Field>
+  );
+};
+
+/** Holds `YYYY-MM-DD`. */
+export const DateField = props => <MomentField mode="date" {...props} />;
+
+/** Holds `HH:mm`. */
+export const TimeField = props => <MomentField mode="time" {...props} />;
+
+/** Holds an ISO instant, picked as a day and a time in the organisation's time zone. */
+export const DateTimeField = ({ control, name, ...frame }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { field, fieldState } = useController({ control, name });
+  const day = field.value ? format.dayOf(field.value) : null;
+  const time = field.value ? format.time(field.value) : null;
+  const change = (onDay, at) =>
+    onDay && at && field.onChange(format.instantAt(onDay, at));
+  return (
+    <Field error={fieldState.error} {...frame}>
+      <Row>
+        <Column style={{ flex: 3 }}>
+          <MomentBox
+            mode="date"
+            label={t('common.dateOf', { label: frame.label })}
+            value={day}
+            onChange={picked => change(picked, time ?? END_OF_WORKDAY)}
+            invalid={fieldState.invalid}
+          />
+        </Column>
+        <Column style={{ flex: 2 }}>
+          <MomentBox
+            mode="time"
+            label={t('common.timeOf', { label: frame.label })}
+            value={time}
+            onChange={picked => change(day ?? format.today(), picked)}
+            invalid={fieldState.invalid}
+          />
+        </Column>
+      </Row>
+    </Field>
+  );
+};

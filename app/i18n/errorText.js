@@ -1,0 +1,15 @@
+import i18next from './index';
+
+/** A failure in the reader's language. The server words its own. */
+const errorText = error => {
+  if (error?.status === 0) {
+    const timedOut = error.code === 'timeout';
+    return i18next.t(
+      timedOut ? 'common.error.timeout' : 'common.error.network',
+    );
+  }
+  const fromServer = error?.code && error.message;
+  return fromServer ? error.message : i18next.t('common.error.unknown');
+};
+
+export default errorText;

@@ -1,0 +1,20 @@
+// Hermes has no Intl.PluralRules, and without it i18next picks wrong Arabic plurals.
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { messages } from '../../domain/messages';
+import ar from '../locales/ar';
+import en from '../locales/en';
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+  resources: {
+    en: { translation: { ...en, messages: messages.en } },
+    ar: { translation: { ...ar, messages: messages.ar } },
+  },
+});
+
+export default i18next;

@@ -1,0 +1,112 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { loadCharts } from '../components/charts';
+import lazyPart from '../components/lazyPart';
+import { useTheme } from '../config/theme';
+import useIsRtl from '../i18n/useIsRtl';
+import { linkingFor, stateFromUrl } from './linking';
+import { partsFor, SCREENS, stackScreensFor, tabsFor } from './registry';
+import { GUEST } from './roles';
+import ScreenBoundary from './ScreenBoundary';
+import TabPill from './TabPill';
+import useNotificationTaps from './useNotificationTaps';
+import { navigationRef, useRole } from './useOpen';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+const HEADERLESS = { headerShown: false };
+const PREFETCH_DELAY_MS = 1000;
+
+const components = new Map(
+  SCREENS.map(screen => [screen.name, lazyPart(screen.load)]),
+);
+const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+
+const Tabs = () => {
+  const tabs = tabsFor(useRole());
+  return (
+    <Tab.Navigator
+      detachInactiveScreens
+      screenOptions={HEADERLESS}
+      screenLayout={guarded}
+      tabBar={props => <TabPill tabs={tabs} {...props} />}
+    >
+      {tabs.map(({ name }) => (
+        <Tab.Screen key={name} name={name} component={components.get(name)} />
+      ))}
+    </Tab.Navigator>
+  );
+};
+
+// A browser fetches each screen's code apart, so fetch it all before the network goes.
+const usePrefetch = role =>
+  useEffect(() => {
+    if (Platform.OS !== 'web' || role === GUEST) return undefined;
+    const loaders = [loadCharts, ...partsFor(role).map(part => part.load)];
+    const timer = setTimeout(
+      () => Promise.allSettled(loaders.map(load => load())),
+      PREFETCH_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [role]);
+
+/** The screens of one role. It starts at `startUrl` where that names one of them. */
+const Navigator = ({ role, startUrl }) => {
+  const { t } = useTranslation();
+  const { dark, colors } = useTheme();
+  const [ready, setReady] = useState(false);
+  const [initialState] = useState(() => stateFromUrl(startUrl, role));
+  const linking = useMemo(() => linkingFor(role), [role]);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        ...DefaultTheme.colors,
+        background: colors.page,
+        card: colors.card,
+      },
+    }),
+    [dark, colors],
+  );
+  usePrefetch(role);
+  useNotificationTaps(ready && role !== GUEST);
+
+  const pageTitle = (_, route) =>
+    [t(`common.screen.${route?.name}`, ''), t('common.appName')]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      direction={useIsRtl() ? 'rtl' : 'ltr'}
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ formatter: pageTitle }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        initialRouteName={linking.config.initialRouteName}
+        screenOptions={HEADERLESS}
+        screenLayout={guarded}
+      >
+        {role !== GUEST && <Stack.Screen name="Tabs" component={Tabs} />}
+        {stackScreensFor(role).map(({ name }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={components.get(name)}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default Navigator;

@@ -1,0 +1,39 @@
+import { transformAsync } from '@babel/core';
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+const fromRoot = path => fileURLToPath(new URL(path, import.meta.url));
+
+// Animated styles learn what they depend on from this Babel plugin.
+const worklets = () => ({
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: { include: /\.js$/, exclude: /node_modules\/(?!@gorhom)/ },
+      code: /react-native-reanimated|['"]worklet['"]/,
+    },
+    handler: (code, filename) =>
+      transformAsync(code, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+        ],
+      }).then(result => ({ code: result.code, map: null })),
+  },
+});
+
+export default defineConfig({
+  root: fromRoot('web'),
+  base: '/app/',
+  plugins: [rnw(), worklets()],
+  build: {
+    outDir: fromRoot('dist'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 2500,
+    reportCompressedSize: false,
+  },
+});
