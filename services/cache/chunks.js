@@ -63,7 +63,9 @@ export const openChunks = prefix => {
         const keys = keysOf(name, 0, count);
         try {
           const chunks = await storage.getMany(keys);
-          values[name] = JSON.parse(keys.map(key => chunks[key]).join(''));
+          const parts = keys.map(key => chunks[key]);
+          if (parts.includes(null)) throw new Error('A chunk is missing');
+          values[name] = JSON.parse(parts.join(''));
         } catch {
           await trim(name, 0);
         }

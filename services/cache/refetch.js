@@ -6,9 +6,7 @@ const MAX_HIDDEN_ENTRIES = 200;
 
 /** The cache's entries as `[key, entry]`: those on a screen, or else the rest. */
 const findEntries = shown => (dispatch, getState) => {
-  const { getSubscriptionCount } = dispatch(
-    api.internalActions.internal_getRTKQSubscriptions(),
-  );
+  const { getSubscriptionCount } = dispatch(api.util.getMiddlewareState());
   return Object.entries(selectEntries(getState())).filter(
     ([key]) => getSubscriptionCount(key) > 0 === shown,
   );

@@ -24,6 +24,8 @@ const serialise = ({ locale, serverUrl, user, settings, localeUnsent }) =>
     ...(user && { account: { user, settings, localeUnsent } }),
   });
 
+export const saveSession = session => storage.setItem(KEY, serialise(session));
+
 export const keepSessionSaved = store => {
   let saved = selectSession(store.getState());
   let queue = Promise.resolve();
@@ -31,9 +33,7 @@ export const keepSessionSaved = store => {
     const session = selectSession(store.getState());
     if (session === saved) return;
     saved = session;
-    queue = queue
-      .then(() => storage.setItem(KEY, serialise(session)))
-      .catch(() => (saved = null));
+    queue = queue.then(() => saveSession(session)).catch(() => (saved = null));
   });
   return () => {
     unsubscribe();

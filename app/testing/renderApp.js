@@ -1,0 +1,32 @@
+import { render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { saveCacheNow } from '../../services/cache/savedCache';
+import { selectSession } from '../../services/session';
+import { createStore } from '../../services/store';
+import { afterTest, eventually, preparePhone } from '../../services/testing';
+
+/**
+ * Renders the real app against the test server, signed in as the client `as` and
+ * opened at `path` (such as `/tasks`). For a restart, `await quit()` and render
+ * again without `as`; on a new phone that gives the sign-in screen.
+ */
+export const renderApp = async ({ as, locale, path } = {}) => {
+  await preparePhone({ as, locale });
+  const store = createStore();
+  const { unmount } = render(
+    <App store={store} initialUrl={path ? `/app${path}` : ''} />,
+  );
+  let quitting;
+  const quit = () => {
+    if (!quitting) unmount();
+    return (quitting ??= store.dispatch(saveCacheNow()));
+  };
+  afterTest(quit);
+  await eventually(() => {
+    expect(selectSession(store.getState()).status).not.toBe('restoring');
+    expect(screen.queryAllByText(/./).length).toBeGreaterThan(0);
+  });
+  return { store, dispatch: store.dispatch, quit };
+};
+
+export default renderApp;

@@ -1,0 +1,90 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { shareDownload } from '../api/send';
+import {
+  faults,
+  launchServices,
+  network,
+  newOrganisation,
+  phone,
+} from '../testing';
+import DateTimePicker from './DateTimePicker';
+import { pickDocument } from './documents';
+import { currentLocation, requestLocationPermission } from './location';
+
+test.each([
+  ['date', '2027-02-28', '2027-03-01T00:30:00Z', '2027-03-01'],
+  ['time', '22:00', '2000-01-01T02:30:00Z', '02:30'],
+])(
+  "a picked %s is not moved by the phone's zone",
+  (mode, value, picked, expected) => {
+    const onChange = jest.fn();
+    render(
+      <DateTimePicker
+        mode={mode}
+        value={value}
+        onChange={onChange}
+        label="Start"
+      >
+        <Text>{value}</Text>
+      </DateTimePicker>,
+    );
+    fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+    expect(phone.dateDialog.timeZoneName).toBe('UTC');
+    expect(phone.dateDialog.value.toISOString()).toContain(value);
+    phone.dateDialog.onValueChange({}, new Date(picked));
+    expect(onChange.mock.calls).toEqual([[expected]]);
+  },
+);
+
+test('location is null when it is denied or has no fix', async () => {
+  expect(await currentLocation()).toMatchObject(phone.location);
+  phone.location = null;
+  expect(await currentLocation()).toBeNull();
+  expect(await requestLocationPermission()).toBe('granted');
+  phone.moveTo({ lat: 24, lng: 46 });
+  phone.permissions.location = false;
+  expect(await currentLocation()).toBeNull();
+  expect(await requestLocationPermission()).toBe('denied');
+});
+
+test('a picked document comes with its type and bytes', async () => {
+  expect(await pickDocument()).toBeNull();
+  phone.document = { name: 'Bins 2027.CSV', content: 'code\n00123' };
+  const { body, ...facts } = await pickDocument();
+  expect(facts).toEqual({
+    name: 'Bins 2027.CSV',
+    size: 10,
+    contentType: 'text/csv',
+  });
+  expect(await body.text()).toBe('code\n00123');
+});
+
+test('a download reaches the share sheet, and a portal or a refusal does not', async () => {
+  const { worker } = await newOrganisation();
+  const { dispatch } = await launchServices({ as: worker });
+  const download = url =>
+    dispatch(
+      shareDownload({
+        url,
+        fileName: '2027/14.json',
+        mimeType: 'application/json',
+      }),
+    );
+
+  network.intercept(/copy=1/, faults.portal);
+  await expect(download('/me?copy=1')).rejects.toMatchObject({
+    code: 'network',
+  });
+  await expect(download('/users')).rejects.toMatchObject({
+    status: 403,
+    message: 'Your role does not allow this',
+  });
+  await download('/me');
+  expect(phone.shared).toMatchObject([
+    {
+      url: 'file:///cache/2027-14.json',
+      content: expect.stringContaining(worker.email),
+    },
+  ]);
+});

@@ -1,0 +1,41 @@
+import { pathOf, phone } from '../phone';
+
+const read = path => {
+  if (!phone.files.has(pathOf(path))) throw new Error(`ENOENT: ${path}`);
+  return Buffer.from(phone.files.get(pathOf(path)));
+};
+
+const download = async ({ fromUrl, toFile, headers, begin }) => {
+  const response = await fetch(fromUrl, { headers });
+  const content = Buffer.from(await response.arrayBuffer());
+  if (response.ok) {
+    begin?.({ headers: Object.fromEntries(response.headers) });
+    phone.files.set(toFile, content);
+  }
+  return { statusCode: response.status };
+};
+
+const RNFS = {
+  CachesDirectoryPath: '/cache',
+  DocumentDirectoryPath: '/documents',
+  mkdir: async () => {},
+  exists: async path => phone.files.has(pathOf(path)),
+  stat: async path => ({ path, size: read(path).length }),
+  readFile: async (path, encoding = 'utf8') => read(path).toString(encoding),
+  writeFile: async (path, content, encoding = 'utf8') => {
+    phone.files.set(pathOf(path), Buffer.from(content, encoding));
+  },
+  copyFile: async (from, to) => RNFS.writeFile(to, read(from)),
+  moveFile: async (from, to) => {
+    await RNFS.copyFile(from, to);
+    await RNFS.unlink(from);
+  },
+  unlink: async path => {
+    read(path);
+    phone.files.delete(pathOf(path));
+  },
+  downloadFile: options => ({ jobId: 1, promise: download(options) }),
+  stopDownload: () => {},
+};
+
+export default RNFS;

@@ -1,0 +1,43 @@
+import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
+import {
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native/dist/types/Notification';
+import { phone } from '../phone';
+
+export * from '@notifee/react-native/dist/types/Notification';
+export * from '@notifee/react-native/dist/types/NotificationAndroid';
+
+const readSettings = async () => ({
+  authorizationStatus: phone.permissions.notifications
+    ? AuthorizationStatus.AUTHORIZED
+    : AuthorizationStatus.DENIED,
+});
+
+export default {
+  getNotificationSettings: readSettings,
+  requestPermission: readSettings,
+  createChannel: async ({ id }) => id,
+  displayNotification: async notification => {
+    // The library's own check of its arguments.
+    const { id } = validateNotification(notification);
+    if (notification.android?.asForegroundService) {
+      phone.foregroundService = notification;
+    } else {
+      phone.notifications.push(notification);
+    }
+    return id;
+  },
+  cancelNotification: async () => {},
+  registerForegroundService: () => {},
+  stopForegroundService: async () => {
+    phone.foregroundService = null;
+  },
+  getInitialNotification: async () =>
+    phone.launchedBy && { notification: phone.launchedBy },
+  onBackgroundEvent: () => {},
+  onForegroundEvent: listener =>
+    phone.on('tap', notification =>
+      listener({ type: EventType.PRESS, detail: { notification } }),
+    ),
+};

@@ -1,0 +1,56 @@
+import { configure } from '@testing-library/react-native';
+import { AppState, PermissionsAndroid } from 'react-native';
+import { runCleanups } from './cleanups';
+import { network, phoneFetch } from './network';
+import { phone } from './phone';
+
+jest.mock('react-native-safe-area-context', () => {
+  const actual = jest.requireActual('react-native-safe-area-context');
+  const initialWindowMetrics = {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  };
+  return {
+    ...actual,
+    initialWindowMetrics,
+    SafeAreaProvider: props => (
+      <actual.SafeAreaProvider
+        {...props}
+        initialMetrics={initialWindowMetrics}
+      />
+    ),
+  };
+});
+
+global.fetch = phoneFetch;
+configure({ asyncUtilTimeout: 30_000 });
+
+// A real server answers when it likes, so React is not asked to warn of updates
+// outside `act`. The testing library still turns this on inside its own calls.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+AppState.currentState = 'active';
+phone.on('appState', state => (AppState.currentState = state));
+AppState.addEventListener = (event, listener) => ({
+  remove: phone.on(event === 'change' ? 'appState' : event, listener),
+});
+
+const isAllowed = permission => {
+  if (permission.includes('LOCATION')) return phone.permissions.location;
+  if (permission.includes('CAMERA')) return phone.permissions.camera;
+  return phone.permissions.notifications;
+};
+const answer = permission => (isAllowed(permission) ? 'granted' : 'denied');
+PermissionsAndroid.check = async permission => isAllowed(permission);
+PermissionsAndroid.request = async permission => answer(permission);
+PermissionsAndroid.requestMultiple = async permissions =>
+  Object.fromEntries(permissions.map(name => [name, answer(name)]));
+
+afterEach(async () => {
+  await runCleanups();
+  phone.reset();
+  network.reset();
+  AppState.currentState = 'active';
+});
