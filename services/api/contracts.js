@@ -1,0 +1,5 @@
+import { defineResource } from './defineResource';
+
+const contracts = defineResource({ type: 'contract', path: '/contracts' });
+
+export default contracts;
