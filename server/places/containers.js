@@ -23,6 +23,8 @@ import {
 import { resourceRoutes } from '../records/resourceRoutes.js';
 import { checkInsideZone, neededByWorker } from './sites.js';
 
+const SENSOR_ALERTS = ['container_full', 'sensor_offline'];
+
 export const isFull = ({ org }) => sql`r.fill_pct >= ${org.fullThresholdPct}`;
 
 export const isSilent = ({ org, now }) =>
@@ -50,11 +52,14 @@ export const containers = defineResource({
     sensorId: out.text.nullable(),
     fillPct: out.number.nullable(),
     fillAt: out.instant.nullable(),
+    lastEmptiedAt: out.instant.nullable(),
+    fullAt: out.instant.nullable(),
     damaged: out.flag,
     status: z.enum(CONTAINER_STATUSES),
   }),
   columns: tx => sql`
     r.id, r.org_id, r.code, r.type, r.capacity_l, r.lat, r.lng, r.zone_id, r.sensor_id, r.fill_pct, r.fill_at, r.damaged,
+    r.last_emptied_at, null as full_at,
     ${sql.raw(lookUp('zones', 'name', 'r.zone_id'))} as zone_name, ${containerStatus(tx)} as status`,
   visible: neededByWorker('container_id'),
   searchable: true,
@@ -86,17 +91,15 @@ export const containers = defineResource({
     row.capacityL ??= DEFAULT_CAPACITY_L[row.type];
     // With its sensor gone, the last fill would stand for ever.
     if (current?.sensorId && !row.sensorId) {
-      await resolveAlerts(
-        tx,
-        ['container_full', 'sensor_offline'],
-        [current.id],
-      );
-      return { ...row, fillPct: null, fillAt: null };
+      await resolveAlerts(tx, SENSOR_ALERTS, [current.id]);
+      return { ...row, fillPct: null, fillAt: null, fillTrend: null };
     }
     return row;
   },
-  beforeDelete: (tx, { id }) =>
-    resolveAlerts(tx, ['container_full', 'sensor_offline'], [id]),
+  beforeDelete: async (tx, { id }) => {
+    await resolveAlerts(tx, SENSOR_ALERTS, [id]);
+    await tx.run(sql`delete from sensor_readings where container_id = ${id}`);
+  },
   usedBy: [
     usedByContract('contract_containers', 'container_id'),
     usedBy(

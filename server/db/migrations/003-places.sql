@@ -33,6 +33,9 @@ create table containers (
   damaged boolean not null default false,
   fill_pct int check (fill_pct between 0 and 100),
   fill_at timestamptz(3),
+  last_emptied_at timestamptz(3),
+  -- The running state of domain/fillForecast.js.
+  fill_trend json,
   search text generated always as (fold(code || ' ' || coalesce(sensor_id, ''))) stored,
   primary key (org_id, id),
   unique (org_id, code),
@@ -64,6 +67,7 @@ create table vehicles (
   last_lat float8,
   last_lng float8,
   last_heading int,
+  last_speed_kmh int,
   last_seen timestamptz(3),
   search text generated always as (fold(plate || ' ' || coalesce(tracker_id, ''))) stored,
   primary key (org_id, id),

@@ -1,0 +1,57 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { DatabaseUnavailable } from './database.js';
+
+const MAX_SHARERS = 500;
+
+/**
+ * Lets concurrent callers with one scope share a transaction, and so its commit.
+ * `work(tx, items)` gives a result for each item, where an Error refuses that item
+ * alone. If it throws, each half of the group is tried apart, so a bad item fails
+ * no other. Gives `submit(db, scope, item)`, which settles after the commit.
+ */
+export const shareTransaction = work => {
+  const queuesByDatabase = new WeakMap();
+
+  const settle = async (db, scope, group) => {
+    try {
+      const items = group.map(caller => caller.item);
+      const results = await db.transaction(scope, tx => work(tx, items));
+      group.forEach(({ resolve, reject }, index) =>
+        (results[index] instanceof Error ? reject : resolve)(results[index]),
+      );
+    } catch (error) {
+      // After a lost connection the commit may have happened, so nothing runs again.
+      if (group.length === 1 || error instanceof DatabaseUnavailable) {
+        for (const { reject } of group) reject(error);
+        return;
+      }
+      const half = Math.ceil(group.length / 2);
+      await settle(db, scope, group.slice(0, half));
+      await settle(db, scope, group.slice(half));
+    }
+  };
+
+  const drain = async (db, scope, queues, key) => {
+    const queue = queues.get(key);
+    while (queue.length > 0) {
+      // Requests that have already arrived get to join.
+      await nextTurn();
+      await settle(db, scope, queue.splice(0, MAX_SHARERS));
+    }
+    queues.delete(key);
+  };
+
+  return (db, scope, item) =>
+    new Promise((resolve, reject) => {
+      if (!queuesByDatabase.has(db)) queuesByDatabase.set(db, new Map());
+      const queues = queuesByDatabase.get(db);
+      const key = `${scope.orgId} ${scope.sessionId} ${scope.locale}`;
+      const caller = { item, resolve, reject };
+      if (queues.has(key)) {
+        queues.get(key).push(caller);
+      } else {
+        queues.set(key, [caller]);
+        drain(db, scope, queues, key);
+      }
+    });
+};

@@ -1,0 +1,128 @@
+import { sql } from 'kysely';
+import { fullAlertsFor } from '../../domain/fillAlerts.js';
+import { afterReading } from '../../domain/fillForecast.js';
+import { MINUTE_MS } from '../../domain/time.js';
+import { resolveAlerts } from '../alerts/raise.js';
+import { givenRows } from '../db/fragments.js';
+import { raiseFullAlerts } from './fullAlerts.js';
+import { timelinesOf, toInstant, toMs } from './timelines.js';
+
+/** Locks in the order of ids, so that overlapping batches cannot deadlock. */
+const lockContainers = async (tx, sensorIds) => {
+  const rows = await tx.rows(sql`
+    select sent, c.id, c.code, c.fill_pct, c.fill_at, c.last_emptied_at, c.fill_trend
+    from unnest(${sensorIds}::text[]) sent join containers c on c.sensor_key = lower(sent)
+    order by c.id for no key update of c`);
+  // One sensor may have been spelt in two cases.
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return new Map(rows.map(row => [row.sent, byId.get(row.id)]));
+};
+
+const openAlertsOf = async (tx, ids) => {
+  const open = await tx.rows(
+    sql`select ref_id, kind from alerts where ref_id = any(${ids}) and resolved_at is null`,
+  );
+  const ofKind = kind =>
+    new Set(
+      open.filter(alert => alert.kind === kind).map(alert => alert.refId),
+    );
+  return { full: ofKind('container_full'), offline: ofKind('sensor_offline') };
+};
+
+const storeHistory = (tx, timelines) => {
+  const rows = [];
+  for (const [{ id }, timeline] of timelines)
+    for (const { ms, fillPct } of timeline) rows.push({ id, ms, fillPct });
+  return tx.run(sql`
+    insert into sensor_readings (container_id, at, fill_pct)
+    select id, to_timestamp(ms / 1000), fill_pct
+    from ${givenRows(rows, { id: 'uuid', ms: 'float8', fillPct: 'int' })}
+    on conflict do nothing`);
+};
+
+const storeStates = (tx, moves) => {
+  const rows = moves.map(({ container, state }) => ({
+    id: container.id,
+    fillPct: state.fillPct,
+    ms: state.at,
+    emptiedAt: toInstant(state.emptiedAt),
+    trend: state.trend,
+  }));
+  return tx.run(sql`
+    update containers c
+    set fill_pct = given.fill_pct, fill_at = to_timestamp(ms / 1000), last_emptied_at = emptied_at, fill_trend = trend
+    from ${givenRows(rows, { id: 'uuid', fillPct: 'int', ms: 'float8', emptiedAt: 'timestamptz', trend: 'json' })}
+    where c.id = given.id`);
+};
+
+/** For each container with a reading newer than its fill: those readings, and its state after them. */
+const movesOf = timelines =>
+  [...timelines].flatMap(([container, timeline]) => {
+    let state = {
+      fillPct: container.fillPct,
+      at: toMs(container.fillAt),
+      emptiedAt: toMs(container.lastEmptiedAt),
+      trend: container.fillTrend,
+    };
+    const fills = [];
+    for (const { fillPct, ms } of timeline) {
+      if (state.at !== null && ms <= state.at) continue;
+      state = afterReading(state, { fillPct, at: ms });
+      fills.push(fillPct);
+    }
+    return fills.length > 0 ? { container, state, fills } : [];
+  });
+
+const updateAlerts = async (tx, moves, open) => {
+  const silentSince = tx.now - tx.org.sensorOfflineMin * MINUTE_MS;
+  const [heard, emptied, fillings] = [[], [], []];
+  for (const { container, state, fills } of moves) {
+    const { id, code } = container;
+    if (open.offline.has(id) && state.at > silentSince) heard.push(id);
+    const { endsOpen, raised } = fullAlertsFor(fills, {
+      thresholdPct: tx.org.fullThresholdPct,
+      isOpen: open.full.has(id),
+    });
+    if (endsOpen) emptied.push(id);
+    for (const alert of raised) fillings.push({ id, code, ...alert });
+  }
+  await Promise.all([
+    resolveAlerts(tx, ['sensor_offline'], heard),
+    resolveAlerts(tx, ['container_full'], emptied),
+  ]);
+  await raiseFullAlerts(tx, fillings);
+};
+
+/**
+ * Stores readings `{deviceId, fillPct, ms}`, applies them in time order, and gives
+ * the sensor IDs that are known, as something with `has`.
+ */
+export const applyReadings = async (tx, readings) => {
+  const containers = await lockContainers(tx, [
+    ...new Set(readings.map(reading => reading.deviceId)),
+  ]);
+  const timelines = timelinesOf(readings, ({ deviceId }) =>
+    containers.get(deviceId),
+  );
+  const moves = movesOf(timelines);
+  const ids = moves.map(move => move.container.id);
+  const [open] = await Promise.all([
+    openAlertsOf(tx, ids),
+    storeHistory(tx, timelines),
+    storeStates(tx, moves),
+  ]);
+  await updateAlerts(tx, moves, open);
+  for (const id of ids) tx.changed('container', id);
+  return containers;
+};
+
+/** For seeders: any number of valid `{sensorId, fillPct, at}`, treated as one batch. */
+export const storeReadings = (tx, readings) =>
+  applyReadings(
+    tx,
+    readings.map(({ sensorId, fillPct, at }) => ({
+      deviceId: sensorId,
+      fillPct,
+      ms: toMs(at),
+    })),
+  );
