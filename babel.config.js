@@ -11,6 +11,19 @@ const inlineServerUrl = ({ types }) => ({
   },
 });
 
+// Screens load on demand, and Jest runs `import()` only behind a Node flag.
+const importByRequire = ({ template }) => ({
+  visitor: {
+    Import({ parentPath }) {
+      const [source] = parentPath.node.arguments;
+      parentPath.replaceWith(
+        template.expression
+          .ast`Promise.resolve().then(() => require(${source}))`,
+      );
+    },
+  },
+});
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -18,4 +31,5 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: { test: { plugins: [importByRequire] } },
 };
