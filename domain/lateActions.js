@@ -1,3 +1,4 @@
+import { isOpen } from './taskMoves.js';
 import { MINUTE_MS } from './time.js';
 
 const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
@@ -37,4 +38,12 @@ export const viewOfSender = (events, userId, version) => {
     status: latest?.toStatus ?? 'new',
     conflict: later.some(event => event.applied && event.userId !== userId),
   };
+};
+
+/** Whether someone else closed the task after the `version` that the sender saw. */
+export const isTooLate = (events, userId, version) => {
+  const closing = events.find(
+    event => event.applied && !isOpen(event.toStatus),
+  );
+  return closing?.version > version && closing.userId !== userId;
 };

@@ -14,6 +14,7 @@ import savedRoutes from './routes/index.js';
 import shifts from './shifts/index.js';
 import tasks from './tasks/index.js';
 import telemetry from './telemetry/index.js';
+import workerDay from './workerDay/index.js';
 import workforce from './workforce/index.js';
 
 // A feature gives any of `routes`, `resources` (what the change feed can load),
@@ -28,6 +29,7 @@ const features = [
   contractFigures,
   tasks,
   photos,
+  workerDay,
   shifts,
   workforce,
   alerts,

@@ -1,1 +1,3 @@
-export default {};
+import { photoRoutes } from './photoRoutes.js';
+
+export default { routes: photoRoutes };

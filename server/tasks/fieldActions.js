@@ -4,11 +4,11 @@ import { distanceM } from '../../domain/geometry.js';
 import {
   actionTime,
   eventAtVersion,
+  isTooLate,
   viewOfSender,
 } from '../../domain/lateActions.js';
 import {
   canMove,
-  isOpen,
   isReasonLongEnough,
   siteCheckOf,
 } from '../../domain/taskMoves.js';
@@ -21,6 +21,12 @@ import { changeTasks } from './changeTasks.js';
 import { SITE, tasks } from './tasks.js';
 import { changedNote, tellHolders } from './tellHolders.js';
 import { readEvent, recordEvents } from './timeline.js';
+
+/** How far from a site an action was made, if both places are known. */
+export const distanceFrom = (site, { lat, lng }) =>
+  site && lat != null && lng != null
+    ? Math.round(distanceM(site, { lat, lng }))
+    : null;
 
 /**
  * Locks a task for an action from a phone's queue and works out where the action
@@ -56,19 +62,21 @@ export const beginAction = async (tx, taskId, input) => {
     throw notFound();
 
   const view = viewOfSender(history, user.id, version);
-  const located = task.site && input.lat != null && input.lng != null;
   return {
     task,
     teamId,
+    alreadyTold: history.some(
+      event => !event.applied && event.userId === user.id,
+    ),
     seenStatus: view.conflict ? view.status : task.status,
     event: {
       id: input.id ?? randomUUID(),
       at,
       lat: input.lat,
       lng: input.lng,
-      distanceM: located ? Math.round(distanceM(task.site, input)) : null,
+      distanceM: distanceFrom(task.site, input),
       conflict: view.conflict,
-      applied: !view.conflict || isOpen(task.status),
+      applied: !isTooLate(history, user.id, version),
     },
   };
 };
@@ -111,14 +119,10 @@ const valuesAfterMove = (tx, { event, teamId }, { toStatus, note }) => ({
   }[toStatus],
 });
 
-const keepAsNotApplied = async (
-  tx,
-  { task, event, seenStatus },
-  { toStatus, note },
-) => {
-  await recordEvents(tx, [
-    { ...event, task, kind: 'move', fromStatus: seenStatus, toStatus, note },
-  ]);
+/** Both sides hear of it once, however many actions the phone had queued. */
+const keepAsNotApplied = async (tx, { task, event, alreadyTold }, fields) => {
+  await recordEvents(tx, [{ ...event, task, ...fields }]);
+  if (alreadyTold) return;
   const told = {
     kind: 'task_conflict',
     message: 'task_not_applied',
@@ -131,14 +135,30 @@ const keepAsNotApplied = async (
   ]);
 };
 
+/** Stores a photo's or a stop's event. Either changes the task's record, so its version rises. */
+export const storeEvidence = async (tx, action, fields) => {
+  const { task, event } = action;
+  if (!event.applied) return keepAsNotApplied(tx, action, fields);
+  const version = task.version + 1;
+  return Promise.all([
+    tx.run(sql`
+      update tasks set version = ${version}, updated_at = app_now(),
+        photo_count = photo_count + ${Number(fields.kind === 'photo')}
+      where id = ${task.id}`),
+    recordEvents(tx, [{ ...event, task: { ...task, version }, ...fields }]),
+  ]);
+};
+
 /** Stores a move, or a note when there is no `toStatus`. */
 export const storeEvent = async (tx, action, input) => {
   const { task, event } = action;
   const { toStatus, note } = input;
-  if (!toStatus)
-    return recordEvents(tx, [{ ...event, task, kind: 'note', note }]);
-  checkMove(tx, action, input);
-  if (!event.applied) return keepAsNotApplied(tx, action, input);
+  if (toStatus) checkMove(tx, action, input);
+  const fields = toStatus
+    ? { kind: 'move', fromStatus: action.seenStatus, toStatus, note }
+    : { kind: 'note', note };
+  if (!event.applied) return keepAsNotApplied(tx, action, fields);
+  if (!toStatus) return recordEvents(tx, [{ ...event, task, ...fields }]);
   await changeTasks(tx, [
     {
       task,
