@@ -50,6 +50,8 @@ PermissionsAndroid.requestMultiple = async permissions =>
 
 afterEach(async () => {
   await runCleanups();
+  // The store tells React of its last actions a frame later.
+  await new Promise(resolve => requestAnimationFrame(resolve));
   phone.reset();
   network.reset();
   AppState.currentState = 'active';
