@@ -1,4 +1,4 @@
-import { GUEST } from '../navigation/roles';
+import { EVERYONE, GUEST } from '../navigation/roles';
 
 export default [
   {
@@ -6,5 +6,23 @@ export default [
     path: 'sign-in',
     roles: [GUEST],
     load: () => import('./SignInScreen'),
+  },
+  {
+    name: 'ForgotPassword',
+    path: 'forgot-password',
+    roles: [GUEST],
+    load: () => import('./ForgotPasswordScreen'),
+  },
+  {
+    name: 'SetPassword',
+    path: 'password',
+    roles: [GUEST, ...EVERYONE],
+    load: () => import('./SetPasswordScreen'),
+  },
+  {
+    name: 'Setup',
+    path: 'setup',
+    roles: [GUEST],
+    load: () => import('./SetupScreen'),
   },
 ];

@@ -27,6 +27,7 @@ const useLeaveGuard = (unsaved, mayLeave) => {
  * react-hook-form over a schema of `domain/schemas`. `toInput` reshapes the typed values
  * before the check, and `onSubmit(data, values)` gets what the schema made of them.
  * What `onSubmit` throws is shown, and what was typed stays. With `guard`, leaving asks first.
+ * An `onSubmit` that gives `false` saved nothing, so the form still counts as changed.
  * Adds `submit`, `saving`, `failure` and `allowLeaving` to what `useForm` returns.
  */
 const useRecordForm = ({
@@ -78,7 +79,8 @@ const useRecordForm = ({
       for (const [name, message] of Object.entries(error.fields ?? {})) {
         form.setError(name, { type: 'server', message });
       }
-      setFailure(errorText(error));
+      const beside = Object.values(error.fields ?? {}).includes(error.message);
+      setFailure(beside ? t('messages.error.invalid') : errorText(error));
     } finally {
       mayLeave.current = false;
     }
