@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setUpJourneys } from './testing/journey.js';
+
+const { newOrganisation, openApp } = setUpJourneys();
+
+test('a sign-in outlives a reload, in a cookie that the page cannot read', async () => {
+  const { admin, worker } = await newOrganisation();
+  const page = await openApp({ as: worker, path: '/profile' });
+  await page.getByText(worker.user.name).waitFor();
+  const [cookie] = await page.context().cookies();
+  assert.deepEqual([cookie.httpOnly, cookie.sameSite], [true, 'Strict']);
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  assert.ok(JSON.stringify(origins).includes(worker.user.id));
+  assert.ok(!JSON.stringify(origins).includes(cookie.value));
+
+  await page.reload();
+  await page.getByText(worker.user.name).waitFor();
+  await admin.patch(`/users/${worker.user.id}`, { name: 'Renamed worker' });
+  await page.getByText('Renamed worker').waitFor();
+});
+
+test('the page catches up when the network comes back', async () => {
+  const { admin, worker } = await newOrganisation();
+  const page = await openApp({ as: worker, path: '/profile' });
+  const retry = page.getByRole('button', { name: 'Retry' });
+  await page.context().setOffline(true);
+  await retry.waitFor();
+  await admin.patch(`/users/${worker.user.id}`, { name: 'Renamed worker' });
+  await page.context().setOffline(false);
+  await page.getByText('Renamed worker').waitFor();
+  await retry.waitFor({ state: 'detached' });
+});
