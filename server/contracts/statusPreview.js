@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { nextLineDays } from '../../domain/schedule.js';
+import { addDays } from '../../domain/time.js';
+import { notFound } from '../http/Problem.js';
+import { out } from '../http/wire.js';
+import { IS_OPEN } from '../tasks/filters.js';
+import { FOLLOWS_PLAN, ofLaterDays } from './changePlan.js';
+import { refuseIllegalMove } from './contracts.js';
+import { openLineDays } from './generate.js';
+import { loadPlan } from './plan.js';
+
+export const previewRecord = z.object({
+  cancelledTasks: out.number.describe('Open tasks that the move cancels'),
+  keptTasks: out.number.describe('Open tasks that stay'),
+  activeLines: out.number,
+  tasksToday: out.number.describe("Today's tasks that the job will then make"),
+  firstDay: out.day.nullable().describe('The next day with planned work'),
+});
+
+const firstWorkingDay = (plan, today) => {
+  let [next] = nextLineDays(plan, today, 1);
+  while (next?.skipped)
+    [next] = nextLineDays(plan, addDays(next.exception.to, 1), 1);
+  return next?.day ?? null;
+};
+
+/** What moving a contract to a status would do, by the rules that the move itself uses. */
+export const previewStatus = async (tx, contractId, status) => {
+  const plan = await loadPlan(tx, contractId);
+  if (!plan) throw notFound();
+  refuseIllegalMove(tx, plan.status, status);
+  const later = ofLaterDays(tx, contractId);
+  const cancels = {
+    active: sql`false`,
+    suspended: sql`${later} and ${FOLLOWS_PLAN}`,
+    ended: later,
+  }[status];
+  const { open, cancelled } = await tx.row(sql`
+    select count(*) as open, count(*) filter (where ${cancels}) as cancelled
+    from tasks r where r.contract_id = ${contractId} and ${IS_OPEN}`);
+  const starts = status === 'active';
+  const today = starts
+    ? await openLineDays(tx, [plan], tx.today, tx.today)
+    : [];
+  return {
+    cancelledTasks: cancelled,
+    keptTasks: open - cancelled,
+    activeLines: plan.lines.filter(line => line.active).length,
+    tasksToday: today.filter(({ skipped }) => !skipped).length,
+    firstDay: starts ? firstWorkingDay(plan, tx.today) : null,
+  };
+};
