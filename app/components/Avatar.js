@@ -6,7 +6,7 @@ const TONES = ['brand', 'success', 'accent', 'warning'];
 const ARABIC = /^[\u0600-\u06ff]/;
 
 // Two Arabic initials would join into a word, so an Arabic name gives one.
-const initialsOf = name =>
+export const initialsOf = (name = '') =>
   name
     .trim()
     .split(/\s+/)

@@ -8,7 +8,7 @@ import Tap from './Tap';
 import Text from './Text';
 
 const cellStyle = ({ width, numeric }) => {
-  const basis = width ?? (numeric ? 76 : 130);
+  const basis = width ?? (numeric ? 72 : 124);
   return {
     width: basis,
     flexGrow: basis,

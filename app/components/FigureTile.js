@@ -7,7 +7,11 @@ import Text from './Text';
 
 /** One figure in a card. In a `Row wrap align="stretch"`, tiles pair up on a phone. */
 const FigureTile = ({ label, value, note, noteTone, icon, tone, onPress }) => (
-  <Card label={`${label}: ${value}`} onPress={onPress} style={styles.tile}>
+  <Card
+    label={[`${label}: ${value}`, note].filter(Boolean).join(', ')}
+    onPress={onPress}
+    style={styles.tile}
+  >
     <Row gap={6}>
       {icon && <Icon name={icon} size={16} color="muted" tone={tone} />}
       <Text variant="caption" color="muted" style={styles.label}>

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { radius, space, themedStyles } from '../config/theme';
 import Icon from './Icon';
 import Row from './Row';
@@ -8,16 +9,22 @@ import Text from './Text';
 const HeroTile = ({ label, value, note, icon, onPress }) => {
   const styles = useStyles();
   return (
-    <Tap label={`${label}: ${value}`} onPress={onPress} style={styles.tile}>
-      <Row spread>
-        <Text variant="figure" color="onHeader">
-          {value}
+    <Tap
+      label={[`${label}: ${value}`, note].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={styles.figureOnTop}>
+        <Text variant="caption" weight="medium" color="onHeader">
+          {label}
         </Text>
-        {icon && <Icon name={icon} color="onHeaderMuted" />}
-      </Row>
-      <Text variant="caption" weight="medium" color="onHeader">
-        {label}
-      </Text>
+        <Row spread>
+          <Text variant="figure" color="onHeader">
+            {value}
+          </Text>
+          {icon && <Icon name={icon} color="onHeaderMuted" />}
+        </Row>
+      </View>
       {Boolean(note) && (
         <Text variant="caption" color="onHeaderMuted">
           {note}
@@ -34,6 +41,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.headerTile,
   },
+  // The label is still read first.
+  figureOnTop: { flexDirection: 'column-reverse' },
 }));
 
 export default HeroTile;

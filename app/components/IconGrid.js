@@ -9,7 +9,7 @@ import Text from './Text';
 const IconGrid = ({ items }) => (
   <View style={styles.grid}>
     {items.map(({ title, icon, tone, badge, onPress }) => (
-      <Tap key={title} label={title} onPress={onPress} style={styles.item}>
+      <Tap key={title} onPress={onPress} style={styles.item}>
         <View>
           <IconTile round icon={icon} tone={tone} size={48} />
           <CountBadge count={badge} style={styles.badge} />

@@ -5,7 +5,7 @@ import { useSession } from '../../services/session';
 import useAlertBadge from '../alerts/useAlertBadge';
 import { size, space } from '../config/theme';
 import { useCanOpen, useOpen } from '../navigation/useOpen';
-import Avatar from './Avatar';
+import Avatar, { initialsOf } from './Avatar';
 import Column from './Column';
 import IconButton from './IconButton';
 import LogoTile from './LogoTile';
@@ -64,7 +64,7 @@ export const BrandHeader = ({ title, subtitle, actions }) => {
         onPress={() => open(feed)}
       />
       <Tap
-        label={t('common.myAccount')}
+        label={`${t('common.myAccount')} (${initialsOf(user?.name)})`}
         onPress={() => open('Profile')}
         style={styles.avatar}
       >

@@ -77,6 +77,8 @@ const OpenSheet = ({
                 accessible={false}
                 accessibilityRole={null}
                 accessibilityLabel={null}
+                // Otherwise a browser scrolls the clipped container to the focused control.
+                detached
                 enablePanDownToClose
                 enableContentPanningGesture={false}
                 enableDynamicSizing={!tall}

@@ -8,7 +8,6 @@ const SwitchRow = ({ value, onChange, ...row }) => {
   return (
     <ListRow
       role="switch"
-      label={row.title}
       aria-checked={Boolean(value)}
       onPress={() => onChange(!value)}
       trailing={

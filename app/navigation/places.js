@@ -25,7 +25,7 @@ export const PLACE_LOOK = {
   Facilities: { icon: 'business-outline', tone: 'warning' },
   Vehicles: { icon: 'bus-outline', tone: 'brand' },
   Users: { icon: 'person-outline', tone: 'brand' },
-  Teams: { icon: 'people-circle-outline', tone: 'accent' },
+  Teams: { icon: 'people-outline', tone: 'accent' },
   Import: { icon: 'cloud-upload-outline', tone: 'brand' },
   Devices: { icon: 'hardware-chip-outline', tone: 'accent' },
   Settings: { icon: 'options-outline', tone: 'neutral' },

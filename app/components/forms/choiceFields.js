@@ -147,6 +147,7 @@ export const PickerField = ({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [open, setOpen] = useState(false);
+  const prompt = placeholder ?? t('common.choose');
   return (
     <Field
       label={label}
@@ -158,13 +159,13 @@ export const PickerField = ({
       <ChosenLabel value={field.value} {...picker}>
         {chosen => (
           <Tap
-            label={chosen ? `${label}: ${chosen}` : label}
+            label={`${label}: ${chosen ?? prompt}`}
             disabled={disabled}
             onPress={() => setOpen(true)}
           >
             <ValueBox
               text={chosen}
-              placeholder={placeholder ?? t('common.choose')}
+              placeholder={prompt}
               icon={icon}
               invalid={fieldState.invalid}
             />
