@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { containerInput } from '../../domain/schemas/places.js';
-import { MINUTE_MS } from '../../domain/time.js';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import {
   CONTAINER_STATUSES,
   CONTAINER_TYPES,
@@ -33,6 +33,10 @@ export const isSilent = ({ org, now }) =>
 export const containerStatus = tx => sql`
   case when r.damaged then 'damaged' when ${isSilent(tx)} then 'offline' when ${isFull(tx)} then 'full' else 'ok' end`;
 
+// A silent sensor's forecast is withheld, and one that has come due reads as now.
+const fullAt = tx => sql`
+  case when r.full_at is not null and not ${isSilent(tx)} then greatest(r.full_at, ${tx.now}) end`;
+
 export const containers = defineResource({
   type: 'container',
   path: '/containers',
@@ -59,7 +63,7 @@ export const containers = defineResource({
   }),
   columns: tx => sql`
     r.id, r.org_id, r.code, r.type, r.capacity_l, r.lat, r.lng, r.zone_id, r.sensor_id, r.fill_pct, r.fill_at, r.damaged,
-    r.last_emptied_at, null as full_at,
+    r.last_emptied_at, ${fullAt(tx)} as full_at,
     ${sql.raw(lookUp('zones', 'name', 'r.zone_id'))} as zone_name, ${containerStatus(tx)} as status`,
   visible: neededByWorker('container_id'),
   searchable: true,
@@ -79,6 +83,14 @@ export const containers = defineResource({
       queryFlag,
       (full, tx) => sql`coalesce(${isFull(tx)}, false) = ${full}`,
     ],
+    fullWithinHours: [
+      z.coerce
+        .number()
+        .min(0)
+        .max(24 * 14),
+      (hours, tx) =>
+        sql`${fullAt(tx)} <= ${new Date(tx.now.getTime() + hours * HOUR_MS)}`,
+    ],
     minFillPct: [
       z.coerce.number().int().min(0).max(100),
       least => sql`r.fill_pct >= ${least}`,
@@ -92,7 +104,13 @@ export const containers = defineResource({
     // With its sensor gone, the last fill would stand for ever.
     if (current?.sensorId && !row.sensorId) {
       await resolveAlerts(tx, SENSOR_ALERTS, [current.id]);
-      return { ...row, fillPct: null, fillAt: null, fillTrend: null };
+      return {
+        ...row,
+        fillPct: null,
+        fillAt: null,
+        fillTrend: null,
+        fullAt: null,
+      };
     }
     return row;
   },

@@ -7,8 +7,9 @@ import { keysetPage, pageQuery } from '../http/paging.js';
 import { out, pageOf } from '../http/wire.js';
 import { containers } from '../places/containers.js';
 import { vehicles } from '../places/vehicles.js';
+import { READING_RETENTION_DAYS } from './retention.js';
+import { thinTrail } from './thinTrail.js';
 
-export const READING_RETENTION_DAYS = 90;
 const MAX_TRAIL_POINTS = 1000;
 
 const listReadings = async ({ tx, params, query }) => {
@@ -30,7 +31,7 @@ const readTrail = async ({ tx, params, query }) => {
   const items = await tx.rows(sql`
     select at, lat, lng, heading from vehicle_positions
     where vehicle_id = ${params.id} and at >= ${start} and at < ${end} order by at`);
-  return { items: items.slice(-MAX_TRAIL_POINTS), nextCursor: null };
+  return { items: thinTrail(items, MAX_TRAIL_POINTS), nextCursor: null };
 };
 
 export const historyRoutes = [

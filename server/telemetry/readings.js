@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { fullAlertsFor } from '../../domain/fillAlerts.js';
-import { afterReading } from '../../domain/fillForecast.js';
+import { afterReading, likelyFullAt } from '../../domain/fillForecast.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { resolveAlerts } from '../alerts/raise.js';
 import { givenRows } from '../db/fragments.js';
 import { raiseFullAlerts } from './fullAlerts.js';
-import { timelinesOf, toInstant, toMs } from './timelines.js';
+import { timelinesOf, toMs } from './timelines.js';
 
 /** Locks in the order of ids, so that overlapping batches cannot deadlock. */
 const lockContainers = async (tx, sensorIds) => {
@@ -43,27 +43,29 @@ const storeHistory = (tx, timelines) => {
 const storeStates = (tx, moves) => {
   const rows = moves.map(({ container, state }) => ({
     id: container.id,
-    fillPct: state.fillPct,
-    ms: state.at,
-    emptiedAt: toInstant(state.emptiedAt),
-    trend: state.trend,
+    ...state,
+    fullAt: likelyFullAt(state, tx.org.fullThresholdPct),
   }));
   return tx.run(sql`
     update containers c
-    set fill_pct = given.fill_pct, fill_at = to_timestamp(ms / 1000), last_emptied_at = emptied_at, fill_trend = trend
-    from ${givenRows(rows, { id: 'uuid', fillPct: 'int', ms: 'float8', emptiedAt: 'timestamptz', trend: 'json' })}
+    set fill_pct = given.fill_pct, fill_at = to_timestamp(given.at / 1000), fill_trend = given.trend,
+      last_emptied_at = to_timestamp(given.emptied_at / 1000), full_at = to_timestamp(given.full_at / 1000)
+    from ${givenRows(rows, { id: 'uuid', fillPct: 'int', at: 'float8', emptiedAt: 'float8', trend: 'json', fullAt: 'float8' })}
     where c.id = given.id`);
 };
+
+/** A container's row as the state that the forecast works on. */
+export const fillStateOf = row => ({
+  fillPct: row.fillPct,
+  at: toMs(row.fillAt),
+  emptiedAt: toMs(row.lastEmptiedAt),
+  trend: row.fillTrend,
+});
 
 /** For each container with a reading newer than its fill: those readings, and its state after them. */
 const movesOf = timelines =>
   [...timelines].flatMap(([container, timeline]) => {
-    let state = {
-      fillPct: container.fillPct,
-      at: toMs(container.fillAt),
-      emptiedAt: toMs(container.lastEmptiedAt),
-      trend: container.fillTrend,
-    };
+    let state = fillStateOf(container);
     const fills = [];
     for (const { fillPct, ms } of timeline) {
       if (state.at !== null && ms <= state.at) continue;

@@ -16,5 +16,3 @@ export const timelinesOf = (messages, recordOf) => {
 
 export const toMs = instant =>
   instant == null ? null : new Date(instant).getTime();
-
-export const toInstant = ms => (ms == null ? null : new Date(ms).toISOString());

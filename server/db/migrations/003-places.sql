@@ -34,8 +34,9 @@ create table containers (
   fill_pct int check (fill_pct between 0 and 100),
   fill_at timestamptz(3),
   last_emptied_at timestamptz(3),
-  -- The running state of domain/fillForecast.js.
+  -- The running sums of domain/fillForecast.js, and what they give for the present threshold.
   fill_trend json,
+  full_at timestamptz(3),
   search text generated always as (fold(code || ' ' || coalesce(sensor_id, ''))) stored,
   primary key (org_id, id),
   unique (org_id, code),
