@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+import { eachDay } from '../../domain/time.js';
+import {
+  addUp,
+  arrangeRows,
+  groupFigures,
+  periodBefore,
+  toSeconds,
+  workerFigures,
+} from '../../domain/workforce.js';
+import { readSums } from './sums.js';
+
+export const groupBy = (rows, field) => {
+  const groups = new Map();
+  for (const row of rows) {
+    if (!groups.has(row[field])) groups.set(row[field], []);
+    groups.get(row[field]).push(row);
+  }
+  return groups;
+};
+
+const readRoster = tx =>
+  Promise.all([
+    tx.rows(sql`
+      select u.id, u.name, u.role, u.active, u.team_id, teams.name as team_name
+      from users u left join teams on teams.id = u.team_id order by u.name, u.id`),
+    tx.rows(sql`select id, name from teams order by name, id`),
+  ]);
+
+const hasWork = sums => Object.values(sums).some(value => value !== 0);
+
+/** Active workers are listed even with nothing done; anyone else only with work. */
+const tableOf = (sums, [users, teams], { teamId, q, sort }) => {
+  const [byUser, byTeam] = ['userId', 'teamId'].map(key => groupBy(sums, key));
+  const isExpected = user =>
+    user.role === 'worker' &&
+    user.active &&
+    (!teamId || user.teamId === teamId);
+  const workerRows = users.flatMap(user => {
+    const own = addUp(byUser.get(user.id) ?? []);
+    return isExpected(user) || hasWork(own)
+      ? Object.assign(workerFigures(own), user)
+      : [];
+  });
+  const teamRows = teams
+    .filter(team => !teamId || team.id === teamId)
+    .map(team =>
+      Object.assign(groupFigures(addUp(byTeam.get(team.id) ?? [])), team),
+    );
+  return {
+    workers: arrangeRows(workerRows, { q, sort }),
+    teams: arrangeRows(teamRows, { q, sort }),
+  };
+};
+
+/** `{workers, teams}` for `from`, `to` and any of `tableFilters`. */
+export const readWorkforceTable = async (tx, query) => {
+  const [sums, roster] = await Promise.all([
+    readSums(tx, query, 'holder'),
+    readRoster(tx),
+  ]);
+  return tableOf(sums, roster, query);
+};
+
+/** A scope's totals, those of the period before, and its days; `sums` are by holder. */
+export const readSummary = async (tx, scope) => {
+  const figuresOf = scope.userId ? workerFigures : groupFigures;
+  const before = periodBefore(scope);
+  const [rows, earlier] = await Promise.all([
+    readSums(tx, scope, 'holderAndDay'),
+    readSums(tx, { ...scope, ...before }, 'total'),
+  ]);
+  const byDay = groupBy(rows, 'day');
+  const sums = byDay.get(null) ?? [];
+  return {
+    sums,
+    from: scope.from,
+    to: scope.to,
+    totals: figuresOf(addUp(sums)),
+    previous: { ...before, ...figuresOf(addUp(earlier)) },
+    trend: eachDay(scope.from, scope.to).map(day => {
+      const ofDay = addUp(byDay.get(day) ?? []);
+      return {
+        day,
+        tasksCompleted: ofDay.completed,
+        tasksOnTime: ofDay.onTime,
+        missed: ofDay.missed,
+        activeS: toSeconds(ofDay.activeMs),
+      };
+    }),
+  };
+};
+
+export const readWorkforce = async (tx, query) => {
+  const [{ sums, ...summary }, roster] = await Promise.all([
+    readSummary(tx, query),
+    readRoster(tx),
+  ]);
+  return { ...summary, ...tableOf(sums, roster, query) };
+};
