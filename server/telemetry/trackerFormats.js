@@ -64,7 +64,7 @@ export const decodeOsmand = ({ query, text, now }) => {
   const fix = fields.location?.coords
     ? fromLocation(fields)
     : fromFields(fields);
-  return fix.id === undefined ? { reason: 'unreadable' } : position(fix, now);
+  return !textFrom(fix.id) ? { reason: 'unreadable' } : position(fix, now);
 };
 
 /** A Traccar server that forwards positions as JSON. */
