@@ -84,3 +84,11 @@ export const nextLineDays = (plan, from, count) => {
   }
   return found.slice(0, count);
 };
+
+/** The next day on which a plan has work that no exception skips, or null. */
+export const nextWorkingDay = (plan, from) => {
+  let [next] = nextLineDays(plan, from, 1);
+  while (next?.skipped)
+    [next] = nextLineDays(plan, addDays(next.exception.to, 1), 1);
+  return next?.day ?? null;
+};

@@ -1,1 +1,8 @@
-export default [];
+import recordScreens from '../records/recordScreens';
+
+export default recordScreens(
+  'Beneficiaries',
+  'BeneficiaryForm',
+  'beneficiaries',
+  () => import('./beneficiaries'),
+);

@@ -1,1 +1,22 @@
-export default [];
+import { STAFF } from '../navigation/roles';
+
+export default [
+  {
+    name: 'ContractForm',
+    path: 'contracts/edit/:id?',
+    roles: STAFF,
+    load: () => import('./ContractFormScreen'),
+  },
+  {
+    name: 'ServiceLineForm',
+    path: 'contracts/:contractId/lines/edit/:id?',
+    roles: STAFF,
+    load: () => import('./LineFormScreen'),
+  },
+  {
+    name: 'ExceptionForm',
+    path: 'contracts/:contractId/exceptions/edit/:id?',
+    roles: STAFF,
+    load: () => import('./ExceptionFormScreen'),
+  },
+];

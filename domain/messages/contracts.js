@@ -10,6 +10,7 @@ export default {
       zone_has_no_team: '{{zone}} has no team. Add a team to the zone first',
     },
     field: {
+      finer_than_halala: 'An amount cannot hold part of a halala',
       weekday_required: 'Choose at least one weekday',
       window_empty: 'The window must not end when it starts',
       target_required: 'Choose where the work is done',
@@ -71,6 +72,7 @@ export default {
       zone_has_no_team: 'لا يوجد فريق في {{zone}}. أضف فريقًا إلى المنطقة أولًا',
     },
     field: {
+      finer_than_halala: 'لا يقبل المبلغ أجزاء الهللة',
       weekday_required: 'اختر يومًا واحدًا على الأقل',
       window_empty: 'يجب أن يختلف وقت النهاية عن وقت البداية',
       target_required: 'اختر مكان تنفيذ العمل',

@@ -53,7 +53,11 @@ const termFields = {
   number: text(1, 60),
   startDate: day,
   endDate: day,
-  valueHalalas: z.number().int().min(0),
+  valueHalalas: z
+    .number()
+    .min(0)
+    .max(Number.MAX_SAFE_INTEGER)
+    .refine(Number.isInteger, 'finer_than_halala'),
 };
 
 const checkTerm = ({ startDate, endDate }, context) => {

@@ -7,7 +7,6 @@ import {
 } from '../../domain/schemas/contracts.js';
 import { addDays } from '../../domain/time.js';
 import { CONTRACT_STATUSES } from '../../domain/vocabulary.js';
-import { pageQuery } from '../http/paging.js';
 import { parse, Problem } from '../http/Problem.js';
 import { STAFF } from '../http/roles.js';
 import { out, pageOf } from '../http/wire.js';
@@ -16,7 +15,7 @@ import { changePlan, lockPlan } from './changePlan.js';
 import { contracts } from './contracts.js';
 import { generate } from './generate.js';
 import { seasonsBetween } from './hijri.js';
-import { historyRecord, listHistory, recordHistory } from './history.js';
+import { recordHistory } from './history.js';
 import { copyLines } from './serviceLines.js';
 import { previewRecord, previewStatus } from './statusPreview.js';
 
@@ -103,18 +102,6 @@ export const contractRoutes = [
     body: renewalInput,
     response: contracts.record,
     handler: renew,
-  },
-  {
-    method: 'GET',
-    url: '/contracts/:id/history',
-    summary: 'List who changed what in a contract, newest first',
-    roles: STAFF,
-    query: z.object(pageQuery),
-    response: pageOf(historyRecord),
-    handler: async ({ tx, params, query }) => {
-      await contracts.read(tx, params.id);
-      return listHistory(tx, params.id, query);
-    },
   },
   {
     method: 'GET',

@@ -201,7 +201,9 @@ test('the history says who changed what', async () => {
     valueHalalas: 5,
     status: 'suspended',
   });
-  const { items } = await operator.get(`/contracts/${contract.id}/history`);
+  const { items } = await operator.get(
+    `/contract-history?contractId=${contract.id}`,
+  );
   assert.deepEqual(
     items.map(entry => [entry.kind, entry.userName]),
     [

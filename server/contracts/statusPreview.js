@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
-import { nextLineDays } from '../../domain/schedule.js';
-import { addDays } from '../../domain/time.js';
+import { nextWorkingDay } from '../../domain/schedule.js';
 import { notFound } from '../http/Problem.js';
 import { out } from '../http/wire.js';
 import { IS_OPEN } from '../tasks/filters.js';
@@ -17,13 +16,6 @@ export const previewRecord = z.object({
   tasksToday: out.number.describe("Today's tasks that the job will then make"),
   firstDay: out.day.nullable().describe('The next day with planned work'),
 });
-
-const firstWorkingDay = (plan, today) => {
-  let [next] = nextLineDays(plan, today, 1);
-  while (next?.skipped)
-    [next] = nextLineDays(plan, addDays(next.exception.to, 1), 1);
-  return next?.day ?? null;
-};
 
 /** What moving a contract to a status would do, by the rules that the move itself uses. */
 export const previewStatus = async (tx, contractId, status) => {
@@ -48,6 +40,6 @@ export const previewStatus = async (tx, contractId, status) => {
     keptTasks: open - cancelled,
     activeLines: plan.lines.filter(line => line.active).length,
     tasksToday: today.filter(({ skipped }) => !skipped).length,
-    firstDay: starts ? firstWorkingDay(plan, tx.today) : null,
+    firstDay: starts ? nextWorkingDay(plan, tx.today) : null,
   };
 };

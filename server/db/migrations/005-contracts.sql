@@ -130,5 +130,6 @@ create table contract_history (
   details jsonb not null,
   at timestamptz(3) not null default app_now(),
   primary key (org_id, contract_id, position),
+  unique (org_id, id),
   foreign key (org_id, contract_id) references contracts on delete cascade
 );
