@@ -2,6 +2,9 @@ import { sql } from 'kysely';
 
 /** Does for the embedded engine what autovacuum and the checkpointer do for PostgreSQL. */
 export const tidyEmbedded = async db => {
+  await db.outsideTransaction(queries =>
+    queries.run(sql`select pg_stat_force_next_flush()`),
+  );
   const worn = await db.outsideTransaction(queries =>
     queries.column(sql`
       select relid::regclass::text from pg_stat_user_tables join pg_class on oid = relid
