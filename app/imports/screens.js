@@ -1,1 +1,10 @@
-export default [];
+import { STAFF } from '../navigation/roles';
+
+export default [
+  {
+    name: 'Import',
+    path: 'import',
+    roles: STAFF,
+    load: () => import('./ImportScreen'),
+  },
+];

@@ -39,3 +39,18 @@ export const containerDefaults = {
 };
 
 export const zoneOptions = { nameProperty: heading };
+
+/** The import screen's form. With no type column, every new container needs the default. */
+export const containerChoices = hasGeometry =>
+  columnChoices
+    .extend({
+      defaultType: containerDefaults.type,
+      zoneId: containerDefaults.zoneId,
+    })
+    .superRefine((choices, context) => {
+      if (!hasGeometry) checkLocated(choices, context);
+      if (!choices.type && !choices.defaultType)
+        flag(context, 'defaultType', 'required');
+    });
+
+export const zoneChoices = z.object({ nameProperty: text(1, 200) });

@@ -53,7 +53,7 @@ const DEGREES = /^([+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?) ?°? ?([nsew])?$/i;
 const HEMISPHERES = { lat: { n: 1, s: -1 }, lng: { e: 1, w: -1 } };
 
 /** Degrees have no thousands, so a comma can only be the decimal mark. */
-export const parseDegrees = (axis, cell) => {
+const parseDegrees = (axis, cell) => {
   const [, digits, side] =
     DEGREES.exec(numeralsOf(cell).replace(',', '.')) ?? [];
   if (!side) return Number(digits);

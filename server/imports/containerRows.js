@@ -29,6 +29,9 @@ export const requirePlace = ({ headings }, heading) => {
 const placeColumns = (table, given) => {
   const columns = given ?? recogniseColumns(table);
   if (!hasGeometry(table)) {
+    // The first container would be lost as the heading row.
+    if (/^-?\d+[.,]\d/.test(columns.lat ?? columns.location))
+      throw unusableFile('no_headings');
     if (given) parse(columnChoices.superRefine(checkLocated), given);
     else if (!locatesRows(columns)) {
       const headings = table.headings.slice(0, LISTED_HEADINGS).join(', ');

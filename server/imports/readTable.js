@@ -3,7 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { locatesRows } from '../../domain/schemas/imports.js';
-import { isBlank, parseDegrees, textOf } from './cells.js';
+import { isBlank, textOf } from './cells.js';
 import { isKnownHeading, placeOf, recogniseColumns } from './headings.js';
 import {
   checkDecoded,
@@ -17,8 +17,7 @@ const HEADING_WITHIN_ROWS = 30;
 const SEPARATORS = [',', ';', '\t', '|'];
 
 const isFilled = cells => !cells.every(isBlank);
-const isWord = cell =>
-  !isBlank(cell) && Number.isNaN(parseDegrees('lat', cell));
+const isWord = text => /\p{L}/u.test(text);
 
 /** Headings that the caller named count most, then ones we know, then any words. */
 const likenessToHeadings = (cells, wanted) => {
