@@ -51,7 +51,7 @@ test('a new organisation imports its zones, then its containers', async () => {
   await page.getByText('3 rows').waitFor();
   await press(page, 'Preview');
   await page.getByText('Choose latitude and longitude columns').waitFor();
-  await press(page, 'Latitude');
+  await press(page, /^Latitude/);
   await page.getByRole('radio', { name: 'north' }).click();
   await page.getByRole('radio', { name: 'Skip' }).click();
   await press(page, 'Preview');

@@ -29,8 +29,32 @@ const ContainerColumnsStep = ({ upload, onConfirm, onRestart }) => {
   const [lat, lng] = form.watch(['lat', 'lng']);
   const column = { control, headings };
 
+  const defaults = (
+    <Section title={t('imports.defaults')}>
+      <ChoiceField
+        control={control}
+        name="defaultType"
+        label={t('imports.field.defaultType')}
+        options={CONTAINER_TYPES.map(value => ({
+          value,
+          label: t(`messages.containerType.${value}`),
+        }))}
+      />
+      <PickerField
+        optional
+        control={control}
+        name="zoneId"
+        label={t('imports.field.zoneId')}
+        hint={t('imports.zoneHint')}
+        resource={zones}
+      />
+    </Section>
+  );
+
   return (
     <ColumnsFrame upload={upload} form={form} onRestart={onRestart}>
+      {/* With no type column a type must be chosen, so that comes first. */}
+      {!suggested.type && defaults}
       <Section title={t('imports.columns')} hint={t('imports.columnsHint')}>
         <ColumnField
           {...column}
@@ -62,25 +86,7 @@ const ContainerColumnsStep = ({ upload, onConfirm, onRestart }) => {
         />
         <ColumnField {...column} name="sensorId" />
       </Section>
-      <Section title={t('imports.defaults')}>
-        <ChoiceField
-          control={control}
-          name="defaultType"
-          label={t('imports.field.defaultType')}
-          options={CONTAINER_TYPES.map(value => ({
-            value,
-            label: t(`messages.containerType.${value}`),
-          }))}
-        />
-        <PickerField
-          optional
-          control={control}
-          name="zoneId"
-          label={t('imports.field.zoneId')}
-          hint={t('imports.zoneHint')}
-          resource={zones}
-        />
-      </Section>
+      {suggested.type && defaults}
     </ColumnsFrame>
   );
 };

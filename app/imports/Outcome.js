@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { DEFAULT_CAPACITY_L } from '../../domain/vocabulary';
 import {
   Card,
   Column,
@@ -24,19 +25,23 @@ const SampleRow = ({ record }) => {
   const { number } = useFormat();
   if (!record.code)
     return <ListRow icon="shapes-outline" tone="success" title={record.name} />;
+  const usualSize = record.capacityL === DEFAULT_CAPACITY_L[record.type];
   return (
     <ListRow
       icon="trash-outline"
       tone="success"
       title={record.code}
-      subtitle={t('imports.sampleContainer', {
-        type: t(`messages.containerType.${record.type}`),
-        litres: number(record.capacityL),
-        zone: record.zoneName,
-        position: leftToRight(
-          `${record.lat.toFixed(5)}, ${record.lng.toFixed(5)}`,
-        ),
-      })}
+      subtitle={t(
+        usualSize ? 'imports.sampleContainer' : 'imports.sampleWithLitres',
+        {
+          type: t(`messages.containerType.${record.type}`),
+          litres: number(record.capacityL),
+          zone: record.zoneName,
+          position: leftToRight(
+            `${record.lat.toFixed(5)}, ${record.lng.toFixed(5)}`,
+          ),
+        },
+      )}
     />
   );
 };

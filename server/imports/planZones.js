@@ -37,11 +37,10 @@ const readZone = (name, coordinates) => {
 };
 
 export const planZones = (table, { options, stored, orgLocale, t }) => {
-  const places = (
-    options.nameProperty
-      ? [options.nameProperty]
-      : nameProperties(table, orgLocale)
-  ).map(heading => requirePlace(table, heading));
+  // A feature that lacks the first, such as an English name, takes the next.
+  const places = [options.nameProperty, ...nameProperties(table, orgLocale)]
+    .filter(Boolean)
+    .map(heading => requirePlace(table, heading));
   if (places.length === 0) throw unusableFile('no_name_property');
   const seen = new Set(stored.zones.map(identity));
   const plan = new Plan();

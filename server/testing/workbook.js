@@ -31,9 +31,6 @@ export const workbookOf = sheets => {
       `<worksheet><dimension ref="A1"/><sheetData>${sheets[name].map(rowXml).join('')}</sheetData></worksheet>`,
     ]),
   ];
-  return Buffer.from(
-    zipSync(
-      Object.fromEntries(parts.map(([path, xml]) => [path, strToU8(xml)])),
-    ),
-  );
+  const files = parts.map(([path, xml]) => [path, strToU8(xml)]);
+  return Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }));
 };
