@@ -11,6 +11,7 @@ export const createStore = () => {
     refreshing: null,
     cursorTaken: null,
     savedCache: null,
+    outbox: null,
     journal: createJournal(),
   };
   return configureStore({

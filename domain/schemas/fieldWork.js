@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { isReasonLongEnough } from '../taskMoves.js';
 import { id, optionalText } from './fields.js';
 import { MAX_NOTE_LENGTH, taskActionFields } from './tasks.js';
 
@@ -28,4 +29,12 @@ export const stopInput = z.object({
   ...taskActionFields,
   containerId: id,
   done: z.boolean().default(true).describe('False takes a tick back'),
+});
+
+export const blockedInput = z.object({
+  note: z
+    .string()
+    .trim()
+    .max(MAX_NOTE_LENGTH)
+    .refine(isReasonLongEnough, 'reason_too_short'),
 });

@@ -5,12 +5,15 @@ import { readFix } from './locationFix';
 const PERMISSION_DENIED = 1;
 const PROMPT_TIMEOUT_MS = 60_000;
 
-Geolocation.setRNConfiguration({
-  // On Android the library would ask again at every fix.
-  skipPermissionRequests: Platform.OS === 'android',
-  authorizationLevel: 'whenInUse',
-  locationProvider: 'auto',
-});
+export const configureLocation = authorizationLevel =>
+  Geolocation.setRNConfiguration({
+    // On Android the library would ask again at every fix.
+    skipPermissionRequests: Platform.OS === 'android',
+    authorizationLevel,
+    locationProvider: 'auto',
+  });
+
+configureLocation('whenInUse');
 
 const askAndroid = async () => {
   const { PERMISSIONS, RESULTS } = PermissionsAndroid;
@@ -36,6 +39,13 @@ export const requestLocationPermission = async () =>
   (await (Platform.OS === 'android' ? askAndroid() : askIos()))
     ? 'granted'
     : 'denied';
+
+/** Whether asking would be a nuisance: Android alone prompts again after a refusal. */
+export const isLocationRefused = async () =>
+  Platform.OS === 'android' &&
+  !(await PermissionsAndroid.check(
+    PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION,
+  ));
 
 /** `{lat, lng, accuracyM}`, or null when denied, switched off or too slow. */
 export const currentLocation = async ({ timeout = 5000 } = {}) => {

@@ -12,5 +12,7 @@ export const requestLocationPermission = () =>
     ),
   );
 
+export const isLocationRefused = async () => false;
+
 export const currentLocation = ({ timeout = 5000 } = {}) =>
   readFix(navigator.geolocation, timeout);

@@ -1,4 +1,5 @@
 const MAX_AGE_MS = 30_000;
+const WATCH_INTERVAL_MS = 10_000;
 
 /** One fix from a W3C-style geolocation object, or null. */
 export const readFix = (geolocation, timeout) =>
@@ -20,3 +21,19 @@ export const readFix = (geolocation, timeout) =>
       { enableHighAccuracy: true, maximumAge: MAX_AGE_MS, timeout },
     );
   });
+
+/** Calls `onFix({lat, lng})` with each fix until the function it gives is called. */
+export const watchFixes = (geolocation, onFix) => {
+  const id = geolocation.watchPosition(
+    ({ coords }) => onFix({ lat: coords.latitude, lng: coords.longitude }),
+    // A tunnel or a basement ends no watch; fixes come again by themselves.
+    () => {},
+    // With a distance filter, iOS may suspend the app of a worker who stands still.
+    {
+      enableHighAccuracy: true,
+      distanceFilter: 0,
+      interval: WATCH_INTERVAL_MS,
+    },
+  );
+  return () => geolocation.clearWatch(id);
+};

@@ -1,9 +1,13 @@
 import connection from '../../domain/messages/connection';
 import general from '../../domain/messages/general';
+import photos from '../../domain/messages/photos';
 
 /** An error in the server's shape, for a fault that the app finds by itself. */
 export const localError = (code, locale, { status = 0, field } = {}) => {
-  const message = connection[locale].error[code] ?? general[locale].error[code];
+  const message =
+    connection[locale].error[code] ??
+    photos[locale].error[code] ??
+    general[locale].error[code];
   return { status, code, message, fields: field ? { [field]: message } : {} };
 };
 

@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { changesReceived } from '../live/changes';
+import { onAction } from '../live/onAction';
+import { api } from './base';
+
+const { taskEvents } = api.injectEndpoints({
+  endpoints: build => ({
+    taskEvents: build.query({
+      queryFn: async (taskId, context, options, baseQuery) => {
+        const url = `/tasks/${encodeURIComponent(taskId)}/events`;
+        const events = [];
+        let cursor;
+        do {
+          const page = await baseQuery({
+            url,
+            params: { limit: 1000, cursor },
+          });
+          if (page.error) return page;
+          events.push(...page.data.items);
+          cursor = page.data.nextCursor;
+        } while (cursor);
+        return { data: events };
+      },
+    }),
+  }),
+}).endpoints;
+
+// A load that is under way may have been answered before the change.
+const reload = taskId => async dispatch => {
+  await dispatch(api.util.getRunningQueryThunk(taskEvents.name, taskId));
+  dispatch(
+    taskEvents.initiate(taskId, { subscribe: false, forceRefetch: true }),
+  );
+};
+
+/** A task's events in the order stored, reloaded when the feed names that task. */
+export const useTaskEvents = taskId => {
+  const dispatch = useDispatch();
+  useEffect(
+    () =>
+      dispatch(
+        onAction([changesReceived], ({ payload }) => {
+          if (payload.some(({ id }) => id === taskId)) dispatch(reload(taskId));
+        }),
+      ),
+    [dispatch, taskId],
+  );
+  const { currentData, error, refetch } = taskEvents.useQuery(taskId);
+  return { data: currentData, error, refetch };
+};

@@ -1,0 +1,55 @@
+import { PHOTO_SIDE, PHOTO_TYPES } from '../../domain/schemas/fieldWork';
+import { downloadFile } from './files';
+import storage from './storage';
+
+const QUALITY = 0.7;
+const downloaded = new Map();
+
+const keyOf = id => `unsentPhoto:${id}`;
+
+export const pickPhotos = (source, limit) =>
+  new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = PHOTO_TYPES.join();
+    if (source === 'camera') input.setAttribute('capture', 'environment');
+    else input.multiple = true;
+    input.onchange = () =>
+      resolve({ picked: [...input.files].slice(0, limit) });
+    input.oncancel = () => resolve({ picked: [] });
+    input.click();
+  });
+
+export const keepPhoto = async (file, id) => {
+  const image = await createImageBitmap(file).catch(() => null);
+  if (!image) return false;
+  const scale = Math.min(1, PHOTO_SIDE / Math.max(image.width, image.height));
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.ceil(image.width * scale);
+  canvas.height = Math.ceil(image.height * scale);
+  const context = canvas.getContext('2d');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
+  image.close();
+  await storage.setItem(keyOf(id), canvas.toDataURL('image/jpeg', QUALITY));
+  return true;
+};
+
+export const keptPhotoUri = id => storage.getItem(keyOf(id));
+
+export const discardPhoto = id => storage.removeItem(keyOf(id)).catch(() => {});
+
+export const downloadedPhotoUri = async name => downloaded.get(name) ?? null;
+
+export const downloadPhoto = async (url, init, name) => {
+  const reply = await downloadFile(url, init);
+  if (!reply.ok) return reply;
+  downloaded.set(name, URL.createObjectURL(reply.data));
+  return { ...reply, data: downloaded.get(name) };
+};
+
+export const forgetDownloadedPhotos = async () => {
+  downloaded.forEach(uri => URL.revokeObjectURL(uri));
+  downloaded.clear();
+};
