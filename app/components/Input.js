@@ -19,7 +19,7 @@ export const InputBox = ({ icon, invalid, focused, trailing, children }) => {
 };
 
 /** A text input outside a form. In a form, use `TextField`. */
-const Input = ({ label, icon, invalid, trailing, onBlur, ...props }) => {
+const Input = ({ label, icon, invalid, trailing, onBlur, style, ...props }) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
@@ -45,6 +45,7 @@ const Input = ({ label, icon, invalid, trailing, onBlur, ...props }) => {
           styles.input,
           props.multiline && styles.multiline,
           { textAlign },
+          style,
         ]}
         {...props}
       />

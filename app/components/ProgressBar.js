@@ -4,7 +4,14 @@ import { radius, themedStyles, useTheme } from '../config/theme';
 const clamp = percent => Math.min(100, Math.max(0, percent ?? 0));
 
 /** `value` is a percentage; `marker` draws a tick at another, such as elapsed time. */
-const ProgressBar = ({ value, marker, label, tone = 'brand', height = 8 }) => {
+const ProgressBar = ({
+  value,
+  marker,
+  label,
+  tone = 'brand',
+  height = 8,
+  onHeader,
+}) => {
   const styles = useStyles();
   const backgroundColor = useTheme().tones[tone].fill;
   return (
@@ -14,7 +21,7 @@ const ProgressBar = ({ value, marker, label, tone = 'brand', height = 8 }) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(clamp(value))}
-      style={[styles.track, { height }]}
+      style={[styles.track, onHeader && styles.onHeader, { height }]}
     >
       <View
         style={[styles.fill, { width: `${clamp(value)}%`, backgroundColor }]}
@@ -32,6 +39,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderRadius: radius.pill,
     backgroundColor: tones.neutral.tint,
   },
+  onHeader: { backgroundColor: colors.headerTile },
   fill: { borderRadius: radius.pill },
   marker: {
     position: 'absolute',
