@@ -8,6 +8,7 @@ import { loadCharts } from '../components/charts';
 import lazyPart from '../components/lazyPart';
 import { useTheme } from '../config/theme';
 import useIsRtl from '../i18n/useIsRtl';
+import useResumeDraft from '../taskDetail/useResumeDraft';
 import { linkingFor, stateFromUrl } from './linking';
 import { partsFor, SCREENS, stackScreensFor, tabsFor } from './registry';
 import { GUEST } from './roles';
@@ -75,6 +76,7 @@ const Navigator = ({ role, startUrl }) => {
   );
   usePrefetch(role);
   useNotificationTaps(ready && role !== GUEST);
+  useResumeDraft(ready);
 
   const pageTitle = (_, route) =>
     [t(`common.screen.${route?.name}`, ''), t('common.appName')]

@@ -1,0 +1,75 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isOpen } from '../../domain/taskMoves';
+import { useTask, useTimeline } from '../../services/outbox';
+import { useSession } from '../../services/session';
+import { EmptyState, Loaded, Screen } from '../components';
+import BlockedSheet from '../myTasks/BlockedSheet';
+import StepButtons from '../myTasks/StepButtons';
+import useSteps from '../myTasks/useSteps';
+import Composer from './Composer';
+import Facts from './Facts';
+import Stops from './Stops';
+import Timeline from './Timeline';
+
+const TaskDetailScreen = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const isWorker = useSession().user?.role === 'worker';
+  const query = useTask(route.params.id);
+  const timeline = useTimeline(route.params.id);
+  const steps = useSteps();
+  const scroller = useRef(null);
+  const task = query.record;
+
+  const footer = task && (
+    <>
+      {isWorker && isOpen(task.status) && (
+        <StepButtons large task={task} steps={steps} />
+      )}
+      <Composer
+        task={task}
+        writes={!isWorker}
+        onSent={() =>
+          requestAnimationFrame(() => scroller.current?.scrollToEnd())
+        }
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('myTasks.detail.title')}
+      subtitle={task?.reference}
+      scrollRef={scroller}
+      onRefresh={() => Promise.all([query.refetch(), timeline.refetch()])}
+      footer={footer}
+    >
+      {isWorker && query.error?.status === 404 ? (
+        <EmptyState
+          icon="swap-horizontal"
+          title={t('myTasks.gone.title')}
+          hint={t('myTasks.gone.hint')}
+          action={{
+            title: t('myTasks.gone.back'),
+            onPress: () => navigation.popTo('Tabs'),
+          }}
+        />
+      ) : (
+        <Loaded query={query}>
+          {() => (
+            <>
+              <Facts task={task} isWorker={isWorker} />
+              {task.stops.length > 0 && (
+                <Stops task={task} ticks={isWorker && isOpen(task.status)} />
+              )}
+              <Timeline task={task} timeline={timeline} />
+            </>
+          )}
+        </Loaded>
+      )}
+      <BlockedSheet steps={steps} />
+    </Screen>
+  );
+};
+
+export default TaskDetailScreen;
