@@ -33,16 +33,13 @@ const Shell = ({ initialUrl }) => {
     i18next.changeLanguage(locale);
   }, [locale]);
 
-  // The address that opened the app waits through sign-in, and is followed once.
+  // A screen's address waits through sign-in. A link with a secret is for before it.
   const [followed, setFollowed] = useState(false);
   useEffect(() => {
-    if (ready && role !== GUEST) setFollowed(true);
-  }, [ready, role]);
-  const spentLink = role !== GUEST && openingUrl?.includes('#') && !followed;
-  const [startedSignedOut, setStartedSignedOut] = useState(false);
-  if (status === 'signedOut' && !startedSignedOut) setStartedSignedOut(true);
-  const startUrl =
-    followed || (spentLink && startedSignedOut) ? '' : openingUrl;
+    if (ready && (role !== GUEST || openingUrl.includes('#')))
+      setFollowed(true);
+  }, [ready, role, openingUrl]);
+  const startUrl = followed ? '' : openingUrl;
 
   return (
     <Direction>

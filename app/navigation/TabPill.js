@@ -25,10 +25,9 @@ const TabPill = ({ tabs, state, navigation, insets }) => {
   useEffect(() => {
     position.value = withSpring(state.index, SPRING);
   }, [position, state.index]);
-  const slide = useAnimatedStyle(
-    () => ({ transform: [{ translateX: position.value * slot * sign }] }),
-    [slot, sign],
-  );
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: position.value * slot * sign }],
+  }));
 
   return (
     <View style={[styles.dock, { bottom: insets.bottom + space.md }]}>
