@@ -1,8 +1,10 @@
 import * as z from 'zod';
+import { isReasonLongEnough } from '../taskMoves.js';
 import { PRIORITIES, SERVICE_TYPES, TASK_STATUSES } from '../vocabulary.js';
 import {
   flag,
   id,
+  ids,
   instant,
   latitude,
   longitude,
@@ -13,6 +15,7 @@ import {
 } from './fields.js';
 
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_TASKS_AT_ONCE = 1000;
 
 const checkPoint = ({ lat, lng }, context) => {
   if ((lat === null) !== (lng === null))
@@ -56,6 +59,34 @@ export const taskInput = z
       flag(context, facilityId ? 'facilityId' : 'routeId', 'one_site');
     }
   });
+
+/** With an `id` of the sender's making, sending it twice makes one task. */
+export const newTaskInput = taskInput.safeExtend({ id: optional(id) });
+
+const chosenTasks = ids(MAX_TASKS_AT_ONCE).min(1);
+
+const toOneAssignee = fields =>
+  z
+    .object({ ...fields, ...assigneeFields })
+    .superRefine(checkOneAssignee)
+    .superRefine(({ assigneeUserId, assigneeTeamId }, context) => {
+      if (!assigneeUserId && !assigneeTeamId)
+        flag(context, 'assigneeUserId', 'required');
+    });
+
+export const assignmentInput = toOneAssignee({ ids: chosenTasks });
+
+export const handoverInput = toOneAssignee({ fromId: id }).superRefine(
+  ({ fromId, assigneeUserId, assigneeTeamId }, context) => {
+    if (fromId === (assigneeUserId ?? assigneeTeamId))
+      flag(context, 'assigneeUserId', 'same_assignee');
+  },
+);
+
+export const cancellationInput = z.object({
+  ids: chosenTasks,
+  note: text(0, MAX_NOTE_LENGTH).refine(isReasonLongEnough, 'reason_too_short'),
+});
 
 /** What every action from a phone's queue carries. */
 export const queuedFields = {

@@ -56,15 +56,15 @@ const copyStops = (tx, onRoutes) =>
 
 /**
  * The one way in which tasks are made. Each draft has the fields of `taskInput`,
- * and may have `serviceLineId` and `scheduledFor`; a line's day that already has
- * its task is skipped. Gives the tasks that were stored.
+ * and may have `id`, `serviceLineId` and `scheduledFor`; a known id, or a line's day
+ * that already has its task, is skipped. Gives the tasks that were stored.
  */
 export const createTasks = async (tx, drafts) => {
   if (drafts.length === 0) return [];
   const rows = drafts.map(draft => ({
     priority: 'normal',
     ...draft,
-    id: randomUUID(),
+    id: draft.id ?? randomUUID(),
     contractDay: contractDayOf(draft, tx.org.timeZone),
     status: assigneeOf(draft) ? 'assigned' : 'new',
     createdBy: tx.user?.id,

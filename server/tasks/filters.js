@@ -13,6 +13,9 @@ import { idFilter } from '../records/references.js';
 export const IS_OPEN = sql`r.status not in ('done', 'cancelled')`;
 export const IS_OVERDUE = sql`${IS_OPEN} and r.due_at < app_now()`;
 
+export const assignedTo = holder =>
+  sql`r.assignee_user_id = ${holder} or r.assignee_team_id = ${holder}`;
+
 const boundsOf = (date, tx) => {
   const chosen = date === 'today' ? tx.today : date;
   return rangeBounds(chosen, chosen, tx.org.timeZone);
@@ -56,12 +59,12 @@ export const taskFilters = {
     commaList(z.enum(PRIORITIES)),
     priorities => oneOf('r.priority', priorities),
   ],
-  assigneeId: [
-    id,
-    holder =>
-      sql`r.assignee_user_id = ${holder} or r.assignee_team_id = ${holder}`,
-  ],
+  assigneeId: [id, assignedTo],
   due: [z.union([z.literal('overdue'), dayOrToday]), byDue],
+  overdue: [
+    queryFlag,
+    overdue => (overdue ? IS_OVERDUE : sql`not (${IS_OVERDUE})`),
+  ],
   dueFrom: fromDay('r.due_at'),
   dueTo: throughDay('r.due_at'),
   completedFrom: fromDay('r.completed_at'),

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { raiseAlerts } from '../alerts/raise.js';
 import { taskChanged } from './access.js';
+import { bulkRoutes } from './bulkRoutes.js';
+import { countRoutes } from './counts.js';
 import { IS_OVERDUE } from './filters.js';
 import { taskRoutes } from './taskRoutes.js';
 import { tasks } from './tasks.js';
@@ -32,7 +34,7 @@ const moveContractDays = async (tx, previous) => {
 
 export default {
   resources: [tasks],
-  routes: taskRoutes,
+  routes: [...taskRoutes, ...countRoutes, ...bulkRoutes],
   jobs: [{ name: 'overdue tasks', run: checkOverdue }],
   listeners: { settingsChanged: moveContractDays },
 };

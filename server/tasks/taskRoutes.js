@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { optionalText } from '../../domain/schemas/fields.js';
 import {
   MAX_NOTE_LENGTH,
+  newTaskInput,
   taskEventInput,
   taskInput,
 } from '../../domain/schemas/tasks.js';
@@ -35,10 +36,11 @@ const lockOpenTask = async (tx, id) => {
   throw new Problem(409, 'task_closed');
 };
 
-const createTask = async ({ tx, body }) => {
+const createTask = async ({ tx, body, reply }) => {
   await refuseDisabledAssignee(tx, body);
-  const [{ id }] = await createTasks(tx, [body]);
-  return tasks.read(tx, id);
+  const [created] = await createTasks(tx, [body]);
+  if (!created) reply.code(200);
+  return tasks.read(tx, (created ?? body).id);
 };
 
 const updateTask = async ({ tx, params, body }) => {
@@ -66,7 +68,7 @@ const updateTask = async ({ tx, params, body }) => {
 
 export const taskRoutes = [
   ...resourceRoutes(tasks, {
-    create: { handler: createTask },
+    create: { status: [201, 200], body: newTaskInput, handler: createTask },
     update: { summary: 'Edit or reassign an open task', handler: updateTask },
     remove: {
       summary: 'Withdraw an open task; it stays, as cancelled',

@@ -14,7 +14,7 @@ const PAGE_SIZE = 50;
 const LARGEST_PAGE = 1000;
 const NO_ITEMS = Object.freeze([]);
 
-const withoutBlanks = filters =>
+export const withoutBlanks = filters =>
   Object.fromEntries(
     Object.entries(filters ?? {}).filter(([, value]) => !isBlank(value)),
   );
@@ -126,7 +126,13 @@ export const defineResource = ({ type, path }) => {
     }, [after, dispatch, filtersKey, state.isFetching, wantedFor]);
 
     const items = data?.items ?? NO_ITEMS;
-    return { ...state, items, hasMore: Boolean(after), loadMore };
+    return {
+      ...state,
+      items,
+      nextCursor: after,
+      hasMore: Boolean(after),
+      loadMore,
+    };
   };
 
   /** Every matching record. Unfiltered, it loads once and new records join its end. */

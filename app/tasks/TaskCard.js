@@ -1,0 +1,177 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isOverdue } from '../../domain/taskMoves';
+import {
+  Card,
+  Column,
+  Divider,
+  Icon,
+  PriorityPill,
+  Row,
+  ServiceTypeTile,
+  TaskStatusPill,
+  Text,
+  useFormat,
+  useNow,
+  useOpen,
+} from '../components';
+import { space } from '../config/theme';
+
+const Detail = ({ icon, tone, children, style }) => (
+  <Row gap={6} style={style}>
+    <Icon name={icon} size={15} color="muted" tone={tone} />
+    <Text
+      variant="caption"
+      color="muted"
+      tone={tone}
+      weight={tone && 'medium'}
+      numberOfLines={1}
+      style={styles.shrink}
+    >
+      {children}
+    </Text>
+  </Row>
+);
+
+const Timing = ({ task }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  if (task.completedAt) {
+    const late = new Date(task.completedAt) > new Date(task.dueAt);
+    const time = format.dateTime(task.completedAt, now);
+    return (
+      <Detail icon="checkmark-done" tone={late ? 'warning' : undefined}>
+        {t(late ? 'tasks.card.doneLate' : 'tasks.card.doneAt', { time })}
+      </Detail>
+    );
+  }
+  const time = format.dateTime(task.dueAt, now);
+  return isOverdue(task, now) ? (
+    <Detail icon="alarm" tone="danger">
+      {t('tasks.card.overdue', { time })}
+    </Detail>
+  ) : (
+    <Detail icon="time-outline">{time}</Detail>
+  );
+};
+
+const Holder = ({ task }) => {
+  const { t } = useTranslation();
+  if (task.assigneeName) {
+    return (
+      <Detail
+        icon={task.assigneeTeamId ? 'people-outline' : 'person-outline'}
+        style={styles.holder}
+      >
+        {task.assigneeName}
+      </Detail>
+    );
+  }
+  return (
+    <Detail
+      icon="person-add-outline"
+      tone={task.status === 'new' ? 'warning' : undefined}
+      style={styles.holder}
+    >
+      {t('tasks.unassigned')}
+    </Detail>
+  );
+};
+
+const placeOf = ({ site, stops, title, zoneName }, t) => {
+  const progress =
+    stops.length > 0 &&
+    t('tasks.card.stops', {
+      done: stops.filter(stop => stop.doneAt).length,
+      total: stops.length,
+    });
+  const siteName = site?.name && !title.includes(site.name) && site.name;
+  return [siteName, progress, zoneName];
+};
+
+/**
+ * A task in a list. It opens the task unless `onPress(task)` is given.
+ * With `selected` set, true or false, it is a checkbox.
+ */
+const TaskCard = ({ task, onPress, onLongPress, selected }) => {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const choosing = selected !== undefined;
+  const about = [
+    t(`messages.serviceType.${task.serviceType}`),
+    ...placeOf(task, t),
+  ];
+  return (
+    <Card
+      testID="task-card"
+      role={choosing ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      selected={selected}
+      onPress={() =>
+        onPress ? onPress(task) : open('TaskDetail', { id: task.id })
+      }
+      onLongPress={onLongPress && (() => onLongPress(task))}
+      style={styles.card}
+    >
+      <Row gap={6}>
+        {choosing && (
+          <Icon
+            name={selected ? 'checkbox' : 'square-outline'}
+            size={22}
+            color={selected ? 'brand' : 'muted'}
+          />
+        )}
+        <Text
+          variant="caption"
+          weight="bold"
+          color="brand"
+          numberOfLines={1}
+          style={styles.fill}
+        >
+          {task.reference}
+        </Text>
+        {['high', 'urgent'].includes(task.priority) && (
+          <PriorityPill priority={task.priority} />
+        )}
+        <TaskStatusPill status={task.status} />
+      </Row>
+      <Row gap={space.md}>
+        <ServiceTypeTile serviceType={task.serviceType} size={46} />
+        <Column fill gap={0}>
+          <Text variant="heading" numberOfLines={2}>
+            {task.title}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {about.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+      </Row>
+      {Boolean(task.blockedReason) && (
+        <Detail icon="hand-left-outline" tone="warning">
+          {task.blockedReason}
+        </Detail>
+      )}
+      {task.siteCheck === 'off_site' && (
+        <Detail icon="location-outline" tone="warning">
+          {t('messages.siteCheck.off_site')}
+        </Detail>
+      )}
+      <Divider />
+      <Row spread gap={space.md}>
+        <Timing task={task} />
+        <Holder task={task} />
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingHorizontal: 14, paddingVertical: space.md },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  holder: { flexShrink: 1 },
+});
+
+export default memo(TaskCard);

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Chip, ChipRow, IconTile, Pill } from '../components';
+import { assignees } from './assignees';
+
+const GROUPS = ['all', 'teams', 'people', 'onShift'];
+
+/** The mark and the open load of a person or a team, as a picker's row shows them. */
+export const holderRow = ({ kind, name, openTasks }, t) => ({
+  leading:
+    kind === 'team' ? (
+      <IconTile round icon="people" size={40} />
+    ) : (
+      <Avatar name={name} />
+    ),
+  trailing: <Pill label={t('tasks.assignee.open', { count: openTasks })} />,
+});
+
+const describe = (assignee, t) => {
+  if (assignee.kind === 'user')
+    return [
+      t(
+        assignee.onShift ? 'tasks.assignee.onShift' : 'tasks.assignee.offShift',
+      ),
+      assignee.teamName,
+    ];
+  return [
+    t('tasks.assignee.teamOnShift', {
+      present: assignee.onShiftCount,
+      members: assignee.memberCount,
+    }),
+    assignee.inZone && t('tasks.assignee.inZone'),
+  ];
+};
+
+/** The props that make any picker choose a person or a team, by load and attendance. */
+const useAssigneePicker = zoneId => {
+  const { t } = useTranslation();
+  const [show, setShow] = useState('all');
+  return {
+    resource: assignees,
+    filters: { show, zoneId },
+    emptyHint: t(
+      show === 'onShift'
+        ? 'tasks.assignee.nobodyOnShift'
+        : 'tasks.assignee.emptyHint',
+    ),
+    rowOf: assignee => ({
+      ...holderRow(assignee, t),
+      subtitle: describe(assignee, t).filter(Boolean).join(' · '),
+    }),
+    header: (
+      <ChipRow role="radiogroup" aria-label={t('tasks.assignee.show')}>
+        {GROUPS.map(group => (
+          <Chip
+            key={group}
+            role="radio"
+            label={t(`tasks.assignee.group.${group}`)}
+            selected={group === show}
+            onPress={() => setShow(group)}
+          />
+        ))}
+      </ChipRow>
+    ),
+  };
+};
+
+export default useAssigneePicker;
