@@ -6,13 +6,19 @@ import { RowFault } from './refusals.js';
 const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const QUOTED_LENGTH = 40;
 
+// Most cells are one ASCII word, and cleaning them all would slow a long file.
+const PLAIN = /^[!-~]*$/;
+
 /** A cell as one line of text, without what copying and padding leave in it. */
-export const textOf = cell =>
-  String(cell ?? '')
+export const textOf = cell => {
+  const text = String(cell ?? '');
+  if (PLAIN.test(text)) return text;
+  return text
     .normalize()
     .replace(DIRECTION_MARKS, '')
     .replace(/[\s\0]+/g, ' ')
     .trim();
+};
 
 export const isBlank = cell => textOf(cell) === '';
 
@@ -30,11 +36,14 @@ export const quoted = cell => {
 const fault = (field, cause, cell) =>
   new RowFault(field, `importRow.${cause}`, { value: quoted(cell) });
 
-const numeralsOf = cell =>
-  westernDigits(textOf(cell).normalize('NFKC'))
+const numeralsOf = cell => {
+  const text = textOf(cell);
+  if (PLAIN.test(text)) return text;
+  return westernDigits(text.normalize('NFKC'))
     .replace(/−/g, '-')
     .replace(/٫/g, '.')
     .replace(/[٬،]/g, ',');
+};
 
 /** A code or a sensor ID, or null. */
 export const readIdentifier = (field, cell) => {
@@ -120,7 +129,8 @@ const TYPE_BY_NAME = new Map(
   ),
 );
 
-export const typeNamed = cell => TYPE_BY_NAME.get(keyOf(cell));
+export const typeNamed = cell =>
+  TYPE_BY_NAME.get(cell) ?? TYPE_BY_NAME.get(keyOf(cell));
 
 export const readType = cell => {
   if (isBlank(cell)) return null;
