@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id } from '../../domain/schemas/fields.js';
+import { shareTransaction } from '../db/shareTransaction.js';
 import { requestedLocale } from '../translate.js';
 import { describeRoute } from './describeRoute.js';
 import { forbidden, notFound, parse, Problem } from './Problem.js';
@@ -18,6 +19,10 @@ const idParams = url => {
     : undefined;
 };
 
+const readCaller = shareTransaction(({ user, org, t, locale }, requests) =>
+  requests.map(() => ({ user, org, t, locale })),
+);
+
 // `?status=` means no filter.
 const withoutBlanks = query =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
@@ -30,7 +35,7 @@ const withoutBlanks = query =>
  *   `patch` (any of its fields; the handler checks them merged with the record);
  * - `handler({tx, params, query, body, request, reply, services})`, run as one transaction.
  *   With `ownTransactions` it gets `{transact, user, org, t}` in place of `tx`, so that
- *   it can hash, wait or stream between them;
+ *   it can hash, wait or stream between them; a device gets only `transact`;
  * - `identifyDevice(request, services)`: gives `{orgId, …}` for a device's key, which
  *   the handler gets as `device`, or nothing for a user's token;
  * - `bodyLimit`, and `consumes`: the content types of a file, which comes as `request.body`;
@@ -91,12 +96,8 @@ export const addRoute = (app, services, route) => {
       });
     if (!route.ownTransactions)
       return transact(tx => handler({ ...callFor(request, reply), tx }));
-    const caller = await transact(({ user, org, t, locale }) => ({
-      user,
-      org,
-      t,
-      locale,
-    }));
+    const caller = request.device ? {} : await readCaller(services.db, scope);
+    admit(caller, request);
     return handler({ ...callFor(request, reply), ...caller, transact });
   };
 
