@@ -9,9 +9,11 @@ import { timelinesOf, toMs } from './timelines.js';
 
 /** Locks in the order of ids, so that overlapping batches cannot deadlock. */
 const lockContainers = async (tx, sensorIds) => {
+  // Row-level security would not use the index for a join on lower() itself.
   const rows = await tx.rows(sql`
+    with given as materialized (select sent, lower(sent) as sensor_key from unnest(${sensorIds}::text[]) sent)
     select sent, c.id, c.code, c.fill_pct, c.fill_at, c.last_emptied_at, c.fill_trend
-    from unnest(${sensorIds}::text[]) sent join containers c on c.sensor_key = lower(sent)
+    from given join containers c using (sensor_key)
     order by c.id for no key update of c`);
   // One sensor may have been spelt in two cases.
   const byId = new Map(rows.map(row => [row.id, row]));
