@@ -14,13 +14,13 @@ export const MIN_SAMPLE = 5;
 export const FIGURES = [
   'tasksCompleted',
   'onTimePct',
+  'missed',
   'avgCompletionS',
   'activeS',
-  'missed',
-  'blocked',
-  'crewTasks',
   'shiftS',
   'activeSharePct',
+  'crewTasks',
+  'blocked',
   'onSitePct',
 ];
 

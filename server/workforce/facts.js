@@ -67,7 +67,7 @@ export const storeCharges = ids => sql`
     coalesce((
       select to_status = 'blocked' from task_events
       where task_id = t.id and kind = 'move' and applied and at <= t.due_at
-      order by at desc, position desc limit 1), false)
+      order by position desc limit 1), false)
   from tasks t, lateral (
     select assignee_user_id, assignee_team_id, at from task_events where task_id = t.id and kind = 'assign'
     order by case when at <= t.due_at then position else -position end desc limit 1) held

@@ -84,7 +84,8 @@ const naively = ({ tasks, shifts, memberships }, scope, now, timeZone) => {
       const userId = held.assigneeUserId;
       const teamId =
         held.assigneeTeamId ?? teamAt(userId, Math.max(due, ms(held.at)));
-      const kind = statusAt(due) === 'blocked' ? 'blocked' : 'missed';
+      const stood = stored.findLast(move => ms(move.at) <= due)?.toStatus;
+      const kind = stood === 'blocked' ? 'blocked' : 'missed';
       mark(kind, userId, teamId, task);
     }
   }

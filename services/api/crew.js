@@ -1,8 +1,7 @@
 import { describeEndpoint, selectEntries } from '../cache/entries';
-import { refetchDerived } from '../cache/refetch';
-import { changesReceived, changesSaved } from '../live/changes';
+import { changesReceived } from '../live/changes';
 import { onAction } from '../live/onAction';
-import { throttle } from '../live/throttle';
+import { refetchAfter } from '../live/refetchAfter';
 import { whileSignedIn } from '../registry';
 import { api } from './base';
 import { defineResource } from './defineResource';
@@ -48,22 +47,15 @@ const moveWorkers = positions => (dispatch, getState) => {
   }
 };
 
-whileSignedIn(({ dispatch }) => {
-  const refetch = throttle(
-    () => dispatch(refetchDerived(crew.type, crewTeams.type)),
-    REFETCH_INTERVAL_MS,
-  );
-  const stopListening = dispatch(
-    onAction([changesReceived, changesSaved], ({ payload }) => {
-      if (payload.some(({ type }) => SOURCES.includes(type))) refetch();
+refetchAfter(SOURCES, [crew.type, crewTeams.type], REFETCH_INTERVAL_MS);
+
+whileSignedIn(({ dispatch }) =>
+  dispatch(
+    onAction([changesReceived], ({ payload }) => {
       const positions = payload
         .filter(({ type }) => type === 'worker_position')
         .map(({ id, record }) => [id, record]);
       if (positions.length > 0) dispatch(moveWorkers(new Map(positions)));
     }),
-  );
-  return () => {
-    stopListening();
-    refetch.cancel();
-  };
-});
+  ),
+);

@@ -1,0 +1,153 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { arrangeRows, FIGURES } from '../../domain/workforce';
+import { useWorkforce } from '../../services/api/workforce';
+import {
+  Chip,
+  Column,
+  PagedList,
+  Row,
+  SearchField,
+  useCanOpen,
+  useOpen,
+} from '../components';
+import { space } from '../config/theme';
+import ScopeBar, { TASK_FILTERS } from './ScopeBar';
+import { FewTasksFootnote, TableHead, TableRow } from './tableRows';
+import Totals from './Totals';
+import Trend from './Trend';
+
+const HEAD = { id: 'head' };
+const STICKY = [0];
+const TOTALS = FIGURES.slice(0, 6);
+const PAGES = { worker: 'WorkerFigures', team: 'TeamFigures' };
+const FORMS = { worker: 'UserForm', team: 'TeamForm' };
+
+const TableControls = ({ table }) => {
+  const { t } = useTranslation();
+  const search = (
+    <SearchField
+      placeholder={t(`workforce.search.${table.by}`)}
+      initialText={table.q}
+      onSearch={table.setQ}
+    />
+  );
+  return (
+    <Column gap={space.xs}>
+      <Row spread wrap>
+        <Row>
+          {Object.keys(PAGES).map(by => (
+            <Chip
+              key={by}
+              role="radio"
+              label={t(`workforce.by.${by}`)}
+              selected={table.by === by}
+              onPress={() => table.setBy(by)}
+            />
+          ))}
+        </Row>
+        {table.wide ? (
+          <View style={styles.search}>{search}</View>
+        ) : (
+          <Chip
+            icon="swap-horizontal"
+            label={t(`workforce.columns.${table.more ? 'main' : 'more'}`)}
+            onPress={() => table.setMore(!table.more)}
+          />
+        )}
+      </Row>
+      {!table.wide && search}
+    </Column>
+  );
+};
+
+const useEmptyState = ({ by, q }) => {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const canOpen = useCanOpen();
+  if (q) return { icon: 'search-outline', hint: t('common.noResultsHint') };
+  return {
+    icon: 'people-outline',
+    title: t(`workforce.empty.${by}`),
+    hint: t('workforce.empty.hint'),
+    action: canOpen('Admin') && {
+      title: t(`workforce.add.${by}`),
+      onPress: () => open(FORMS[by]),
+    },
+  };
+};
+
+const PerformanceTab = ({ choices, table }) => {
+  const open = useOpen();
+  const { data, outdated, error, refetch } = useWorkforce(choices.scope);
+  const { by, q, sort, columns, wide } = table;
+  const rows = useMemo(
+    () => arrangeRows(data?.[`${by}s`] ?? [], { q, sort }),
+    [data, by, q, sort],
+  );
+
+  const renderRow = (row, index) =>
+    row === HEAD ? (
+      <TableHead {...{ columns, wide, sort }} onSort={table.setSort} />
+    ) : (
+      <TableRow
+        {...{ row, columns, wide, sort }}
+        last={index === rows.length}
+        onPress={() => open(PAGES[by], { ...choices.params, id: row.id })}
+      />
+    );
+
+  const header = (
+    <>
+      <ScopeBar choices={choices} offered={['teamId', ...TASK_FILTERS]} />
+      {data && (
+        <>
+          <View style={[styles.summary, wide && styles.sideBySide]}>
+            <Totals
+              figures={TOTALS}
+              summary={data}
+              scope={choices.scope}
+              style={wide && styles.totals}
+            />
+            <Trend trend={data.trend} style={wide && styles.trend} />
+          </View>
+          <TableControls table={table} />
+          <FewTasksFootnote rows={rows} columns={columns} />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <View aria-busy={outdated} style={[styles.fill, outdated && styles.faded]}>
+      <PagedList
+        list={{
+          items: rows.length > 0 ? [HEAD, ...rows] : [],
+          isLoading: !data,
+          error: !data && error,
+          refetch,
+        }}
+        header={header}
+        empty={useEmptyState(table)}
+        renderItem={renderRow}
+        getItemType={row => (row === HEAD ? 'head' : 'row')}
+        stickyHeaderIndices={rows.length > 0 ? STICKY : undefined}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={null}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  faded: { opacity: 0.55 },
+  summary: { gap: space.md },
+  sideBySide: { flexDirection: 'row' },
+  totals: { flex: 2 },
+  trend: { flex: 3 },
+  search: { width: 360 },
+});
+
+export default PerformanceTab;

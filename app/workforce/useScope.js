@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useDateRange } from '../components';
+
+const given = fields =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
+
+/**
+ * The range and filters of a page, starting from its route's params. `scope` is what
+ * the server takes, and `params` hands the same choices to the next page.
+ */
+const useScope = (params = {}) => {
+  const [usual] = useDateRange('last7');
+  const [range, setRange] = useState(() => {
+    const { from, to, preset = null } = params;
+    return from && to ? { from, to, preset } : usual;
+  });
+  const [filters, setFilters] = useState(() => {
+    const { teamId, zoneId, contractId, serviceType } = params;
+    return given({ teamId, zoneId, contractId, serviceType });
+  });
+  return {
+    range,
+    setRange,
+    filters,
+    setFilter: name => value =>
+      setFilters(current => given({ ...current, [name]: value })),
+    scope: { from: range.from, to: range.to, ...filters },
+    params: given({ ...range, ...filters }),
+  };
+};
+
+export default useScope;

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { FIGURES } from '../../domain/workforce';
+import { GROUP_FIGURES } from './figures';
+
+const WIDE_FROM = 960;
+const PHONE_COLUMNS = 5;
+
+/** What the table shows: whose rows, which columns, in what order, matching what. */
+const useTable = ({ narrow } = {}) => {
+  const wide = useWindowDimensions().width >= WIDE_FROM && !narrow;
+  const [by, setBy] = useState('worker');
+  const [q, setQ] = useState('');
+  const [sort, setSort] = useState('-tasksCompleted');
+  const [more, setMore] = useState(false);
+  const all = by === 'worker' ? FIGURES : GROUP_FIGURES;
+  const half = more ? all.slice(PHONE_COLUMNS) : all.slice(0, PHONE_COLUMNS);
+  return {
+    wide,
+    by,
+    setBy,
+    q,
+    setQ,
+    sort,
+    setSort,
+    more,
+    setMore,
+    columns: wide ? all : half,
+  };
+};
+
+export default useTable;
