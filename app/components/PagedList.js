@@ -15,7 +15,8 @@ const idOf = item => item.id;
 
 /**
  * An endless list over what `useList` returns, for a `Screen` with `scroll={false}`.
- * `renderItem` takes the item and its index; `empty` is the props of an `EmptyState`.
+ * `renderItem` takes the item, its index and FlashList's `target`;
+ * `empty` is the props of an `EmptyState`.
  */
 const PagedList = ({
   list,
@@ -55,7 +56,7 @@ const PagedList = ({
     <FlashList
       data={items}
       keyExtractor={idOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={({ item, index, target }) => renderItem(item, index, target)}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null
