@@ -67,7 +67,7 @@ const CrewCard = ({ worker, now, onPress, onGive }) => {
       <ListRow
         leading={<Avatar name={worker.name} size={44} />}
         title={worker.name}
-        subtitle={[worker.teamName, shift].filter(Boolean).join(' · ')}
+        subtitle={[shift, worker.teamName].filter(Boolean).join(' · ')}
         trailing={<CrewStatePill state={worker.state} />}
         onPress={onPress}
       />

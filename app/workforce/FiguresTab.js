@@ -4,15 +4,20 @@ import { FIGURES, MIN_SAMPLE } from '../../domain/workforce';
 import {
   Column,
   EmptyState,
+  Notice,
   Section,
   ServiceTypeTile,
   useFormat,
 } from '../components';
 import { space } from '../config/theme';
-import { GROUP_FIGURES, useFigureFormat } from './figures';
+import {
+  GROUP_FIGURES,
+  RIDER_FIGURES,
+  ridesAlong,
+  useFigureFormat,
+} from './figures';
 import MeterRow from './MeterRow';
 import Totals from './Totals';
-import Trend from './Trend';
 import useOpenTasks from './useOpenTasks';
 
 // A bar at the typical time reaches its middle, so one twice as slow fills it.
@@ -82,8 +87,14 @@ const BlockReasons = ({ rows, openTasks }) => {
   );
 };
 
+const figuresFor = totals => {
+  if (ridesAlong(totals)) return RIDER_FIGURES;
+  return totals.crewTasks ? FIGURES : GROUP_FIGURES;
+};
+
 /** A worker's or a team's totals, trend and breakdowns. `scope` names which. */
 const FiguresTab = ({ summary, scope, outdated }) => {
+  const { t } = useTranslation();
   const openTasks = useOpenTasks(scope, summary.name);
   return (
     <Column
@@ -92,12 +103,16 @@ const FiguresTab = ({ summary, scope, outdated }) => {
       style={outdated && styles.faded}
     >
       <Totals
-        figures={summary.totals.crewTasks ? FIGURES : GROUP_FIGURES}
+        withTrend
+        figures={figuresFor(summary.totals)}
         summary={summary}
         scope={scope}
       />
-      <Trend trend={summary.trend} />
-      <ServiceSplit rows={summary.byServiceType} openTasks={openTasks} />
+      {ridesAlong(summary.totals) ? (
+        <Notice message={t('workforce.ridesAlong')} />
+      ) : (
+        <ServiceSplit rows={summary.byServiceType} openTasks={openTasks} />
+      )}
       <BlockReasons rows={summary.blockReasons} openTasks={openTasks} />
     </Column>
   );

@@ -9,11 +9,10 @@ import {
   useFormat,
   useOpen,
 } from '../components';
+import { RIDER_FIGURES, ridesAlong } from './figures';
 import Totals from './Totals';
 
 const SHOWN = FIGURES.slice(0, 6);
-// For someone whose work is done on a teammate's phone.
-const SHOWN_FOR_CREW = ['crewTasks', 'missed', 'shiftS'];
 
 /** A worker's own week, in Profile. */
 const OwnFigures = () => {
@@ -36,11 +35,7 @@ const OwnFigures = () => {
       <Loaded compact count={1} query={query}>
         {summary => (
           <Totals
-            figures={
-              summary.totals.crewTasks > 0 && !summary.totals.tasksCompleted
-                ? SHOWN_FOR_CREW
-                : SHOWN
-            }
+            figures={ridesAlong(summary.totals) ? RIDER_FIGURES : SHOWN}
             summary={summary}
             scope={{ ...range, ...subject }}
           />

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { arrangeRows, FIGURES } from '../../domain/workforce';
@@ -6,6 +6,7 @@ import { useWorkforce } from '../../services/api/workforce';
 import {
   Chip,
   Column,
+  IconButton,
   PagedList,
   Row,
   SearchField,
@@ -16,7 +17,6 @@ import { space } from '../config/theme';
 import ScopeBar, { TASK_FILTERS } from './ScopeBar';
 import { FewTasksFootnote, TableHead, TableRow } from './tableRows';
 import Totals from './Totals';
-import Trend from './Trend';
 
 const HEAD = { id: 'head' };
 const STICKY = [0];
@@ -26,10 +26,17 @@ const FORMS = { worker: 'UserForm', team: 'TeamForm' };
 
 const TableControls = ({ table }) => {
   const { t } = useTranslation();
+  const [searching, setSearching] = useState(Boolean(table.q));
+  const toggleSearch = () => {
+    table.setQ('');
+    setSearching(!searching);
+  };
+  const other = table.more ? 'main' : 'more';
   const search = (
     <SearchField
       placeholder={t(`workforce.search.${table.by}`)}
       initialText={table.q}
+      autoFocus={!table.wide && !table.q}
       onSearch={table.setQ}
     />
   );
@@ -50,14 +57,23 @@ const TableControls = ({ table }) => {
         {table.wide ? (
           <View style={styles.search}>{search}</View>
         ) : (
-          <Chip
-            icon="swap-horizontal"
-            label={t(`workforce.columns.${table.more ? 'main' : 'more'}`)}
-            onPress={() => table.setMore(!table.more)}
-          />
+          <Row gap={0}>
+            <IconButton
+              icon={searching ? 'close' : 'search-outline'}
+              color="muted"
+              label={t(searching ? 'common.clearSearch' : 'common.search')}
+              onPress={toggleSearch}
+            />
+            <Chip
+              icon="swap-horizontal"
+              label={t(`workforce.columns.${other}`)}
+              accessibilityLabel={t(`workforce.showColumns.${other}`)}
+              onPress={() => table.setMore(!table.more)}
+            />
+          </Row>
         )}
       </Row>
-      {!table.wide && search}
+      {!table.wide && searching && search}
     </Column>
   );
 };
@@ -87,9 +103,15 @@ const PerformanceTab = ({ choices, table }) => {
     [data, by, q, sort],
   );
 
-  const renderRow = (row, index) =>
+  const renderRow = (row, index, target) =>
     row === HEAD ? (
-      <TableHead {...{ columns, wide, sort }} onSort={table.setSort} />
+      <View style={target === 'StickyHeader' && styles.gutter}>
+        <TableHead
+          {...{ columns, wide, sort }}
+          stuck={target === 'StickyHeader'}
+          onSort={table.setSort}
+        />
+      </View>
     ) : (
       <TableRow
         {...{ row, columns, wide, sort }}
@@ -103,17 +125,14 @@ const PerformanceTab = ({ choices, table }) => {
       <ScopeBar choices={choices} offered={['teamId', ...TASK_FILTERS]} />
       {data && (
         <>
-          <View style={[styles.summary, wide && styles.sideBySide]}>
-            <Totals
-              figures={TOTALS}
-              summary={data}
-              scope={choices.scope}
-              style={wide && styles.totals}
-            />
-            <Trend trend={data.trend} style={wide && styles.trend} />
-          </View>
+          <Totals
+            figures={TOTALS}
+            summary={data}
+            scope={choices.scope}
+            withTrend
+            wide={wide}
+          />
           <TableControls table={table} />
-          <FewTasksFootnote rows={rows} columns={columns} />
         </>
       )}
     </>
@@ -135,6 +154,7 @@ const PerformanceTab = ({ choices, table }) => {
         stickyHeaderIndices={rows.length > 0 ? STICKY : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={null}
+        ListFooterComponent={<FewTasksFootnote rows={rows} columns={columns} />}
       />
     </View>
   );
@@ -142,11 +162,8 @@ const PerformanceTab = ({ choices, table }) => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  gutter: { paddingHorizontal: space.gutter },
   faded: { opacity: 0.55 },
-  summary: { gap: space.md },
-  sideBySide: { flexDirection: 'row' },
-  totals: { flex: 2 },
-  trend: { flex: 3 },
   search: { width: 360 },
 });
 

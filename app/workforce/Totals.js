@@ -7,6 +7,7 @@ import { Card, Icon, Row, Tap, Text, useFormat } from '../components';
 import { space, themedStyles } from '../config/theme';
 import { FIGURE_LOOK, useFigureFormat } from './figures';
 import FigureSheet from './FigureSheet';
+import Trend from './Trend';
 
 const ARROWS = { '-1': 'arrow-down', 1: 'arrow-up' };
 const VERDICTS = { '-1': 'danger', 1: 'success' };
@@ -48,9 +49,12 @@ const Total = ({ figure, summary, onPress }) => {
       onPress={onPress}
       style={styles.total}
     >
-      <Text variant="caption" color="muted" numberOfLines={1}>
-        {t(`workforce.figure.${figure}.short`)}
-      </Text>
+      <Row gap={2}>
+        <Text variant="caption" color="muted" style={styles.name}>
+          {t(`workforce.figure.${figure}.short`)}
+        </Text>
+        <Icon name="chevron-forward" size={12} color="outline" />
+      </Row>
       <Text variant={value.length > ROOMY_CHARACTERS ? 'title' : 'figure'}>
         {value}
       </Text>
@@ -66,28 +70,40 @@ const Total = ({ figure, summary, onPress }) => {
   );
 };
 
-/** A grid of totals, three across. Each opens its explanation and its tasks. */
-const Totals = ({ figures, summary, scope, style }) => {
+/** A grid of totals, three across, and their trend. Each opens its explanation and its tasks. */
+const Totals = ({ figures, summary, scope, withTrend, wide }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const [explained, setExplained] = useState(null);
   const { from, to } = summary.previous;
   return (
-    <Card flush style={style}>
-      <View style={styles.grid}>
-        {figures.map(figure => (
-          <Total
-            key={figure}
-            figure={figure}
-            summary={summary}
-            onPress={() => setExplained(figure)}
-          />
-        ))}
+    <Card flush style={wide && styles.sideBySide}>
+      <View style={wide && styles.half}>
+        <View style={styles.grid}>
+          {figures.map(figure => (
+            <Total
+              key={figure}
+              figure={figure}
+              summary={summary}
+              onPress={() => setExplained(figure)}
+            />
+          ))}
+        </View>
+        <Text variant="caption" color="muted" style={styles.footnote}>
+          {t(
+            `workforce.compared.${summary.to < format.today() ? 'whole' : 'soFar'}`,
+            { range: format.range(from, to) },
+          )}
+        </Text>
       </View>
-      <Text variant="caption" color="muted" style={styles.footnote}>
-        {t('workforce.comparedWith', { range: format.range(from, to) })}
-      </Text>
+      {withTrend && (
+        <Trend
+          trend={summary.trend}
+          height={wide ? 160 : 124}
+          style={[styles.trend, wide && styles.half]}
+        />
+      )}
       {explained && (
         <FigureSheet
           figure={explained}
@@ -112,7 +128,11 @@ const useStyles = themedStyles(({ colors }) => ({
     borderEndWidth: 1,
     borderColor: colors.border,
   },
-  footnote: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  footnote: { paddingHorizontal: space.md, paddingVertical: 6 },
+  sideBySide: { flexDirection: 'row' },
+  name: { flex: 1 },
+  half: { flex: 1 },
+  trend: { paddingHorizontal: space.md, paddingBottom: space.md },
 }));
 
 export default Totals;

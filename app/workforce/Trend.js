@@ -1,26 +1,27 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { trendBars } from '../../domain/workforceTrend';
-import { BarChart, Card, Text, useFormat } from '../components';
+import { BarChart, Text, useFormat } from '../components';
 
 const TONES = { onTime: 'brand', late: 'warning', missed: 'danger' };
 
 /** Tasks on time, late and missed, day by day. One day alone is no trend. */
-const Trend = ({ trend, style }) => {
+const Trend = ({ trend, height, style }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { weekly, bars } = trendBars(trend);
   const title = t(`workforce.trend.${weekly ? 'weekly' : 'daily'}`);
   const hasTasks = bars.some(bar => bar.onTime + bar.late + bar.missed > 0);
   if (bars.length < 2 || !hasTasks) return null;
-  const labelOf = bars.length > 7 ? format.shortDate : format.weekday;
+  // The axis runs left to right in Arabic too, where a month's name would reorder.
+  const numeric = day => `${Number(day.slice(8))}/${Number(day.slice(5, 7))}`;
+  const labelOf = bars.length > 7 ? numeric : format.weekday;
   return (
-    <Card style={style}>
-      <Text variant="label" role="heading" aria-level={2}>
-        {title}
-      </Text>
+    <View style={style}>
+      {weekly && <Text variant="label">{title}</Text>}
       <BarChart
         mode="stacked"
-        height={140}
+        height={height}
         barRadius={bars.length > 14 ? 1 : 3}
         label={title}
         data={bars.map(bar => ({ ...bar, day: labelOf(bar.day) }))}
@@ -31,7 +32,7 @@ const Trend = ({ trend, style }) => {
           label: t(`workforce.trend.${key}`),
         }))}
       />
-    </Card>
+    </View>
   );
 };
 

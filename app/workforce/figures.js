@@ -41,6 +41,12 @@ export const FIGURE_LOOK = {
 
 export const GROUP_FIGURES = FIGURES.filter(figure => figure !== 'crewTasks');
 
+/** Whether a worker's tasks were all marked done on a teammate's phone. */
+export const ridesAlong = row =>
+  row.crewTasks > 0 && row.tasksCompleted === 0 && row.activeS === 0;
+
+export const RIDER_FIGURES = ['crewTasks', 'missed', 'shiftS'];
+
 const LONGEST_IN_MINUTES_S = 100 * 60;
 
 /** Formatters short enough for a table's cell, and `figure(name, row)` to pick one. */

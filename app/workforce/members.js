@@ -93,7 +93,7 @@ export const MemberTable = ({ members, params }) => {
       bare
       title={t('workforce.tab.members')}
       action={{
-        title: t(`workforce.columns.${more ? 'main' : 'more'}`),
+        title: t(`workforce.showColumns.${more ? 'main' : 'more'}`),
         onPress: () => setMore(!more),
       }}
     >

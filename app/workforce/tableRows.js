@@ -53,11 +53,11 @@ const Heading = ({ column, title, sort, onSort, style }) => {
   );
 };
 
-export const TableHead = ({ columns, wide, ...sorting }) => {
+export const TableHead = ({ columns, wide, stuck, ...sorting }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.frame, styles.head]}>
+    <View style={[styles.frame, styles.head, !stuck && styles.first]}>
       {wide && (
         <Heading
           column="name"
@@ -79,7 +79,7 @@ export const TableHead = ({ columns, wide, ...sorting }) => {
   );
 };
 
-const Who = ({ row, style }) => {
+const Who = ({ row, withCrew, style }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isTeam = !row.role;
@@ -102,6 +102,13 @@ const Who = ({ row, style }) => {
       >
         {isStaff ? t(`messages.role.${row.role}`) : row.teamName}
       </Text>
+      {withCrew && row.crewTasks > row.tasksCompleted && (
+        <Pill
+          tone="brand"
+          icon="people-outline"
+          label={t('workforce.crewTasks', { count: row.crewTasks })}
+        />
+      )}
       {row.active === false && <Pill label={t('workforce.disabled')} />}
     </Row>
   );
@@ -139,7 +146,7 @@ export const TableRow = ({ row, columns, sort, wide, last, onPress }) => {
       onPress={onPress}
       style={[styles.frame, styles.row, last && styles.last]}
     >
-      {!wide && <Who row={row} />}
+      {!wide && <Who row={row} withCrew={!columns.includes('crewTasks')} />}
       <Row gap={0}>
         {wide && <Who row={row} style={styles.nameColumn} />}
         {figures}
@@ -150,9 +157,10 @@ export const TableRow = ({ row, columns, sort, wide, last, onPress }) => {
 
 export const FewTasksFootnote = ({ rows, columns }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     rows.some(row => columns.some(column => hasFewTasks(row, column))) && (
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" style={styles.footnote}>
         {t('workforce.fewTasksFootnote')}
       </Text>
     )
@@ -167,9 +175,11 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   },
   head: {
     flexDirection: 'row',
+    backgroundColor: tones.neutral.tint,
+  },
+  first: {
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
-    backgroundColor: tones.neutral.tint,
   },
   heading: {
     minHeight: size.target + space.xs,
@@ -193,5 +203,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   nameHeading: { justifyContent: 'flex-start', paddingHorizontal: space.sm },
   column: { flex: 1 },
   shrink: { flexShrink: 1 },
+  footnote: { padding: space.sm },
   team: { flex: 1 },
 }));
