@@ -1,12 +1,35 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { polygonContains } from '../../domain/geometry';
+import { zoneAt } from '../../domain/zoneShapes';
 import zones from '../../services/api/zones';
-import { NumberField, PickerField, Row } from '../components';
+import { Notice, NumberField, PickerField, Row } from '../components';
+import PointPicker from './PointPicker';
+import { isPoint } from './shapes';
+
+const EDITED = { shouldDirty: true };
 
 /** The zone and position of a container or facility: the form's `zoneId`, `lat` and `lng`. */
-const LocationField = ({ control }) => {
+const LocationField = ({ control, setValue }) => {
   const { t } = useTranslation();
+  const { items } = zones.useAll();
+  const [zoneId, lat, lng] = useWatch({
+    control,
+    name: ['zoneId', 'lat', 'lng'],
+  });
+  const zone = items.find(({ id }) => id === zoneId);
+  const isOutside = point => !polygonContains(zone.polygon, point);
+
+  const place = point => {
+    setValue('lat', point.lat, EDITED);
+    setValue('lng', point.lng, EDITED);
+    const found = (!zone || isOutside(point)) && zoneAt(items, point);
+    if (found) setValue('zoneId', found.id, EDITED);
+  };
+
   return (
     <>
+      <PointPicker value={{ lat, lng }} zone={zone} onChange={place} />
       <PickerField
         control={control}
         name="zoneId"
@@ -30,6 +53,12 @@ const LocationField = ({ control }) => {
           label={t('records.longitude')}
         />
       </Row>
+      {zone && isPoint({ lat, lng }) && isOutside({ lat, lng }) && (
+        <Notice
+          tone="warning"
+          message={t('map.outsideZone', { zone: zone.name })}
+        />
+      )}
     </>
   );
 };

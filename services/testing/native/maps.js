@@ -8,6 +8,7 @@ export const mapCommands = {
   animateCamera: jest.fn(),
   animateToRegion: jest.fn(),
   fitToCoordinates: jest.fn(),
+  setCamera: jest.fn(),
 };
 
 // Each keeps its props on a view, where a test can read them and fire their events.

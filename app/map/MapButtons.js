@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { currentLocation } from '../../services/device/location';
+import { Divider, IconButton, showToast } from '../components';
+import { radius, space, themedStyles } from '../config/theme';
+import { boundsOfPoints } from './shapes';
+
+/** Zoom and "my location", under any children, at the foot of a `MapFrame`. */
+const MapButtons = ({ view, bottom = 0, onLocated, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  const locate = async () => {
+    const here = await currentLocation();
+    if (!here) return showToast(t('map.noLocation'));
+    if (!view.surface.current) return;
+    view.fit(boundsOfPoints([here]), { maxZoom: 16 });
+    onLocated?.(here);
+  };
+
+  if (!view.camera) return null;
+  return (
+    <View style={[styles.column, { bottom: bottom + space.md }]}>
+      {children}
+      <IconButton
+        raised
+        icon="locate"
+        label={t('map.myLocation')}
+        onPress={locate}
+      />
+      <View style={styles.pair}>
+        <IconButton
+          icon="add"
+          label={t('map.zoomIn')}
+          onPress={() => view.zoomBy(1)}
+        />
+        <Divider />
+        <IconButton
+          icon="remove"
+          label={t('map.zoomOut')}
+          onPress={() => view.zoomBy(-1)}
+        />
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, shadow }) => ({
+  column: {
+    position: 'absolute',
+    end: space.md,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  pair: {
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadow,
+  },
+}));
+
+export default MapButtons;

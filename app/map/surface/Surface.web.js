@@ -1,0 +1,129 @@
+import { GridLayer, map as createMap, tileLayer } from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { MAX_ZOOM, MIN_ZOOM } from '../../../domain/viewport';
+import { useSession } from '../../../services/session';
+import { useTheme } from '../../config/theme';
+import { keepLines, keepMarkers, keepPolygons } from './leafletLayers.web';
+import './surface.css';
+
+const GESTURES = ['pointerdown', 'wheel', 'keydown'];
+const WORLD = [
+  [-85, -180],
+  [85, 180],
+];
+
+const openMap = (element, { initialCamera, gestures, events }) => {
+  const moves = gestures !== 'none';
+  const map = createMap(element, {
+    center: initialCamera,
+    zoom: initialCamera.zoom,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxBounds: WORLD,
+    zoomSnap: 0.25,
+    zoomControl: false,
+    attributionControl: false,
+    trackResize: false,
+    fadeAnimation: false,
+    boxZoom: false,
+    dragging: moves,
+    touchZoom: moves,
+    keyboard: moves,
+    doubleClickZoom: gestures === 'all',
+    scrollWheelZoom: gestures === 'all',
+  });
+
+  let byUser = false;
+  for (const name of GESTURES)
+    element.addEventListener(name, () => (byUser = moves), { passive: true });
+  map.on('moveend', () =>
+    events.current.onCamera(
+      { ...map.getCenter(), zoom: map.getZoom() },
+      byUser,
+    ),
+  );
+  map.on('click', ({ latlng }) => events.current.onPress?.({ ...latlng }));
+
+  // Leaflet drops a move that is asked for during a zoom.
+  let zooming = false;
+  let waiting = null;
+  const moveTo = (camera, animate = false) => {
+    byUser = false;
+    if (zooming) waiting = camera;
+    else map.setView(camera, camera.zoom, { animate });
+  };
+  map.on('zoomanim', () => (zooming = true));
+  map.on('zoomend', () => {
+    const next = waiting;
+    zooming = false;
+    waiting = null;
+    if (next) queueMicrotask(() => moveTo(next, true));
+  });
+
+  return {
+    map,
+    moveTo,
+    showMarkers: keepMarkers(map, events),
+    showPolygons: keepPolygons(map),
+    showLines: keepLines(map),
+    close: () => {
+      // Otherwise the end of a zoom under way would reach a map that is gone.
+      map._animatingZoom = false;
+      map.remove();
+    },
+  };
+};
+
+/** The browser's twin of `Surface.js`, which documents the props. */
+const Surface = ({ ref, label, size, markers, polygons, lines, ...setUp }) => {
+  const { dark, colors, tones } = useTheme();
+  const tileUrl = useSession().settings?.mapTileUrl;
+  const element = useRef(null);
+  const opened = useRef(null);
+  const firstSetUp = useRef(setUp);
+
+  useLayoutEffect(() => {
+    opened.current = openMap(element.current, firstSetUp.current);
+    return opened.current.close;
+  }, []);
+  useImperativeHandle(ref, () => opened.current, []);
+
+  useLayoutEffect(() => {
+    const ground = tileUrl
+      ? tileLayer(tileUrl, {
+          maxZoom: MAX_ZOOM,
+          className: dark ? 'map-night' : '',
+          // Tile servers ask who is calling, and the page's own policy names nobody.
+          referrerPolicy: 'origin',
+        })
+      : new GridLayer({ className: 'map-grid' });
+    ground.addTo(opened.current.map);
+    return () => ground.remove();
+  }, [tileUrl, dark]);
+
+  useLayoutEffect(() => {
+    opened.current.map.invalidateSize();
+  }, [size]);
+  useLayoutEffect(() => opened.current.showPolygons(polygons), [polygons]);
+  useLayoutEffect(() => opened.current.showLines(lines), [lines]);
+  useLayoutEffect(() => opened.current.showMarkers(markers), [markers]);
+
+  return (
+    <div
+      ref={element}
+      role="group"
+      aria-label={label}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        zIndex: 0,
+        background: dark ? colors.page : tones.neutral.tint,
+        '--map-grid': dark ? colors.border : colors.outline,
+        '--map-focus': colors.brand,
+      }}
+    />
+  );
+};
+
+export default Surface;

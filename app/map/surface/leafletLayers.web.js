@@ -1,0 +1,188 @@
+import { Icon, marker as createMarker, polygon, polyline } from 'leaflet';
+
+const SVG = 'http://www.w3.org/2000/svg';
+const HALF_TARGET = 22;
+// Leaflet stacks markers by their height on screen; a layer outweighs any height.
+const LAYER_STEP = 10_000;
+const GLIDE = { duration: 900, easing: 'ease-out' };
+
+const svgNode = (name, attributes) => {
+  const node = document.createElementNS(SVG, name);
+  for (const [key, value] of Object.entries(attributes))
+    if (value !== undefined) node.setAttribute(key, value);
+  return node;
+};
+
+const pathNode = ({ d, fill = 'none', stroke, width, opacity, turn }) =>
+  svgNode('path', {
+    d,
+    fill,
+    stroke,
+    opacity,
+    'stroke-width': width,
+    'stroke-linejoin': 'round',
+    transform: turn && `rotate(${turn})`,
+  });
+
+const textNode = ({ text, x, y, size, font, color, halo }) => {
+  const node = svgNode('text', {
+    x,
+    y,
+    fill: color,
+    stroke: halo,
+    'stroke-width': halo && 4,
+    'stroke-linejoin': halo && 'round',
+    'paint-order': halo && 'stroke',
+    'font-size': size,
+    'font-family': font,
+    'text-anchor': 'middle',
+    'dominant-baseline': 'central',
+    'unicode-bidi': 'plaintext',
+  });
+  node.textContent = text;
+  return node;
+};
+
+const drawings = new WeakMap();
+
+const drawFace = face => {
+  if (!drawings.has(face)) {
+    const side = 2 * HALF_TARGET;
+    const svg = svgNode('svg', {
+      width: side,
+      height: side,
+      viewBox: `${-HALF_TARGET} ${-HALF_TARGET - face.lift} ${side} ${side}`,
+      'aria-hidden': true,
+    });
+    svg.append(...face.paths.map(pathNode), ...face.texts.map(textNode));
+    drawings.set(face, svg);
+  }
+  return drawings.get(face).cloneNode(true);
+};
+
+const ElementIcon = Icon.extend({
+  createIcon() {
+    return this.options.element;
+  },
+  createShadow: () => null,
+});
+
+const dress = (element, { face, label }, before) => {
+  if (face !== before?.face) {
+    element.replaceChildren(drawFace(face));
+    element.style.margin = `${-HALF_TARGET - face.lift}px 0 0 ${-HALF_TARGET}px`;
+  }
+  if (label && label !== before?.label)
+    element.setAttribute('aria-label', label);
+};
+
+/** Gives a function that makes the map's layers match a list, touching only what differs. */
+const keepInStep = (map, create, update) => {
+  let shown = new Map();
+  return items => {
+    const next = new Map();
+    for (const item of items) {
+      const held = shown.get(item.id);
+      if (held) update(held.layer, item, held.item);
+      next.set(item.id, {
+        item,
+        layer: held?.layer ?? create(item).addTo(map),
+      });
+    }
+    shown.forEach(({ layer }, id) => next.has(id) || layer.remove());
+    shown = next;
+  };
+};
+
+export const keepMarkers = (map, events) => {
+  const glides = new Set();
+  map.on('zoomstart viewreset', () => glides.forEach(glide => glide.finish()));
+  let draggedId = null;
+
+  const create = item => {
+    const { id, label, draggable } = item;
+    const element = document.createElement('div');
+    element.className = 'leaflet-marker-icon map-marker';
+    element.dataset.marker = id;
+    dress(element, item);
+    const marker = createMarker([item.lat, item.lng], {
+      icon: new ElementIcon({ element }),
+      interactive: Boolean(label),
+      keyboard: Boolean(label),
+      zIndexOffset: item.layer * LAYER_STEP,
+      autoPanOnFocus: false,
+      draggable,
+      autoPan: draggable,
+    });
+    marker.on('click keypress', () => events.current.onMarkerPress?.(id));
+    if (draggable) {
+      marker.on('drag dragend', ({ type }) => {
+        draggedId = type === 'drag' ? id : null;
+        events.current.onMarkerDrag(id, { ...marker.getLatLng() }, !draggedId);
+      });
+    }
+    return marker;
+  };
+
+  const update = (marker, item, before) => {
+    const element = marker.getElement();
+    dress(element, item, before);
+    if (item.layer !== before.layer)
+      marker.setZIndexOffset(item.layer * LAYER_STEP);
+    const moved = item.lat !== before.lat || item.lng !== before.lng;
+    if (!moved || item.id === draggedId) return;
+    const from = element.style.transform;
+    marker.setLatLng([item.lat, item.lng]);
+    if (!item.glides) return;
+    const glide = element.animate([{ transform: from, offset: 0 }], GLIDE);
+    glides.add(glide);
+    glide.onfinish = () => glides.delete(glide);
+  };
+
+  return keepInStep(map, create, update);
+};
+
+const keepPaths = (map, draw, shapeField, toLatLngs, styleOf) =>
+  keepInStep(
+    map,
+    item =>
+      draw(toLatLngs(item[shapeField]), {
+        ...styleOf(item),
+        interactive: false,
+      }),
+    (path, item, before) => {
+      if (item === before) return;
+      path.setStyle(styleOf(item));
+      if (item[shapeField] !== before[shapeField])
+        path.setLatLngs(toLatLngs(item[shapeField]));
+    },
+  );
+
+export const keepPolygons = map =>
+  keepPaths(
+    map,
+    polygon,
+    'rings',
+    rings => rings.map(ring => ring.map(([lng, lat]) => [lat, lng])),
+    ({ color, fillOpacity, width }) => ({
+      className: 'map-polygon',
+      color,
+      fillOpacity,
+      weight: width,
+    }),
+  );
+
+export const keepLines = map =>
+  keepPaths(
+    map,
+    polyline,
+    'points',
+    points => points.map(({ lat, lng }) => [lat, lng]),
+    ({ color, opacity = 1, width, dashed }) => ({
+      className: 'map-line',
+      color,
+      opacity,
+      weight: width,
+      dashArray: dashed ? '2 8' : null,
+    }),
+  );

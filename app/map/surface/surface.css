@@ -1,0 +1,24 @@
+/* With no tiles, dots show that the ground moves. */
+.map-grid .leaflet-tile {
+  background: radial-gradient(var(--map-grid) 1px, transparent 1.3px) 0 0 / 32px
+    32px;
+}
+.map-night {
+  filter: invert(1) hue-rotate(180deg) brightness(0.85) saturate(0.5);
+}
+.map-marker {
+  width: 44px;
+  height: 44px;
+  border-radius: 50%;
+}
+.map-marker:focus-visible {
+  outline: 3px solid var(--map-focus);
+}
+.map-marker svg {
+  position: absolute;
+  overflow: visible;
+  pointer-events: none;
+}
+.map-marker.leaflet-interactive text {
+  pointer-events: auto;
+}
