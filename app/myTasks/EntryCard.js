@@ -75,7 +75,7 @@ const Conflict = ({ entry }) => {
       message={t(`myTasks.outbox.why.${entry.state}`)}
       action={{
         title: t('myTasks.outbox.seen'),
-        onPress: () => run(() => dispatch(markSeen(entry))),
+        onPress: () => run(() => dispatch(markSeen(entry.taskId))),
       }}
     />
   );

@@ -26,7 +26,7 @@ const Stops = ({ task, ticks }) => {
   const tickable = stop => ({
     role: 'checkbox',
     'aria-checked': Boolean(stop.doneAt),
-    label: t('myTasks.stops.label', stop),
+    label: t('myTasks.stops.label', { order: stop.order, code: stop.code }),
     onPress: () => run(() => dispatch(tickStop(task, stop, !stop.doneAt))),
   });
 

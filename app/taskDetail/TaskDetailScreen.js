@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../domain/taskMoves';
 import { useTask, useTimeline } from '../../services/outbox';
 import { useSession } from '../../services/session';
-import { EmptyState, Loaded, Screen } from '../components';
+import { EmptyState, Loaded, Screen, useOpen } from '../components';
 import BlockedSheet from '../myTasks/BlockedSheet';
 import StepButtons from '../myTasks/StepButtons';
 import useSteps from '../myTasks/useSteps';
@@ -17,6 +17,7 @@ const TaskDetailScreen = ({ route, navigation }) => {
   const isWorker = useSession().user?.role === 'worker';
   const query = useTask(route.params.id);
   const timeline = useTimeline(route.params.id);
+  const open = useOpen();
   const steps = useSteps();
   const scroller = useRef(null);
   const task = query.record;
@@ -40,6 +41,13 @@ const TaskDetailScreen = ({ route, navigation }) => {
     <Screen
       title={t('myTasks.detail.title')}
       subtitle={task?.reference}
+      actions={[
+        task?.needsAttention && {
+          icon: 'file-tray-full-outline',
+          label: t('myTasks.outbox.title'),
+          onPress: () => open('Outbox'),
+        },
+      ]}
       scrollRef={scroller}
       onRefresh={() => Promise.all([query.refetch(), timeline.refetch()])}
       footer={footer}
@@ -58,7 +66,7 @@ const TaskDetailScreen = ({ route, navigation }) => {
         <Loaded query={query}>
           {() => (
             <>
-              <Facts task={task} isWorker={isWorker} />
+              <Facts task={task} />
               {task.stops.length > 0 && (
                 <Stops task={task} ticks={isWorker && isOpen(task.status)} />
               )}

@@ -15,11 +15,11 @@ import { radius, space, themedStyles } from '../config/theme';
 import { ENTRY_STATE_LOOK, lookOf, nameAction } from '../myTasks/entryLooks';
 import Thumbnail from './Thumbnail';
 
-const statesOf = ({ unsent, refusal, conflict, applied }) =>
+const statesOf = ({ kind, unsent, refusal, conflict, applied }) =>
   [
     unsent && 'waiting',
     refusal && 'refused',
-    conflict && 'conflict',
+    conflict && kind === 'move' && 'conflict',
     applied === false && 'notApplied',
   ].filter(Boolean);
 

@@ -7,7 +7,8 @@ import { signedOut } from '../session/sessionSlice';
  * - `kind`: move, note, photo, stop, shiftStart, shiftEnd or position.
  * - `body`: what the server gets, besides `id` and `sentAt`.
  * - `state`: waiting, then sent, conflict, notApplied or refused (with its `error`).
- * An answered entry stays a while, with `answeredAt` and the task `version` it made.
+ * An answered entry stays a while, with `answeredAt` and the task `version` it made;
+ * one that came too late has the status that the task was `closedAs`.
  *
  * A draft is what a task's composer holds: `{note, photoIds, picking}`.
  */

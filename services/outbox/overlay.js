@@ -30,8 +30,9 @@ export const layOver = (task, entries) => {
   if (!entries) return task;
   const shown = { ...task };
   for (const entry of entries) {
-    if (isOpen(shown.status) && isAhead(entry, task))
-      Object.assign(shown, EFFECTS[entry.kind]?.(shown, entry.body));
+    if (!isOpen(shown.status) || !isAhead(entry, task)) continue;
+    if (entry.closedAs) shown.status = entry.closedAs;
+    else Object.assign(shown, EFFECTS[entry.kind]?.(shown, entry.body));
   }
   return {
     ...shown,

@@ -51,9 +51,11 @@ export const isRefusal = ({ status, code }) =>
   code !== 'account_disabled';
 
 /** What an entry learns from the reply that accepted it. */
-export const outcomeOf = (entry, { event }) => {
+export const outcomeOf = (entry, { event, task }) => {
   if (!event) return { state: 'sent' };
-  if (!event.applied) return { state: 'notApplied' };
+  const { version } = event;
+  if (!event.applied)
+    return { state: 'notApplied', version, closedAs: task.status };
   const conflict = event.conflict && entry.kind === 'move';
-  return { state: conflict ? 'conflict' : 'sent', version: event.version };
+  return { state: conflict ? 'conflict' : 'sent', version };
 };

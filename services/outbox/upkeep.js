@@ -36,6 +36,15 @@ export const discardEntry = entry => async dispatch => {
   if (entry.kind === 'photo') await discardPhoto(entry.id);
 };
 
-/** Thunk: notes that the worker has read of a conflict. */
-export const markSeen = entry =>
-  commit(() => ({ entries: byId([{ ...entry, seen: true }]) }));
+/** Thunk: notes that the worker has read of a task's conflicts. */
+export const markSeen = taskId =>
+  commit(state => ({
+    entries: byId(
+      selectActions(state)
+        .filter(
+          entry =>
+            entry.taskId === taskId && needsAttention(entry) && !entry.error,
+        )
+        .map(entry => ({ ...entry, seen: true })),
+    ),
+  }));
