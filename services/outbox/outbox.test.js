@@ -129,7 +129,7 @@ test('5,000 tasks, 5,000 containers and 300 queued actions survive a restart', a
       '${city.worker.user.id}', current_date, app_now(), 'assigned' from generate_series(1, 5000) n`);
   let app = await launchWorker({ as: city.worker });
   // Workers do not list containers, so a supervisor's worth is put in their cache.
-  const items = Array.from({ length: 5000 }, (_, id) => ({ id, ...zone }));
+  const items = Array.from({ length: 5000 }, (_, id) => ({ ...zone, id }));
   const everything = { filters: {} };
   network.intercept(/GET \/containers/, () => Response.json({ items }));
   await app.dispatch(containers.endpoints.all.initiate(everything));

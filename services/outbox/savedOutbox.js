@@ -37,7 +37,8 @@ export const openSavedOutbox = (store, userId) => {
     for (const [key, text] of Object.entries(await storage.getMany(keys))) {
       const [part, id] = key.slice(prefix.length).split(':');
       const value = readValue(text);
-      if (value) saved[part][id] = value;
+      // A fix that was awaited when the app stopped will never come.
+      if (value) saved[part][id] = { ...value, locating: undefined };
     }
     show(outboxLoaded(saved));
   };

@@ -24,7 +24,7 @@ const startLane = (store, saved, pick, signal) => {
   const isSetAside = ({ id }) =>
     serverFaults.get(id) >= FAULTS_BEFORE_SETTING_ASIDE;
 
-  // An entry waits for its coordinates, but not for a fix that a restart has lost.
+  // An entry waits for its coordinates, but not for ever: the tab that sought them may have closed.
   const awaitsFix = ({ id, locating, body }) => {
     if (!locating) return false;
     if (!locatingSince.has(id)) locatingSince.set(id, Date.now());
