@@ -95,8 +95,15 @@ export const phoneFetch = async (url, init = {}) => {
 
   const controller = new AbortController();
   init.signal?.addEventListener('abort', () => controller.abort());
+  // Node's fetch may never finish reading a compressed reply that was aborted.
+  const headers = { ...init.headers, 'Accept-Encoding': 'identity' };
   const forward = changes =>
-    directFetch(url, { ...init, ...changes, signal: controller.signal });
+    directFetch(url, {
+      ...init,
+      headers,
+      ...changes,
+      signal: controller.signal,
+    });
   const rule = rules.find(
     ({ pattern, times }) => times > 0 && pattern.test(line),
   );

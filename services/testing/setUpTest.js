@@ -56,3 +56,7 @@ afterEach(async () => {
   network.reset();
   AppState.currentState = 'active';
 });
+
+// RTK Query reports closed subscriptions half a second later, which must not
+// outlive the test file's environment.
+afterAll(() => new Promise(resolve => setTimeout(resolve, 600)));
