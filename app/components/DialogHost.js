@@ -24,6 +24,7 @@ const Dialog = ({
   title,
   message,
   danger,
+  look = danger ? 'danger' : kind,
   confirmLabel,
   cancelLabel,
   answer,
@@ -45,7 +46,7 @@ const Dialog = ({
           contentContainerStyle={styles.content}
         >
           <View style={styles.mark}>
-            <IconTile round size={64} {...LOOKS[danger ? 'danger' : kind]} />
+            <IconTile round size={64} {...LOOKS[look]} />
           </View>
           <Text variant="title" role="heading" align="center">
             {heading}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isValidElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../services/session';
@@ -36,10 +37,17 @@ const Titles = ({ title, subtitle, onNavy }) => (
   </Column>
 );
 
+/** Each action is the props of an `IconButton`, or a keyed element of its own. */
 const Actions = ({ actions = [], color }) =>
   actions
     .filter(Boolean)
-    .map(action => <IconButton key={action.label} color={color} {...action} />);
+    .map(action =>
+      isValidElement(action) ? (
+        action
+      ) : (
+        <IconButton key={action.label} color={color} {...action} />
+      ),
+    );
 
 /** The navy header of a tab: logo, title, bell and avatar. */
 export const BrandHeader = ({ title, subtitle, actions }) => {

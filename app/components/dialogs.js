@@ -28,7 +28,10 @@ const present = content =>
     dialogStore.update(({ dialogs }) => ({ dialogs: [...dialogs, dialog] }));
   });
 
-/** Takes `{title, message?, confirmLabel?, cancelLabel?, danger?}`; resolves to a boolean. */
+/**
+ * Takes `{title, message?, confirmLabel?, cancelLabel?, danger?}`; resolves to a boolean.
+ * `look: 'success'` suits good news that offers a next step.
+ */
 export const askToConfirm = question =>
   present({ ...question, kind: 'question' });
 
