@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { givenRows, lookUp } from '../db/fragments.js';
+import { neighbouringIds } from '../db/ids.js';
 import { keysetPage } from '../http/paging.js';
 import { out } from '../http/wire.js';
 import { taskChanged } from './access.js';
@@ -67,7 +67,8 @@ const present = (tx, event) => ({
  */
 export const recordEvents = async (tx, entries) => {
   if (entries.length === 0) return;
-  const events = entries.map(({ task, ...fields }) => {
+  const ids = neighbouringIds(entries.length);
+  const events = entries.map(({ task, ...fields }, index) => {
     taskChanged(tx, task);
     return {
       taskId: task.id,
@@ -81,7 +82,7 @@ export const recordEvents = async (tx, entries) => {
       conflict: false,
       applied: true,
       ...fields,
-      id: fields.id ?? randomUUID(),
+      id: fields.id ?? ids[index],
     };
   });
   const columns =
