@@ -8,24 +8,22 @@ import {
   contractInput,
   TARGET_TYPES,
 } from '../../domain/schemas/contracts';
-import beneficiaries from '../../services/api/beneficiaries';
 import contracts from '../../services/api/contracts';
 import {
   ChoiceField,
   FormFooter,
-  PickerField,
   Screen,
   Section,
   showToast,
   termOptions,
   useFormat,
-  useOpen,
   useRecordForm,
 } from '../components';
 import { CONTRACT_STATUS_LOOK } from '../config/looks';
+import AgreementFields from './AgreementFields';
 import { editedFields } from './edits';
 import LinkField from './LinkField';
-import { NumberAndValueFields, TermFields, withHalalas } from './TermFields';
+import { TermFields, withHalalas } from './TermFields';
 import useStatusMove from './useStatusMove';
 import WhenLoaded from './WhenLoaded';
 
@@ -46,7 +44,6 @@ const ContractForm = ({ contract, navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const format = useFormat();
-  const open = useOpen();
   const [opened] = useState(contract);
   const { confirm } = useStatusMove(contract);
 
@@ -80,27 +77,7 @@ const ContractForm = ({ contract, navigation }) => {
       subtitle={opened?.number}
       footer={<FormFooter form={form} />}
     >
-      <Section
-        title={t('contracts.agreement')}
-        action={{
-          title: t('beneficiaries.add'),
-          icon: 'add',
-          onPress: () => open('BeneficiaryForm'),
-        }}
-      >
-        <PickerField
-          control={control}
-          name="beneficiaryId"
-          label={t('contracts.field.beneficiaryName')}
-          icon="briefcase-outline"
-          resource={beneficiaries}
-          rowOf={({ type }) => ({
-            subtitle: t(`messages.beneficiaryType.${type}`),
-          })}
-          emptyHint={t('contracts.noBeneficiaryHint')}
-        />
-        <NumberAndValueFields control={control} />
-      </Section>
+      <AgreementFields form={form} />
       {status !== 'ended' && (
         <Section title={t('contracts.term')}>
           <TermFields form={form} />

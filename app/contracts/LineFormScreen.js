@@ -111,9 +111,6 @@ const LineForm = ({ contract, line, navigation }) => {
         </>
       }
     >
-      {opened && contract.status === 'active' && (
-        <Notice message={t('contracts.planChangeNote')} />
-      )}
       <Section title={t('contracts.line.service')}>
         <ChoiceField
           tiles
@@ -146,6 +143,9 @@ const LineForm = ({ contract, line, navigation }) => {
           options={termOptions(t, 'priority', PRIORITIES)}
         />
       </Section>
+      {opened && contract.status === 'active' && (
+        <Notice message={t('contracts.planChangeNote')} />
+      )}
     </Screen>
   );
 };

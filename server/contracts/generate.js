@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { lineDays } from '../../domain/schedule.js';
 import { givenRows } from '../db/fragments.js';
+import { neighbouringIds } from '../db/ids.js';
 import { Problem } from '../http/Problem.js';
 import { createTasks } from '../tasks/createTasks.js';
 import { distributeDrafts } from './distribute.js';
@@ -31,7 +32,9 @@ const recordSkips = async (tx, skips) => {
 };
 
 /** Stores generated tasks, and gives their number. */
-export const storeDrafts = async (tx, drafts) => {
+export const storeDrafts = async (tx, given) => {
+  const ids = neighbouringIds(given.length);
+  const drafts = given.map((draft, index) => ({ id: ids[index], ...draft }));
   if (!tx.org.autoDistribute) return (await createTasks(tx, drafts)).length;
   // A day at a time, so that each day's work is shared evenly.
   let created = 0;

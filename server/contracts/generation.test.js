@@ -178,6 +178,28 @@ test('runs at once over a long history make one task for each line', async () =>
   assert.deepEqual(await openDates(contract), [1, 1]);
 });
 
+test('a day of thousands of lines, shared among connections, is made once and whole', async () => {
+  for (const contract of await Promise.all([
+    make.contract(),
+    make.contract(),
+  ])) {
+    await organisation.transact(tx =>
+      tx.run(sql`
+      insert into service_lines (contract_id, service_type, target_type, target_id, frequency, window_start, window_end)
+      select ${contract.id}, 'cleaning', 'zone', ${contract.zoneIds[0]}, 'daily', '06:00', '14:00' from generate_series(1, 1300)`),
+    );
+  }
+  await runJobsOnBothNodes();
+  assert.deepEqual(
+    await organisation.transact(tx =>
+      tx.row(
+        sql`select count(*) as tasks, count(distinct service_line_id) as lines from tasks`,
+      ),
+    ),
+    { tasks: 2600, lines: 2600 },
+  );
+});
+
 test('a change of plan touches only unstarted tasks of later days', async () => {
   const [team, nextTeam] = await Promise.all([add.team(), add.team()]);
   const contract = await make.contract();

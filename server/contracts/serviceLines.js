@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../domain/schemas/contracts.js';
 import { PRIORITIES, SERVICE_TYPES } from '../../domain/vocabulary.js';
 import { columnRef, matchesSearch } from '../db/fragments.js';
+import { neighbouringIds } from '../db/ids.js';
 import { invalidField } from '../http/Problem.js';
 import { STAFF } from '../http/roles.js';
 import { out, queryFlag } from '../http/wire.js';
@@ -100,10 +100,7 @@ const removeLine = async (tx, id) => {
   else await serviceLines.remove(tx, id);
 };
 
-/** Lines made in one instant are listed by id, so their ids go up. */
-const idsInOrder = count =>
-  Array.from({ length: count }, () => randomUUID()).sort();
-
+// Lines made in one instant are listed by id, so rising ids keep their order.
 export const copyLines = async (tx, fromContractId, toContractId) => {
   const originals = await tx.column(sql`
     select id from service_lines r where contract_id = ${fromContractId} and ${NOT_REMOVED} order by created_at, id`);
@@ -112,14 +109,14 @@ export const copyLines = async (tx, fromContractId, toContractId) => {
   await tx.run(sql`
     insert into service_lines (id, contract_id, ${columns})
     select copy, ${toContractId}, ${columns}
-    from unnest(${originals}::uuid[], ${idsInOrder(originals.length)}::uuid[]) pairs(id, copy)
+    from unnest(${originals}::uuid[], ${neighbouringIds(originals.length)}::uuid[]) pairs(id, copy)
       join service_lines using (id)`);
 };
 
 const addLines = async (tx, { targetIds, ...line }) => {
   await checkLinked(tx, line, targetIds, 'targetIds');
   await checkRoom(tx, line.contractId, targetIds.length, 'targetIds');
-  const ids = idsInOrder(targetIds.length);
+  const ids = neighbouringIds(targetIds.length);
   await tx.run(sql`
     insert into service_lines (${sql.join(Object.keys(line).map(columnRef))}, id, target_id)
     select ${sql.join(Object.values(line))}, unnest(${ids}::uuid[]), unnest(${targetIds}::uuid[])`);
