@@ -6,7 +6,7 @@ import { StartupError } from '../server/StartupError.js';
 const USAGE = `Usage: wasteops <command>
 
   serve                    Serve the API, the jobs and the browser app
-  demo                     Serve a made-up contractor from a throwaway folder
+  demo [--locale en|ar]    Serve a made-up contractor from a throwaway folder
   org create --name N --admin-email E [--time-zone Z] [--admin-name N] [--locale en|ar]
                            Add an organisation. The password comes from a prompt
                            or from WASTEOPS_ADMIN_PASSWORD
@@ -19,7 +19,7 @@ TLS_CERT, TLS_KEY, TRUST_PROXY, SMTP_URL, MAIL_FROM, MAP_TILE_URL, MAP_ATTRIBUTI
 
 const COMMANDS = {
   serve: { module: './serve.js' },
-  demo: { module: './demo.js' },
+  demo: { module: './demo.js', options: ['locale'] },
   'org create': {
     module: './orgCreate.js',
     options: ['name', 'admin-email', 'admin-name', 'time-zone', 'locale'],

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { createOrganisation } from '../accounts/organisations.js';
 import { readConfig } from '../config.js';
+import { movableClock } from '../movableClock.js';
 import { startServer } from '../startServer.js';
 import { apiClient, signIn } from './client.js';
 import { fixturesFor, PASSWORD, unique } from './fixtures.js';
@@ -32,24 +33,6 @@ export const createTestStore = async () => {
   return {
     env: { DATABASE_URL: url.href },
     remove: () => onCluster(`drop database ${name} with (force)`),
-  };
-};
-
-/** Follows real time until `set` stops it at an instant; `release` lets it go again. */
-const movableClock = () => {
-  let fixed;
-  const now = () => new Date(fixed ?? Date.now());
-  return {
-    now,
-    set: instant => {
-      fixed = new Date(instant).getTime();
-    },
-    advance: ms => {
-      fixed = now().getTime() + ms;
-    },
-    release: () => {
-      fixed = undefined;
-    },
   };
 };
 

@@ -1,0 +1,11 @@
+// Seeded, so that every demo tells the same story.
+let state = 20270106;
+
+export const random = () => {
+  state = (state * 48271) % 2147483647;
+  return state / 2147483647;
+};
+
+export const between = (low, high) => low + random() * (high - low);
+
+export const oneOf = list => list[Math.floor(random() * list.length)];
