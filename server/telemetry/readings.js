@@ -7,12 +7,17 @@ import { givenRows } from '../db/fragments.js';
 import { raiseFullAlerts } from './fullAlerts.js';
 import { timelinesOf, toMs } from './timelines.js';
 
+/** A container's columns as the state that the forecast works on. */
+export const FILL_STATE = sql`
+  fill_pct, fill_trend as trend, round(date_part('epoch', fill_at) * 1000) as at,
+  round(date_part('epoch', last_emptied_at) * 1000) as emptied_at`;
+
 /** Locks in the order of ids, so that overlapping batches cannot deadlock. */
 const lockContainers = async (tx, sensorIds) => {
   // Row-level security would not use the index for a join on lower() itself.
   const rows = await tx.rows(sql`
     with given as materialized (select sent, lower(sent) as sensor_key from unnest(${sensorIds}::text[]) sent)
-    select sent, c.id, c.code, c.fill_pct, c.fill_at, c.last_emptied_at, c.fill_trend
+    select sent, id, code, ${FILL_STATE}
     from given join containers c using (sensor_key)
     order by c.id for no key update of c`);
   // One sensor may have been spelt in two cases.
@@ -45,7 +50,11 @@ const storeHistory = (tx, timelines) => {
 const storeStates = (tx, moves) => {
   const rows = moves.map(({ container, state }) => ({
     id: container.id,
-    ...state,
+    fillPct: state.fillPct,
+    at: state.at,
+    emptiedAt: state.emptiedAt,
+    // Short numbers are quicker to write and read as text.
+    trend: state.trend?.map(sum => Math.round(sum * 1e5) / 1e5),
     fullAt: likelyFullAt(state, tx.org.fullThresholdPct),
   }));
   return tx.run(sql`
@@ -56,18 +65,10 @@ const storeStates = (tx, moves) => {
     where c.id = given.id`);
 };
 
-/** A container's row as the state that the forecast works on. */
-export const fillStateOf = row => ({
-  fillPct: row.fillPct,
-  at: toMs(row.fillAt),
-  emptiedAt: toMs(row.lastEmptiedAt),
-  trend: row.fillTrend,
-});
-
 /** For each container with a reading newer than its fill: those readings, and its state after them. */
 const movesOf = timelines =>
   [...timelines].flatMap(([container, timeline]) => {
-    let state = fillStateOf(container);
+    let state = container;
     const fills = [];
     for (const { fillPct, ms } of timeline) {
       if (state.at !== null && ms <= state.at) continue;

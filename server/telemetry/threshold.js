@@ -4,7 +4,7 @@ import { likelyFullAt } from '../../domain/fillForecast.js';
 import { resolveAlerts } from '../alerts/raise.js';
 import { givenRows } from '../db/fragments.js';
 import { raiseFullAlerts } from './fullAlerts.js';
-import { fillStateOf } from './readings.js';
+import { FILL_STATE } from './readings.js';
 import { toMs } from './timelines.js';
 
 /** Brings statuses, alerts and forecasts in line with a new threshold, without waiting for readings. */
@@ -12,10 +12,10 @@ export const applyNewThreshold = async (tx, previous) => {
   const thresholdPct = tx.org.fullThresholdPct;
   if (thresholdPct === previous.fullThresholdPct) return;
   const sensed = await tx.rows(sql`
-    select id, code, fill_pct, fill_at, fill_trend, full_at from containers
+    select id, code, full_at, ${FILL_STATE} from containers
     where fill_pct is not null order by id for no key update`);
   const affected = sensed.flatMap(row => {
-    const fullAt = likelyFullAt(fillStateOf(row), thresholdPct);
+    const fullAt = likelyFullAt(row, thresholdPct);
     const [wasFull, isFull] = [previous.fullThresholdPct, thresholdPct].map(
       limit => row.fillPct >= limit,
     );
