@@ -37,7 +37,7 @@ const loadPages = async (baseQuery, url, filters, count, list) => {
   return { data: { ...page, items: [...records.values()] } };
 };
 
-const injectEndpoints = (type, path) => {
+const injectEndpoints = (type, path, scope) => {
   const derived = derivedFrom(type);
   const names = ['list', 'all', 'one'].map(kind => endpointName(kind, type));
   const [list, all, one] = names;
@@ -63,7 +63,7 @@ const injectEndpoints = (type, path) => {
       }),
       [all]: build.query({
         queryFn: ({ filters }, context, options, baseQuery) =>
-          loadPages(baseQuery, path, filters, Infinity),
+          loadPages(baseQuery, path, { ...scope, ...filters }, Infinity),
         providesTags: (data, error, arg) => (isUnfiltered(arg) ? [] : derived),
         forceRefetch: ({ state, endpointState }) =>
           endpointState?.status === 'rejected' ||
@@ -97,9 +97,12 @@ const useQueryState = (endpoint, arg, options) => {
 
 const nothingMore = () => {};
 
-/** The hooks and thunks of one REST resource, cached and kept live by the feed. */
-export const defineResource = ({ type, path }) => {
-  const [list, all, one] = injectEndpoints(type, path);
+/**
+ * The hooks and thunks of one REST resource, cached and kept live by the feed.
+ * `scope` holds filters that `useAll` always sends, without making it a filtered list.
+ */
+export const defineResource = ({ type, path, scope }) => {
+  const [list, all, one] = injectEndpoints(type, path, scope);
   const urlOf = id => `${path}/${encodeURIComponent(id)}`;
 
   /** An endless list, a page at a time. */
