@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import routes from '../../services/api/routes';
+import {
+  askToConfirm,
+  Button,
+  Fact,
+  Loaded,
+  Screen,
+  Section,
+  useAction,
+} from '../components';
+import useFormat from '../i18n/useFormat';
+import { useOpen } from '../navigation/useOpen';
+import TourView from './TourView';
+
+const RouteDetailScreen = ({ navigation, route: { params } }) => {
+  const { t } = useTranslation();
+  const { dateTime } = useFormat();
+  const dispatch = useDispatch();
+  const open = useOpen();
+  const { run } = useAction();
+  const query = routes.useOne(params.id);
+  const route = query.record;
+
+  const remove = async () => {
+    const sure = await askToConfirm({
+      title: t('routes.deleteTitle', { name: route.name }),
+      message: t('routes.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (
+      sure &&
+      (await run(() => dispatch(routes.remove(route.id)), t('routes.deleted')))
+    )
+      navigation.goBack();
+  };
+
+  return (
+    <Screen
+      title={route?.name ?? t('routes.route')}
+      onRefresh={query.refetch}
+      actions={
+        route && [
+          {
+            icon: 'map-outline',
+            label: t('routes.showOnMap'),
+            onPress: () => open('Map', { routeId: route.id }),
+          },
+          {
+            icon: 'trash-outline',
+            label: t('common.delete'),
+            writes: true,
+            onPress: remove,
+          },
+        ]
+      }
+      footer={
+        route && (
+          <Button
+            writes
+            icon="people-outline"
+            title={t('routes.sendToTeam')}
+            onPress={() =>
+              open('TaskForm', { routeId: route.id, zoneId: route.zoneId })
+            }
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {() => (
+          <TourView tour={route}>
+            <Section>
+              <Fact
+                icon="shapes-outline"
+                label={t('routes.zone')}
+                value={route.zoneName}
+              />
+              <Fact
+                icon="bus-outline"
+                label={t('routes.vehicle')}
+                value={route.vehiclePlate}
+              />
+              <Fact
+                icon="calendar-outline"
+                label={t('routes.created')}
+                value={dateTime(route.createdAt)}
+              />
+            </Section>
+          </TourView>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default RouteDetailScreen;

@@ -1,0 +1,83 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { legDistancesM } from '../../domain/routeEstimate';
+import containers from '../../services/api/containers';
+import { Card, ListRow, MenuGroup, Text } from '../components';
+import { radius, themedStyles } from '../config/theme';
+import useFormat from '../i18n/useFormat';
+import SiteMap from '../map/SiteMap';
+import FillPill from './FillPill';
+import RouteFigures from './RouteFigures';
+
+const StopNumber = ({ order }) => (
+  <View style={useStyles().number}>
+    <Text variant="heading" tone="brand" align="center">
+      {order}
+    </Text>
+  </View>
+);
+
+/** A route's map and figures, then `children`, then its stops with their present fill. */
+const TourView = ({ tour, children }) => {
+  const { t } = useTranslation();
+  const { distance } = useFormat();
+  const { stops, depotLat: lat, depotLng: lng } = tour;
+  const depot = useMemo(() => ({ lat, lng }), [lat, lng]);
+  const legs = legDistancesM(depot, stops);
+  const { items } = containers.useAll();
+  const fills = useMemo(
+    () => new Map(items.map(each => [each.id, each.fillPct])),
+    [items],
+  );
+  const leg = index => t('routes.leg', { distance: distance(legs[index]) });
+
+  return (
+    <>
+      <Card>
+        <SiteMap stops={stops} depot={depot} />
+        <RouteFigures tour={tour} />
+      </Card>
+      {children}
+      <MenuGroup title={t('routes.stops')} hint={t('routes.estimateHint')}>
+        <ListRow
+          icon="home-outline"
+          tone="neutral"
+          title={t('routes.leaveDepot')}
+        />
+        {stops.map(({ containerId, order, code }, index) => (
+          <ListRow
+            key={containerId}
+            testID="route-stop"
+            leading={<StopNumber order={order} />}
+            title={code}
+            subtitle={leg(index)}
+            trailing={
+              fills.has(containerId) && (
+                <FillPill fillPct={fills.get(containerId)} />
+              )
+            }
+          />
+        ))}
+        <ListRow
+          icon="flag-outline"
+          tone="neutral"
+          title={t('routes.backAtDepot')}
+          subtitle={leg(stops.length)}
+        />
+      </MenuGroup>
+    </>
+  );
+};
+
+const useStyles = themedStyles(({ tones }) => ({
+  number: {
+    minWidth: 40,
+    minHeight: 40,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: tones.brand.tint,
+  },
+}));
+
+export default TourView;
