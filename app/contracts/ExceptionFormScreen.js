@@ -12,10 +12,8 @@ import contracts from '../../services/api/contracts';
 import scheduleExceptions from '../../services/api/scheduleExceptions';
 import {
   ChoiceField,
-  DateField,
   FormFooter,
   Notice,
-  Row,
   Screen,
   Section,
   showToast,
@@ -24,6 +22,7 @@ import {
   useFormat,
   useRecordForm,
 } from '../components';
+import DayRangeFields from './DayRangeFields';
 import { editedFields } from './edits';
 import { EXCEPTION_LOOK } from './exceptionWords';
 import useRemoval from './useRemoval';
@@ -100,20 +99,7 @@ const ExceptionForm = ({ contract, exception, season, navigation }) => {
           label={t('records.name')}
           placeholder={t('contracts.exception.example')}
         />
-        <Row align="flex-start">
-          <DateField
-            fill
-            control={control}
-            name="from"
-            label={t('contracts.firstDay')}
-          />
-          <DateField
-            fill
-            control={control}
-            name="to"
-            label={t('contracts.lastDay')}
-          />
-        </Row>
+        <DayRangeFields control={control} />
         {season.from && (
           <Text variant="caption" color="muted">
             {t('contracts.exception.sighting')}

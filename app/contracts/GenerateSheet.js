@@ -9,16 +9,15 @@ import {
   askToConfirm,
   Chip,
   ChipRow,
-  DateField,
   FormFooter,
   Notice,
-  Row,
   Sheet,
   showResult,
   useFormat,
   useOpen,
   useRecordForm,
 } from '../components';
+import DayRangeFields from './DayRangeFields';
 
 // Days ahead of today, first and last.
 const PRESETS = {
@@ -97,20 +96,7 @@ const GenerateSheet = ({ contract, onClose }) => {
           );
         })}
       </ChipRow>
-      <Row align="flex-start">
-        <DateField
-          fill
-          control={control}
-          name="from"
-          label={t('contracts.firstDay')}
-        />
-        <DateField
-          fill
-          control={control}
-          name="to"
-          label={t('contracts.lastDay')}
-        />
-      </Row>
+      <DayRangeFields control={control} />
       {from < today && (
         <Notice tone="warning" message={t('contracts.generate.pastWarning')} />
       )}

@@ -31,12 +31,12 @@ export const FOLLOWS_PLAN = sql`r.service_line_id is not null
   and not exists (select from task_events where task_id = r.id and to_status = 'in_progress')`;
 
 /** Locks a contract against other changes and the generator, and gives its plan. */
-export const lockPlan = async (tx, contractId) => {
+export const lockPlan = async (tx, contractId, lineIds) => {
   const [, plan] = await Promise.all([
     tx.run(
       sql`select from contracts where id = ${contractId} for no key update`,
     ),
-    loadPlan(tx, contractId),
+    loadPlan(tx, contractId, lineIds),
   ]);
   if (!plan) throw notFound();
   return plan;
@@ -84,7 +84,7 @@ export const replan = async (tx, before, after, orgBefore = tx.org) => {
   const [dropped, remade, edits, newTeams] = [[], [], [], new Map()];
   for (const task of await lockOpenTasks(
     tx,
-    sql`${later} and ${FOLLOWS_PLAN}`,
+    sql`${later} and r.service_line_id = any(${before.lines.map(line => line.id)}) and ${FOLLOWS_PLAN}`,
   )) {
     const wanted = draftAfter(task);
     const was = draftBefore(task) ?? task;
@@ -118,25 +118,36 @@ export const replan = async (tx, before, after, orgBefore = tx.org) => {
 /**
  * The one way in which a contract's plan changes; gives what `change(plan)` gives.
  * Days that the job missed are generated first, under the plan that they had.
+ * Naming the only stored lines that change, in `lineIds`, spares reading the others.
  */
-export const changePlan = async (tx, contractId, change) => {
-  const before = await lockPlan(tx, contractId);
+export const changePlan = async (tx, contractId, change, lineIds) => {
+  const before = await lockPlan(tx, contractId, lineIds);
   const yesterday = addDays(tx.today, -1);
   if (before.status === 'active' && before.nextDay <= yesterday)
-    await generate(tx, [before], before.nextDay, yesterday);
+    await generate(
+      tx,
+      [await loadPlan(tx, contractId)],
+      before.nextDay,
+      yesterday,
+    );
   await markGenerated(tx, [contractId], yesterday);
   const result = await change(before);
-  await replan(tx, before, await loadPlan(tx, contractId));
+  await replan(tx, before, await loadPlan(tx, contractId, lineIds));
   tx.changed('contract', contractId);
   return result;
 };
 
 /** `changePlan` for lines and exceptions, which an ended contract keeps as they were. */
-export const changeSchedule = async (tx, contractId, change) => {
+export const changeSchedule = async (tx, contractId, change, lineIds) => {
   if (!(await tx.run(sql`select from contracts where id = ${contractId}`)))
     throw invalidField('contractId', 'unknown_record');
-  return changePlan(tx, contractId, plan => {
-    if (plan.status === 'ended') throw new Problem(409, 'contract_ended');
-    return change(plan);
-  });
+  return changePlan(
+    tx,
+    contractId,
+    plan => {
+      if (plan.status === 'ended') throw new Problem(409, 'contract_ended');
+      return change(plan);
+    },
+    lineIds,
+  );
 };

@@ -49,7 +49,7 @@ export const refuseIllegalMove = (tx, from, to) => {
   });
 };
 
-const checkStatus = (tx, { status, startDate, endDate }, current) => {
+const refuseStatusOrTerm = (tx, { status, startDate, endDate }, current) => {
   if (!current) {
     if (!['draft', 'active'].includes(status))
       throw invalidField('status', 'draft_or_active');
@@ -164,7 +164,7 @@ export const contracts = defineResource({
   },
   order: { by: ['number', 'id'] },
   toRow: async (tx, values, current) => {
-    checkStatus(tx, values, current);
+    refuseStatusOrTerm(tx, values, current);
     if (current) await refuseUnlinkingTargets(tx, current.id, values);
     const { zoneIds, facilityIds, containerIds, routeIds, ...row } = values;
     return current ? row : { ...row, generatedThrough: addDays(tx.today, -1) };

@@ -13,15 +13,18 @@ export const lineDayKey = (serviceLineId, day) => `${serviceLineId} ${day}`;
 export const nextDayOf = tx =>
   sql`coalesce(r.generated_through + 1, ${tx.today}::date)`;
 
-/** Contracts with their `lines` and `exceptions`, as domain/schedule.js takes them. */
-export const loadPlans = async (tx, contractIds) => {
+/**
+ * Contracts with their `lines` and `exceptions`, as domain/schedule.js takes them.
+ * `lineIds` leaves out all other lines.
+ */
+export const loadPlans = async (tx, contractIds, lineIds) => {
   const [contracts, lines, exceptions] = await Promise.all([
     tx.rows(sql`
       select r.id, r.status, r.start_date, r.end_date, ${nextDayOf(tx)} as next_day
       from contracts r where r.id = any(${contractIds})`),
     tx.rows(sql`
       select ${LINE_COLUMNS} from service_lines r
-      where r.contract_id = any(${contractIds}) and ${NOT_REMOVED}`),
+      where ${lineIds ? sql`r.id = any(${lineIds})` : sql`r.contract_id = any(${contractIds})`} and ${NOT_REMOVED}`),
     tx.rows(sql`
       select * from schedule_exceptions where contract_id = any(${contractIds}) order by created_at, id`),
   ]);
@@ -33,8 +36,8 @@ export const loadPlans = async (tx, contractIds) => {
   return [...plans.values()];
 };
 
-export const loadPlan = async (tx, contractId) =>
-  (await loadPlans(tx, [contractId]))[0];
+export const loadPlan = async (tx, contractId, lineIds) =>
+  (await loadPlans(tx, [contractId], lineIds))[0];
 
 /** The keys of the line-days that have a task. One withdrawn by the plan does not count. */
 export const daysWithTasks = async (tx, contractIds, from, to) =>

@@ -18,10 +18,14 @@ export const schedulePartRoutes = (
   resource,
   { remove = resource.remove } = {},
 ) => {
+  const linesAmong = (...ids) => (part === 'line' ? ids : undefined);
   const changeStored = async (tx, id, change) => {
     const { contractId } = await resource.read(tx, id);
-    return changeSchedule(tx, contractId, async () =>
-      change(await resource.read(tx, id)),
+    return changeSchedule(
+      tx,
+      contractId,
+      async () => change(await resource.read(tx, id)),
+      linesAmong(id),
     );
   };
   const record = (tx, { contractId }, verb, details) =>
@@ -30,11 +34,16 @@ export const schedulePartRoutes = (
   return resourceRoutes(resource, {
     create: {
       handler: ({ tx, body }) =>
-        changeSchedule(tx, body.contractId, async () => {
-          const after = await resource.create(tx, body);
-          await record(tx, after, 'added', { after });
-          return after;
-        }),
+        changeSchedule(
+          tx,
+          body.contractId,
+          async () => {
+            const after = await resource.create(tx, body);
+            await record(tx, after, 'added', { after });
+            return after;
+          },
+          linesAmong(),
+        ),
     },
     update: {
       handler: ({ tx, params, body }) =>

@@ -139,6 +139,6 @@ export const serviceLineRoutes = [
     body: serviceLinesInput,
     response: z.object({ created: out.number }),
     handler: ({ tx, body }) =>
-      changeSchedule(tx, body.contractId, () => addLines(tx, body)),
+      changeSchedule(tx, body.contractId, () => addLines(tx, body), []),
   },
 ];

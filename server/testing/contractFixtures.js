@@ -1,7 +1,10 @@
+import { plannedLineDays } from '../contracts/plan.js';
 import { unique } from './fixtures.js';
 
+export const feb = date => `2027-02-${String(date).padStart(2, '0')}`;
+
 /** Makes an organisation's contracts through the API; each takes fields to override. */
-export const contractFixtures = ({ operator, add }) => {
+export const contractFixtures = ({ operator, add, transact }) => {
   const beneficiary = fields =>
     operator.post('/beneficiaries', {
       name: unique('Municipality'),
@@ -28,6 +31,12 @@ export const contractFixtures = ({ operator, add }) => {
     windowEnd: '14:00',
     ...fields,
   });
+  const tasksOf = async (contract, query = '') =>
+    (
+      await operator.get(
+        `/tasks?contractId=${contract.id}&sort=dueAt&limit=1000&${query}`,
+      )
+    ).items;
   return {
     beneficiary,
     contractBody,
@@ -50,12 +59,25 @@ export const contractFixtures = ({ operator, add }) => {
         .created,
     setStatus: (contract, status) =>
       operator.patch(`/contracts/${contract.id}`, { status }),
-    /** The contract's tasks by due time; `query` adds filters. */
-    tasksOf: async (contract, query = '') =>
+    editLine: (line, fields) =>
+      operator.patch(`/service-lines/${line.id}`, fields),
+    tasksOf,
+    /** The day of the month of each open task. */
+    openDates: async contract =>
+      (await tasksOf(contract, 'status=open')).map(task =>
+        Number(task.scheduledFor.slice(8)),
+      ),
+    /** The line-days between two dates of February that have no task, as "03 skipped". */
+    withoutTasks: async (contract, from, to) =>
       (
-        await operator.get(
-          `/tasks?contractId=${contract.id}&sort=dueAt&limit=1000&${query}`,
+        await transact(tx =>
+          plannedLineDays(tx, contract.id, feb(from), feb(to)),
         )
-      ).items,
+      )
+        .map(
+          ({ day, skipped }) =>
+            `${day.slice(8)} ${skipped ? 'skipped' : 'planned'}`,
+        )
+        .sort(),
   };
 };
