@@ -7,10 +7,12 @@ import { EmptyState, Loaded, Screen, useOpen } from '../components';
 import BlockedSheet from '../myTasks/BlockedSheet';
 import StepButtons from '../myTasks/StepButtons';
 import useSteps from '../myTasks/useSteps';
+import SupervisorActions from '../tasks/SupervisorActions';
 import Composer from './Composer';
 import Facts from './Facts';
 import Stops from './Stops';
 import Timeline from './Timeline';
+import Whereabouts from './Whereabouts';
 
 const TaskDetailScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
@@ -27,6 +29,7 @@ const TaskDetailScreen = ({ route, navigation }) => {
       {isWorker && isOpen(task.status) && (
         <StepButtons large task={task} steps={steps} />
       )}
+      {!isWorker && <SupervisorActions task={task} />}
       <Composer
         task={task}
         writes={!isWorker}
@@ -70,6 +73,7 @@ const TaskDetailScreen = ({ route, navigation }) => {
               {task.stops.length > 0 && (
                 <Stops task={task} ticks={isWorker && isOpen(task.status)} />
               )}
+              <Whereabouts task={task} events={timeline.events} />
               <Timeline task={task} timeline={timeline} />
             </>
           )}
