@@ -4,7 +4,6 @@ import { selectCachedRecord } from '../cache/entries';
 import { api } from './base';
 import { defineResource } from './defineResource';
 
-const KEEP_HISTORY_S = 300;
 const NO_ITEMS = Object.freeze([]);
 
 /** Unknown devices and other messages that the server did not store. */
@@ -15,7 +14,8 @@ const { endpoints } = api.injectEndpoints({
     const history = query =>
       build.query({
         query,
-        keepUnusedDataFor: KEEP_HISTORY_S,
+        // Otherwise every history ever opened would stay in the saved cache.
+        keepUnusedDataFor: 0,
         structuralSharing: false,
       });
     return {
