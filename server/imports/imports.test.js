@@ -121,7 +121,7 @@ test('zones: a ring is closed, a crossing is named, each part is a zone, and a r
     features: [
       feature('الورود', 'Polygon', [shifted(2).slice(0, -1)]),
       feature('الجزر', 'MultiPolygon', [[shifted(3)], [bowTie], [shifted(4)]]),
-      feature('نقطة', 'Point', [1, 1]),
+      feature('نقطة', 'Polygon', [1, 1]),
       feature(null, 'Polygon', [shifted(5)]),
     ],
   });

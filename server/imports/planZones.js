@@ -32,6 +32,9 @@ const readZone = (name, coordinates) => {
   if (!coordinates) throw new RowFault('polygon', 'importRow.not_polygon');
   const polygon = { type: 'Polygon', coordinates };
   const { data, problems } = validate(zoneInput, { name, polygon });
+  // Only the polygon's own rules have words that suit a file.
+  if (problems?.polygon && !problems.polygon.key.startsWith('polygon_'))
+    throw new RowFault('polygon', 'importRow.not_polygon');
   if (problems) throw firstFault(problems);
   return { name: data.name, polygon: data.polygon };
 };

@@ -14,6 +14,8 @@ import {
 
 const MAX_UNPACKED_MB = 200;
 const HEADING_WITHIN_ROWS = 30;
+// A spreadsheet may export all its rows, most of them empty.
+const SPREADSHEET_ROWS = 1_048_576;
 const SEPARATORS = [',', ';', '\t', '|'];
 
 const isFilled = cells => !cells.every(isBlank);
@@ -91,7 +93,11 @@ export const readCsv = (bytes, wanted) => {
   const keep = cells => {
     grid.push(cells);
     if (isFilled(cells)) filled += 1;
-    checkRowCount(filled - HEADING_WITHIN_ROWS);
+    checkRowCount(
+      grid.length > SPREADSHEET_ROWS
+        ? grid.length
+        : filled - HEADING_WITHIN_ROWS,
+    );
   };
   try {
     const delimiter = findSeparator(bytes, wanted);

@@ -31,6 +31,6 @@ export const checkRowCount = count => {
 
 /** Decoding leaves U+FFFD, or NULs between letters, where the bytes were not Unicode. */
 export const checkDecoded = cell => {
-  if (typeof cell === 'string' && /\ufffd|\0[^\0]\0/.test(cell))
+  if (typeof cell === 'string' && /\ufffd|\0[^\0]\0/.test(cell.toWellFormed()))
     throw unusableFile('encoding');
 };

@@ -72,7 +72,7 @@ export const savedRoutes = defineResource({
     );
     return {
       ...row,
-      name: name ?? `${zoneName} ${tx.today}`,
+      name: name ?? `${zoneName?.slice(0, 100)} ${tx.today}`,
       ...estimateRoute({ lat: row.depotLat, lng: row.depotLng }, points),
     };
   },
