@@ -24,8 +24,7 @@ export const FIGURES = [
   'onSitePct',
 ];
 
-/** What adds up across workers and days; every figure is made from these. */
-export const NO_SUMS = Object.freeze({
+const NOTHING = {
   completed: 0,
   onTime: 0,
   onSite: 0,
@@ -37,19 +36,34 @@ export const NO_SUMS = Object.freeze({
   shiftActiveMs: 0,
   missed: 0,
   blocked: 0,
-});
-const SUM_NAMES = Object.keys(NO_SUMS);
-
-export const addUp = rows => {
-  const sums = { ...NO_SUMS };
-  for (const row of rows) for (const name of SUM_NAMES) sums[name] += row[name];
-  return sums;
 };
+
+/** What adds up across workers and days; every figure is made from these sums. */
+export const addUp = rows =>
+  rows.reduce(
+    (a, b) => ({
+      completed: a.completed + b.completed,
+      onTime: a.onTime + b.onTime,
+      onSite: a.onSite + b.onSite,
+      offSite: a.offSite + b.offSite,
+      crew: a.crew + b.crew,
+      workMs: a.workMs + b.workMs,
+      activeMs: a.activeMs + b.activeMs,
+      shiftMs: a.shiftMs + b.shiftMs,
+      shiftActiveMs: a.shiftActiveMs + b.shiftActiveMs,
+      missed: a.missed + b.missed,
+      blocked: a.blocked + b.blocked,
+    }),
+    NOTHING,
+  );
 
 export const toSeconds = ms => Math.round(ms / 1000);
 
-/** The figures of a team or the organisation, to which crew tasks would count twice. */
-export const groupFigures = sums => ({
+/**
+ * The figures of a team or the organisation, to which crew tasks would count twice.
+ * When `narrowed` to some of the tasks, their share of whole shifts means nothing.
+ */
+export const groupFigures = (sums, narrowed) => ({
   tasksCompleted: sums.completed,
   tasksOnTime: sums.onTime,
   tasksOnSite: sums.onSite,
@@ -63,12 +77,12 @@ export const groupFigures = sums => ({
   blocked: sums.blocked,
   crewTasks: null,
   shiftS: toSeconds(sums.shiftMs),
-  activeSharePct: percentOf(sums.shiftActiveMs, sums.shiftMs),
+  activeSharePct: narrowed ? null : percentOf(sums.shiftActiveMs, sums.shiftMs),
   onSitePct: percentOf(sums.onSite, sums.onSite + sums.offSite),
 });
 
-export const workerFigures = sums => {
-  const figures = groupFigures(sums);
+export const workerFigures = (sums, narrowed) => {
+  const figures = groupFigures(sums, narrowed);
   figures.crewTasks = sums.crew;
   // Someone else held the crew's phone, so 0% would call a working person idle.
   if (sums.crew > 0 && sums.activeMs === 0) figures.activeSharePct = null;

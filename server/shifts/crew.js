@@ -6,6 +6,7 @@ import { allOf, isoInstant, matchesSearch } from '../db/fragments.js';
 import { keysetPage, pageQuery } from '../http/paging.js';
 import { STAFF } from '../http/roles.js';
 import { out, pageOf, queryFlag, queryIds } from '../http/wire.js';
+import { IS_OPEN } from '../tasks/filters.js';
 import { LAST_POSITION } from './positions.js';
 import { FORGOTTEN_AFTER, SHIFT_RUNNING } from './shifts.js';
 
@@ -15,8 +16,11 @@ const listQuery = {
   q: z.string().trim().max(200).optional(),
 };
 
-const openTasksOf = (column, holder) => sql`(
-  select count(*) from tasks where ${sql.ref(column)} = ${sql.ref(holder)} and status not in ('done', 'cancelled'))`;
+// Counted in one pass over the open tasks, since a holder's own index has all their history.
+const joinLoad = (column, holder) => sql`
+  left join (
+    select ${sql.ref(column)} as holder, count(*) as open_tasks from tasks r where ${IS_OPEN} group by 1
+  ) load on load.holder = ${sql.ref(holder)}`;
 
 // Tasks under way or blocked lately, each with who made it so. A block stops
 // describing its worker once they have finished something else.
@@ -25,7 +29,8 @@ const AT_HAND = sql`
   from tasks t, lateral (
     select user_id, at from task_events
     where task_id = t.id and kind = 'move' and applied order by position desc limit 1) e
-  where t.status in ('in_progress', 'blocked') and e.at > app_now() - ${FORGOTTEN_AFTER}
+  where t.status in ('in_progress', 'blocked') and t.updated_at > app_now() - ${FORGOTTEN_AFTER}
+    and e.at > app_now() - ${FORGOTTEN_AFTER}
     and (t.status = 'in_progress'
       or not exists (select from tasks where completed_by = e.user_id and completed_at > e.at))`;
 
@@ -60,12 +65,12 @@ const listCrew = async (tx, query) => {
       s.id is not null as on_shift, s.started_at as shift_started_at,
       case when c.status = 'in_progress' then 'working' when c.status = 'blocked' then 'blocked'
         when s.id is not null then 'idle' else 'off' end as state,
-      c.task, ${openTasksOf('assignee_user_id', 'u.id')} as open_tasks, p.lat, p.lng, p.at as position_at
+      c.task, coalesce(load.open_tasks, 0) as open_tasks, p.lat, p.lng, p.at as position_at
     from (select * from users r where ${chosen} ${page.orderAndLimit}) u
     left join teams on teams.id = u.team_id
     left join shifts s on s.user_id = u.id and ${SHIFT_RUNNING}
     left join lateral ${LAST_POSITION} p on true
-    left join current_tasks c on c.user_id = u.id
+    left join current_tasks c on c.user_id = u.id ${joinLoad('assignee_user_id', 'u.id')}
     order by u.name, u.id`);
   return page.finish(rows);
 };
@@ -77,8 +82,9 @@ const listCrewTeams = async (tx, query) => {
     select r.id, r.name, array(select zone_id from team_zones where team_id = r.id order by zone_id) as zone_ids,
       (select count(*) ${members}) as member_count,
       (select count(*) ${members} and exists (select from shifts s where s.user_id = u.id and ${SHIFT_RUNNING})) as on_shift_count,
-      ${openTasksOf('assignee_team_id', 'r.id')} as open_tasks
-    from teams r where ${allOf([
+      coalesce(load.open_tasks, 0) as open_tasks
+    from teams r ${joinLoad('assignee_team_id', 'r.id')}
+    where ${allOf([
       query.ids && sql`r.id = any(${query.ids})`,
       query.q && matchesSearch('r.search', query.q),
       page.after,

@@ -3,14 +3,12 @@ import { actionTime } from '../../domain/lateActions.js';
 import { DAY_MS } from '../../domain/time.js';
 import { givenRows } from '../db/fragments.js';
 import { STAFF } from '../http/roles.js';
-import { SHIFT_END, SHIFT_RUNNING } from './shifts.js';
+import { lastShiftEnd, SHIFT_RUNNING } from './shifts.js';
 
 const RETENTION_MS = 7 * DAY_MS;
 const TYPES = { id: 'uuid', at: 'timestamptz', lat: 'float8', lng: 'float8' };
 
-const duringShift = (userId, at) => sql`(
-  select ${at} <= ${SHIFT_END} from shifts s
-  where s.user_id = ${userId} and s.started_at <= ${at} order by s.started_at desc limit 1)`;
+const duringShift = (userId, at) => sql`${at} <= ${lastShiftEnd(userId, at)}`;
 
 /** A lateral subquery: where the user `u` last was during the running shift `s`. */
 export const LAST_POSITION = sql`(
@@ -48,7 +46,7 @@ export const storePositions = async (tx, { positions, sentAt, ...single }) => {
 export const forgetPositions = (tx, userId, since) =>
   tx.run(sql`
     delete from worker_positions p where user_id = ${userId} and at >= ${since}
-      and ${duringShift(userId, sql`p.at`)} is not true`);
+      and (${duringShift(userId, sql`p.at`)}) is not true`);
 
 export const prunePositions = tx =>
   tx.run(sql`

@@ -15,6 +15,11 @@ export const FORGOTTEN_AFTER = sql.raw(
 export const SHIFT_RUNNING = sql`(s.ended_at is null and s.started_at > app_now() - ${FORGOTTEN_AFTER})`;
 export const SHIFT_END = sql`coalesce(s.ended_at, s.started_at + ${FORGOTTEN_AFTER})`;
 
+/** The end of the last shift that a user had started by a moment. */
+export const lastShiftEnd = (userId, moment) => sql`(
+  select ${SHIFT_END} from shifts s where s.user_id = ${userId} and s.started_at <= ${moment}
+  order by s.started_at desc, s.ended_at desc limit 1)`;
+
 const FORGOTTEN = sql`(r.ended_at is null and r.started_at <= app_now() - ${FORGOTTEN_AFTER})`;
 
 const CORRECTIONS = sql.raw(`case when r.corrected then (

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { rangeBounds } from '../../domain/time.js';
-import { SHIFT_END } from '../shifts/shifts.js';
-import { LONGEST_SHIFT } from './dailyWork.js';
+import { lastShiftEnd } from '../shifts/shifts.js';
 import { during, joinTeamAt, memberships, ofTasks, ofWho } from './scope.js';
 
 const TYPICAL_SAMPLE = 1000;
@@ -52,6 +51,4 @@ export const crewCredits = (tx, scope) => sql`(
   select c.* from ${memberships(sql`user_id = ${scope.userId}`)} m
   join task_credits c on c.team_id = m.team_id and c.at >= m.since and c.at < m.until
   where c.by_crew and c.user_id <> m.user_id and ${during('c.at', scope, tx.org.timeZone)}
-    and ${ofWho('m', scope)} and exists (
-      select from shifts s where s.user_id = m.user_id
-        and s.started_at > c.at - ${LONGEST_SHIFT} and s.started_at <= c.at and c.at < ${SHIFT_END}))`;
+    and ${ofWho('m', scope)} and c.at < ${lastShiftEnd(scope.userId, sql`c.at`)})`;

@@ -6,26 +6,35 @@ import { SHIFT_END } from '../shifts/shifts.js';
 import { lengthMs, LONGEST_STRETCH } from './facts.js';
 import { joinTeamAt, memberships, ofTasks } from './scope.js';
 
-export const COUNTS = ['completed', 'on_time', 'on_site', 'off_site', 'crew'];
+export const CREDITED = [
+  'completed',
+  'on_time',
+  'on_site',
+  'off_site',
+  'work_ms',
+];
 export const CLOCKED = ['active_ms', 'shift_ms', 'shift_active_ms'];
-export const DAY_SUMS = [...COUNTS, 'work_ms', ...CLOCKED];
+export const DAY_SUMS = [...CREDITED, ...CLOCKED, 'crew'];
 
 export const LONGEST_SHIFT = sql.raw(`interval '${LONGEST_SHIFT_HOURS} hours'`);
 
 // Naming every type lets the index that starts with it serve a range of days.
-export const ANY_SERVICE = sql`c.service_type in (${sql.join(SERVICE_TYPES.map(sql.lit))})`;
+const ANY_SERVICE = sql`c.service_type in (${sql.join(SERVICE_TYPES.map(sql.lit))})`;
 
 /** A select list with each of `names`: its value in `given`, or else zero. */
 export const sumColumns = (names, given) =>
   sql.join(names.map(name => sql`${given[name] ?? sql`0`} as ${sql.id(name)}`));
 
 /**
- * The one definition of a day's work: rows of `user_id`, `team_id`, `day` and
- * DAY_SUMS, several to a worker's day. They are stored in `work_days`, and read
- * directly when a filter on tasks rules that table out. Only time from `since`
- * until `until` is clocked. `users` is an SQL array of ids, or absent for everyone.
+ * The one definition of a day's work: rows of `user_id`, `team_id`, `day` and the
+ * `sums` asked for, several to a worker's day. They are stored in `work_days`, and
+ * read directly when a filter on tasks rules that table out. Time is clocked from
+ * `since`, and active time only `until`. `users` is an SQL array of ids, or absent.
  */
-export const dailyWork = (scope, { timeZone, users, since, until }) => {
+export const dailyWork = (
+  scope,
+  { timeZone, sums = DAY_SUMS, users, since, until },
+) => {
   const midnights = eachDay(scope.from, addDays(scope.to, 1)).map(day =>
     instantAt(day, '00:00', timeZone),
   );
@@ -36,11 +45,10 @@ export const dailyWork = (scope, { timeZone, users, since, until }) => {
   const dayNumber = moment => sql`width_bucket(${moment}, ${bounds})`;
   const chosen = column =>
     users ? sql`${sql.ref(column)} = any(${users})` : sql`true`;
-  const part = given => sumColumns(DAY_SUMS, given);
 
   /** Cuts rows with `a` and `b`, their start and end, at each midnight. */
-  const byDay = (columns, rows) => sql`
-    select ${columns}, n, greatest(a, (${bounds})[n]) as a, least(b, (${bounds})[n + 1]) as b
+  const byDay = rows => sql`
+    select user_id, team_id, n, greatest(a, (${bounds})[n]) as a, least(b, (${bounds})[n + 1]) as b
     from (
       select *, generate_series(${dayNumber(sql`a`)}, ${dayNumber(sql`b - interval '1 ms'`)}) as n
       from (${rows}) whole where a < b) spread`;
@@ -52,44 +60,69 @@ export const dailyWork = (scope, { timeZone, users, since, until }) => {
     from work_stretches s
     where ended_at > ${start} and ended_at < ${end} + ${LONGEST_STRETCH} and ${chosen('user_id')} and ${ofTasks('s', scope)}`;
 
+  const credited = sql`c.at >= ${start} and c.at < ${end} and ${ofTasks('c', scope)}`;
+
+  // For crew tasks alone, only the shifts of the teams that did some matter.
+  const needed =
+    users || sums.includes('shift_ms')
+      ? chosen('s.user_id')
+      : sql`s.user_id in (
+    select user_id from team_memberships where team_id in (
+      select team_id from task_credits c where c.by_crew and ${credited} and ${ANY_SERVICE}))`;
+
   const shifts = sql`
     select s.user_id, m.team_id, greatest(s.started_at, ${start}) as a, least(${SHIFT_END}, ${end}) as b
     from shifts s ${joinTeamAt(sql`s.user_id`, sql`s.started_at`, chosen('user_id'))}
-    where s.started_at > ${start} - ${LONGEST_SHIFT} and s.started_at < ${end} and ${chosen('s.user_id')}`;
+    where s.started_at > ${start} - ${LONGEST_SHIFT} and s.started_at < ${end} and ${needed}`;
 
-  const credited = sql`c.at >= ${start} and c.at < ${end} and ${ofTasks('c', scope)}`;
-
-  const counted = sql`
-    union all
-    select c.user_id, c.team_id, ${dayNumber(sql`c.at`)}, ${part({
-      completed: sql`1`,
-      on_time: sql`c.on_time::int`,
-      on_site: sql`(c.on_site is true)::int`,
-      off_site: sql`(c.on_site is false)::int`,
-      work_ms: sql`c.work_ms`,
-    })}
-    from task_credits c where ${credited} and ${users ? chosen('c.user_id') : ANY_SERVICE}
-    union all
-    select d.user_id, m.team_id, d.n, ${part({ crew: sql`count(*)::int` })}
-    from on_shift d join ${memberships(chosen('user_id'))} m on m.user_id = d.user_id
-    join task_credits c on c.team_id = m.team_id and ${dayNumber(sql`c.at`)} = d.n
-      and c.at >= greatest(d.a, m.since) and c.at < least(d.b, m.until)
-    where c.by_crew and c.user_id <> d.user_id and ${credited}
-    group by 1, 2, 3`;
+  // Each part gives a select list of `user_id`, `team_id`, `n` and the sums it makes.
+  const parts = [
+    {
+      gives: { active_ms: lengthMs(sql`a`, sql`b`) },
+      select: list => sql`select user_id, team_id, n, ${list} from active`,
+    },
+    {
+      gives: { shift_ms: lengthMs(sql`a`, sql`b`) },
+      select: list => sql`select user_id, team_id, n, ${list} from on_shift`,
+    },
+    {
+      gives: {
+        shift_active_ms: lengthMs(
+          sql`greatest(d.a, w.a)`,
+          sql`least(d.b, w.b)`,
+        ),
+      },
+      select: list => sql`
+        select d.user_id, d.team_id, d.n, ${list}
+        from on_shift d join active w on w.user_id = d.user_id and w.n = d.n and w.a < d.b and w.b > d.a`,
+    },
+    {
+      gives: {
+        completed: sql`1`,
+        on_time: sql`c.on_time::int`,
+        on_site: sql`(c.on_site is true)::int`,
+        off_site: sql`(c.on_site is false)::int`,
+        work_ms: sql`c.work_ms`,
+      },
+      select: list => sql`
+        select c.user_id, c.team_id, ${dayNumber(sql`c.at`)} as n, ${list}
+        from task_credits c where ${credited} and ${users ? chosen('c.user_id') : ANY_SERVICE}`,
+    },
+    {
+      gives: { crew: sql`count(*)::int` },
+      select: list => sql`
+        select d.user_id, m.team_id, d.n, ${list}
+        from on_shift d join ${memberships(chosen('user_id'))} m on m.user_id = d.user_id
+        join task_credits c on c.team_id = m.team_id and ${dayNumber(sql`c.at`)} = d.n
+          and c.at >= greatest(d.a, m.since) and c.at < least(d.b, m.until)
+        where c.by_crew and c.user_id <> d.user_id and ${credited} and ${users ? sql`true` : ANY_SERVICE}
+        group by 1, 2, 3`,
+    },
+  ]
+    .filter(({ gives }) => sums.some(name => gives[name]))
+    .map(({ gives, select }) => select(sumColumns(sums, gives)));
 
   return sql`(
-    with active as materialized (${byDay(sql`user_id, team_id`, stretches)}),
-      on_shift as materialized (${byDay(sql`user_id, team_id`, shifts)})
-    select user_id, team_id, ${scope.from}::date + (n - 1) as day, ${sql.join(DAY_SUMS.map(name => sql.id(name)))}
-    from (
-      select user_id, team_id, n, ${part({ active_ms: lengthMs(sql`a`, sql`b`) })} from active
-      union all
-      select user_id, team_id, n, ${part({ shift_ms: lengthMs(sql`a`, sql`least(b, ${stop})`) })}
-      from on_shift where a < ${stop}
-      union all
-      select d.user_id, d.team_id, d.n,
-        ${part({ shift_active_ms: lengthMs(sql`greatest(d.a, w.a)`, sql`least(d.b, w.b)`) })}
-      from on_shift d join active w on w.user_id = d.user_id and w.n = d.n and w.a < d.b and w.b > d.a
-      ${since ? sql`` : counted}
-    ) parts)`;
+    with active as materialized (${byDay(stretches)}), on_shift as materialized (${byDay(shifts)})
+    select *, ${scope.from}::date + (n - 1) as day from (${sql.join(parts, sql` union all `)}) parts)`;
 };

@@ -8,6 +8,7 @@ import {
   toSeconds,
   workerFigures,
 } from '../../domain/workforce.js';
+import { narrowsTasks } from './scope.js';
 import { readSums } from './sums.js';
 
 export const groupBy = (rows, field) => {
@@ -30,7 +31,9 @@ const readRoster = tx =>
 const hasWork = sums => Object.values(sums).some(value => value !== 0);
 
 /** Active workers are listed even with nothing done; anyone else only with work. */
-const tableOf = (sums, [users, teams], { teamId, q, sort }) => {
+const tableOf = (sums, [users, teams], query) => {
+  const { teamId } = query;
+  const narrowed = narrowsTasks(query);
   const [byUser, byTeam] = ['userId', 'teamId'].map(key => groupBy(sums, key));
   const isExpected = user =>
     user.role === 'worker' &&
@@ -39,17 +42,20 @@ const tableOf = (sums, [users, teams], { teamId, q, sort }) => {
   const workerRows = users.flatMap(user => {
     const own = addUp(byUser.get(user.id) ?? []);
     return isExpected(user) || hasWork(own)
-      ? Object.assign(workerFigures(own), user)
+      ? Object.assign(workerFigures(own, narrowed), user)
       : [];
   });
   const teamRows = teams
     .filter(team => !teamId || team.id === teamId)
     .map(team =>
-      Object.assign(groupFigures(addUp(byTeam.get(team.id) ?? [])), team),
+      Object.assign(
+        groupFigures(addUp(byTeam.get(team.id) ?? []), narrowed),
+        team,
+      ),
     );
   return {
-    workers: arrangeRows(workerRows, { q, sort }),
-    teams: arrangeRows(teamRows, { q, sort }),
+    workers: arrangeRows(workerRows, query),
+    teams: arrangeRows(teamRows, query),
   };
 };
 
@@ -64,7 +70,11 @@ export const readWorkforceTable = async (tx, query) => {
 
 /** A scope's totals, those of the period before, and its days; `sums` are by holder. */
 export const readSummary = async (tx, scope) => {
-  const figuresOf = scope.userId ? workerFigures : groupFigures;
+  const figuresOf = parts =>
+    (scope.userId ? workerFigures : groupFigures)(
+      addUp(parts),
+      narrowsTasks(scope),
+    );
   const before = periodBefore(scope);
   const [rows, earlier] = await Promise.all([
     readSums(tx, scope, 'holderAndDay'),
@@ -76,8 +86,8 @@ export const readSummary = async (tx, scope) => {
     sums,
     from: scope.from,
     to: scope.to,
-    totals: figuresOf(addUp(sums)),
-    previous: { ...before, ...figuresOf(addUp(earlier)) },
+    totals: figuresOf(sums),
+    previous: { ...before, ...figuresOf(earlier) },
     trend: eachDay(scope.from, scope.to).map(day => {
       const ofDay = addUp(byDay.get(day) ?? []);
       return {

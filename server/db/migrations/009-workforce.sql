@@ -18,7 +18,8 @@ create table work_stretches (
   service_type text not null,
   primary key (org_id, task_id, position)
 );
-create index on work_stretches (org_id, ended_at);
+-- The trailing columns, here and below, spare a filtered read most of the table.
+create index on work_stretches (org_id, ended_at, zone_id, contract_id);
 create index on work_stretches (org_id, user_id, ended_at);
 
 -- One row for each task done.
@@ -38,9 +39,9 @@ create table task_credits (
   by_crew boolean not null,
   service_type text not null
 );
-create index on task_credits (org_id, service_type, at);
+create index on task_credits (org_id, service_type, at, zone_id, contract_id);
 create index on task_credits (org_id, user_id, at);
-create index on task_credits (org_id, team_id, at);
+create index on task_credits (org_id, team_id, at, zone_id, contract_id);
 
 -- Who answers for a missed task that changed after it fell due. For any other
 -- the task's own row says so, which is why creating a task writes nothing here.

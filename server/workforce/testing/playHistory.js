@@ -58,7 +58,9 @@ export const playHistory = async (server, steps) => {
   workers.push(org.worker);
   const holders = [
     ...workers.map(({ user }) => ({ assigneeUserId: user.id })),
-    ...[...teams, teams[0]].map(team => ({ assigneeTeamId: team.id })),
+    ...[...teams, teams[0], teams[0]].map(team => ({
+      assigneeTeamId: team.id,
+    })),
   ];
   const taskIds = [];
   let now = OPENING;
@@ -144,6 +146,7 @@ export const playHistory = async (server, steps) => {
   };
 
   await create(steps[0]);
+  await Promise.all(workers.map(worker => worker.post('/shifts/start')));
   for (const step of steps) {
     now += step.after * MINUTE_MS;
     server.clock.set(now);
