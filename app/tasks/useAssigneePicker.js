@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Chip, ChipRow, IconTile, Pill } from '../components';
+import { Chip, ChipRow, Pill } from '../components';
 import { assignees } from './assignees';
+import HolderMark from './HolderMark';
 
 const GROUPS = ['all', 'teams', 'people', 'onShift'];
 
 /** The mark and the open load of a person or a team, as a picker's row shows them. */
-export const holderRow = ({ kind, name, openTasks }, t) => ({
-  leading:
-    kind === 'team' ? (
-      <IconTile round icon="people" size={40} />
-    ) : (
-      <Avatar name={name} />
-    ),
-  trailing: <Pill label={t('tasks.assignee.open', { count: openTasks })} />,
+export const holderRow = (holder, t) => ({
+  leading: <HolderMark {...holder} />,
+  trailing: (
+    <Pill label={t('tasks.assignee.open', { count: holder.openTasks })} />
+  ),
 });
 
 const describe = (assignee, t) => {

@@ -10,6 +10,7 @@ import { Queries } from './Queries.js';
  */
 export class Transaction extends Queries {
   #changes = new Map();
+  #lastWrites = [];
   #listeners;
 
   constructor(client, { org, user, now, locale, listeners }) {
@@ -44,6 +45,14 @@ export class Transaction extends Queries {
     });
   }
 
+  /**
+   * Holds a write back until the commit. Along with a change for the feed it runs under
+   * the counter's lock, so rows that every writer touches add no wait and no deadlock.
+   */
+  runLast(query) {
+    this.#lastWrites.push(query);
+  }
+
   /** Lets other features react, inside this transaction, to what one of them did. */
   async announce(happening, details) {
     for (const listener of this.#listeners[happening] ?? [])
@@ -66,8 +75,9 @@ export class Transaction extends Queries {
         insert into changes (seq, type, id, for_staff, audience)
         select before + ordinal, type, id, for_staff, audience
         from counter, ${givenRows(changes, { type: 'text', id: 'uuid', forStaff: 'boolean', audience: 'uuid[]' })}`);
-    const [, { command }] = await Promise.all([
+    const [, , { command }] = await Promise.all([
       numbering,
+      Promise.all(this.#lastWrites.map(query => this.run(query))),
       this.script('commit'),
     ]);
     if (command !== 'COMMIT')

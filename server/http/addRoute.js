@@ -36,6 +36,8 @@ const withoutBlanks = query =>
  * - `handler({tx, params, query, body, request, reply, services})`, run as one transaction.
  *   With `ownTransactions` it gets `{transact, user, org, t}` in place of `tx`, so that
  *   it can hash, wait or stream between them; a device gets only `transact`;
+ * - or `handleMany(tx, calls)`, which gives a result or an Error for each: calls of one
+ *   sign-in that arrive together share a transaction;
  * - `identifyDevice(request, services)`: gives `{orgId, …}` for a device's key, which
  *   the handler gets as `device`, or nothing for a user's token;
  * - `bodyLimit`, and `consumes`: the content types of a file, which comes as `request.body`;
@@ -81,6 +83,21 @@ export const addRoute = (app, services, route) => {
     };
   };
 
+  const serveTogether = shareTransaction(async (tx, arrivals) => {
+    const calls = arrivals.map(({ request, reply }) => {
+      try {
+        admit(tx, request);
+        return callFor(request, reply);
+      } catch (refusal) {
+        return refusal;
+      }
+    });
+    const admitted = calls.filter(call => !(call instanceof Error));
+    const results =
+      admitted.length > 0 ? await route.handleMany(tx, admitted) : [];
+    return calls.map(call => (call instanceof Error ? call : results.shift()));
+  });
+
   const serve = async (request, reply) => {
     reply.code(status);
     if (roles === PUBLIC) return handler(callFor(request, reply));
@@ -89,6 +106,8 @@ export const addRoute = (app, services, route) => {
       sessionId: request.claims?.sid,
       locale: requestedLocale(request),
     };
+    if (route.handleMany)
+      return serveTogether(services.db, scope, { request, reply });
     const transact = work =>
       services.db.transaction(scope, tx => {
         admit(tx, request);

@@ -114,6 +114,10 @@ export const containers = defineResource({
     }
     return row;
   },
+  afterSave: async (tx, id, { code }, current) => {
+    if (current && current.code !== code)
+      await tx.announce('containerRenamed', id);
+  },
   beforeDelete: async (tx, { id }) => {
     await resolveAlerts(tx, SENSOR_ALERTS, [id]);
     await tx.run(sql`delete from sensor_readings where container_id = ${id}`);

@@ -4,6 +4,7 @@ import { dayOf } from '../../domain/time.js';
 import { givenRows } from '../db/fragments.js';
 import { snakeCase } from '../db/names.js';
 import { invalidField } from '../http/Problem.js';
+import { notify } from '../notifications/notify.js';
 import { assigneeOf, taskChanged } from './access.js';
 import { assignedNote, tellHolders } from './tellHolders.js';
 import { recordEvents } from './timeline.js';
@@ -36,11 +37,12 @@ const COLUMNS = sql.raw(Object.keys(TYPES).map(snakeCase).join(', '));
 export const contractDayOf = (task, timeZone) =>
   task.scheduledFor ?? dayOf(task.dueAt, timeZone);
 
-export const refuseDisabledAssignee = async (tx, { assigneeUserId }) => {
+export const refuseDisabledAssignee = async (tx, ...assignments) => {
+  const userIds = assignments.flatMap(each => each.assigneeUserId ?? []);
   if (
-    assigneeUserId &&
+    userIds.length > 0 &&
     (await tx.run(
-      sql`select from users where id = ${assigneeUserId} and not active`,
+      sql`select from users where id = any(${userIds}) and not active`,
     ))
   ) {
     throw invalidField('assigneeUserId', 'assignee_disabled');
@@ -58,8 +60,9 @@ const copyStops = (tx, onRoutes) =>
  * The one way in which tasks are made. Each draft has the fields of `taskInput`,
  * and may have `id`, `serviceLineId` and `scheduledFor`; a known id, or a line's day
  * that already has its task, is skipped. Gives the tasks that were stored.
+ * Tasks that were asked for `apart` each get a notification of their own.
  */
-export const createTasks = async (tx, drafts) => {
+export const createTasks = async (tx, drafts, { apart = false } = {}) => {
   if (drafts.length === 0) return [];
   const rows = drafts.map(draft => ({
     priority: 'normal',
@@ -75,7 +78,7 @@ export const createTasks = async (tx, drafts) => {
       insert into tasks (${COLUMNS}) select ${COLUMNS} from ${givenRows(rows, TYPES)}
       on conflict do nothing returning id`),
   );
-  const created = rows.filter(task => stored.has(task.id));
+  const created = rows.filter(task => stored.delete(task.id));
   const assigned = created.filter(assigneeOf);
   created.forEach(task => taskChanged(tx, task));
   await Promise.all([
@@ -83,7 +86,7 @@ export const createTasks = async (tx, drafts) => {
       tx,
       assigned.map(task => ({ task, kind: 'assign', fromStatus: 'new' })),
     ),
-    tellHolders(tx, assigned.map(assignedNote)),
+    (apart ? notify : tellHolders)(tx, assigned.map(assignedNote)),
     copyStops(
       tx,
       created.filter(task => task.routeId),

@@ -9,6 +9,7 @@ import {
 } from '../../domain/vocabulary.js';
 import { commaList, queryFlag } from '../http/wire.js';
 import { idFilter } from '../records/references.js';
+import { matchesTyped } from './search.js';
 
 export const IS_OPEN = sql`r.status not in ('done', 'cancelled')`;
 export const IS_OVERDUE = sql`${IS_OPEN} and r.due_at < app_now()`;
@@ -50,6 +51,14 @@ const byDue = (due, tx) => {
 };
 
 export const taskFilters = {
+  q: [
+    z
+      .string()
+      .trim()
+      .max(200)
+      .describe('Words of the title or container code, or a reference'),
+    matchesTyped,
+  ],
   status: [commaList(z.enum([...TASK_STATUSES, 'open'])), byStatus],
   serviceType: [
     commaList(z.enum(SERVICE_TYPES)),

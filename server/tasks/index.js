@@ -4,6 +4,8 @@ import { taskChanged } from './access.js';
 import { bulkRoutes } from './bulkRoutes.js';
 import { countRoutes } from './counts.js';
 import { IS_OVERDUE } from './filters.js';
+import { notePhrases, rebuildPhrases, rewordPhrases } from './search.js';
+import { recountTasks, tallyChanges } from './tallies.js';
 import { taskRoutes } from './taskRoutes.js';
 import { tasks } from './tasks.js';
 
@@ -30,11 +32,23 @@ const moveContractDays = async (tx, previous) => {
   await tx.run(
     sql`update tasks set contract_day = ${localDay} where scheduled_for is null and contract_day <> ${localDay}`,
   );
+  recountTasks(tx);
 };
 
 export default {
   resources: [tasks],
   routes: [...taskRoutes, ...countRoutes, ...bulkRoutes],
   jobs: [{ name: 'overdue tasks', run: checkOverdue }],
-  listeners: { settingsChanged: moveContractDays },
+  listeners: {
+    settingsChanged: moveContractDays,
+    containerRenamed: rewordPhrases,
+    tasksChanged: (tx, changes) => {
+      notePhrases(tx, changes);
+      tallyChanges(tx, changes);
+    },
+    historyImported: async tx => {
+      await rebuildPhrases(tx);
+      recountTasks(tx);
+    },
+  },
 };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { optionalText } from '../../domain/schemas/fields.js';
@@ -21,6 +22,7 @@ import {
 } from './changeTasks.js';
 import { createTasks, refuseDisabledAssignee } from './createTasks.js';
 import { actionReply, beginAction, storeEvent } from './fieldActions.js';
+import { listTasks } from './listTasks.js';
 import { tasks } from './tasks.js';
 import { eventRecord, listEvents } from './timeline.js';
 
@@ -36,11 +38,24 @@ const lockOpenTask = async (tx, id) => {
   throw new Problem(409, 'task_closed');
 };
 
-const createTask = async ({ tx, body, reply }) => {
-  await refuseDisabledAssignee(tx, body);
-  const [created] = await createTasks(tx, [body]);
-  if (!created) reply.code(200);
-  return tasks.read(tx, (created ?? body).id);
+// A refusal here fails the whole group, which is then tried in halves.
+const createEach = async (tx, calls) => {
+  const drafts = calls.map(({ body }) => ({
+    ...body,
+    id: body.id ?? randomUUID(),
+  }));
+  await refuseDisabledAssignee(tx, ...drafts);
+  const created = await createTasks(tx, drafts, { apart: true });
+  const records = await tasks.load(
+    tx,
+    drafts.map(draft => draft.id),
+  );
+  const byId = new Map(records.map(task => [task.id, task]));
+  const fresh = new Set(created.map(task => task.id));
+  return drafts.map(({ id }, index) => {
+    calls[index].reply.code(fresh.delete(id) ? 201 : 200);
+    return byId.get(id);
+  });
 };
 
 const updateTask = async ({ tx, params, body }) => {
@@ -68,7 +83,13 @@ const updateTask = async ({ tx, params, body }) => {
 
 export const taskRoutes = [
   ...resourceRoutes(tasks, {
-    create: { status: [201, 200], body: newTaskInput, handler: createTask },
+    list: { handler: ({ tx, query }) => listTasks(tx, query) },
+    create: {
+      description: 'An `id` that is already stored gives 200 and that task.',
+      status: [201, 200],
+      body: newTaskInput,
+      handleMany: createEach,
+    },
     update: { summary: 'Edit or reassign an open task', handler: updateTask },
     remove: {
       summary: 'Withdraw an open task; it stays, as cancelled',

@@ -100,7 +100,6 @@ export const tasks = defineResource({
   columns: ({ user }) =>
     sql`${COLUMNS}, ${SITE} as site, ${IS_OVERDUE} as overdue, ${isWorker(user) ? ROUTE_ORDER : sql`null::int`} as route_order`,
   visible: ({ user }) => isWorker(user) && heldBy(user),
-  searchable: true,
   filters: { ...taskFilters, ...contractTaskFilters, ...workforceTaskFilters },
   listOptions: { sort: z.enum(['dueAt', '-dueAt']).default('-dueAt') },
   order: ({ sort }) => ({ by: ['dueAt', 'id'], descending: sort !== 'dueAt' }),

@@ -1,3 +1,7 @@
+-- Scheduled work repeats, so a million tasks have a few thousand such phrases.
+create function task_phrase(title text, container uuid) returns uuid language sql immutable parallel safe
+return md5(title || coalesce(container::text, ''))::uuid;
+
 create table tasks (
   org_id uuid not null,
   id uuid not null,
@@ -37,7 +41,7 @@ create table tasks (
   created_at timestamptz(3) not null default app_now(),
   updated_at timestamptz(3) not null default app_now(),
   version int not null default 1,
-  search text generated always as (fold(title) || ' ' || left(id::text, 6)) stored,
+  phrase_id uuid generated always as (task_phrase(title, container_id)) stored,
   primary key (org_id, id),
   check (assignee_user_id is null or assignee_team_id is null),
   foreign key (org_id, zone_id) references zones,
@@ -58,14 +62,47 @@ create unique index tasks_one_per_line_and_day on tasks (org_id, service_line_id
 
 create index on tasks (org_id, due_at, id);
 create index on tasks (org_id, status, due_at, id);
-create index on tasks (org_id, due_at, id) where status not in ('done', 'cancelled');
 create index on tasks (org_id, zone_id, due_at, id);
 create index on tasks (org_id, assignee_user_id, due_at, id) where assignee_user_id is not null;
 create index on tasks (org_id, assignee_team_id, due_at, id) where assignee_team_id is not null;
 create index on tasks (org_id, contract_id, contract_day) where contract_id is not null;
 create index on tasks (org_id, container_id, due_at) where container_id is not null;
+create index on tasks (org_id, contract_id, due_at) where contract_id is not null;
+create index on tasks (org_id, service_line_id) where service_line_id is not null;
+create index on tasks (org_id, facility_id, due_at) where facility_id is not null;
+create index on tasks (org_id, route_id, due_at) where route_id is not null;
+create index on tasks (org_id, priority, due_at) where priority <> 'normal';
+create index on tasks (org_id, phrase_id);
 create index on tasks (org_id, completed_at) where completed_at is not null;
 create index on tasks (org_id, redo_of_id) where redo_of_id is not null;
+
+-- Open tasks are few among the history, and are what people look at.
+create index on tasks (org_id, due_at, id) include (service_type, priority, status, phrase_id)
+  where status not in ('done', 'cancelled');
+create index on tasks (org_id, zone_id, due_at, id) where status not in ('done', 'cancelled');
+create index on tasks (org_id, assignee_user_id, due_at, id)
+  where status not in ('done', 'cancelled') and assignee_user_id is not null;
+create index on tasks (org_id, assignee_team_id, due_at, id)
+  where status not in ('done', 'cancelled') and assignee_team_id is not null;
+
+-- What search reads in place of the tasks: each folded title with its container's code.
+create table task_phrases (
+  org_id uuid not null,
+  id uuid not null,
+  search text not null,
+  primary key (org_id, id)
+);
+
+-- How many tasks there are in each scope; server/tasks/tallies.js lists the scopes.
+create table task_tallies (
+  org_id uuid not null,
+  scope text collate "C" not null,
+  service_type text not null,
+  priority text not null,
+  status text not null,
+  tasks int not null,
+  primary key (org_id, scope, service_type, priority, status)
+) with (fillfactor = 60);
 
 create table task_events (
   org_id uuid not null,
