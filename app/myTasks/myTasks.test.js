@@ -230,7 +230,7 @@ test('signing out with unsent work warns first', async () => {
   network.goOffline();
   await press('Start shift');
   await screen.findByText(/On shift since/);
-  await press('My account');
+  await press('Profile');
   await press('Sign out');
   await screen.findByText(/1 update has not been sent/);
 });

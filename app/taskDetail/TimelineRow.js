@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { siteCheckOf } from '../../domain/taskMoves';
@@ -146,4 +147,5 @@ const useStyles = themedStyles(({ colors }) => ({
   },
 }));
 
-export default TimelineRow;
+// A route's timeline is long, and grows with every tick.
+export default memo(TimelineRow);

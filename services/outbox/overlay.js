@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { isOpen } from '../../domain/taskMoves';
 import { isWaiting, needsAttention } from './outboxSlice';
 
@@ -42,22 +43,24 @@ export const layOver = (task, entries) => {
 };
 
 /** The timeline event that an entry will become. */
-const asEvent = ({ id, kind, body, state, error, taskId }, user) => ({
-  ...body,
-  id,
-  kind,
-  userId: user.id,
-  userName: user.name,
-  details: body,
-  applied: state !== 'notApplied',
-  conflict: state === 'conflict',
-  unsent: state === 'waiting',
-  refusal: error,
-  photoPath:
-    kind === 'photo' && !['waiting', 'refused'].includes(state)
-      ? `/tasks/${taskId}/photos/${id}`
-      : null,
-});
+const asEvent = weakMapMemoize(
+  ({ id, kind, body, state, error, taskId }, user) => ({
+    ...body,
+    id,
+    kind,
+    userId: user.id,
+    userName: user.name,
+    details: body,
+    applied: state !== 'notApplied',
+    conflict: state === 'conflict',
+    unsent: state === 'waiting',
+    refusal: error,
+    photoPath:
+      kind === 'photo' && !['waiting', 'refused'].includes(state)
+        ? `/tasks/${taskId}/photos/${id}`
+        : null,
+  }),
+);
 
 /** A task's stored events, followed by the entries that are not among them yet. */
 export const withEntries = (events, entries = [], user) => {
