@@ -134,6 +134,10 @@ test('an operator corrects a shift, on the record and for good', async () => {
     },
   ]);
 
+  await correct({ startedAt: at('01T06:00') });
+  const resent = await worker.post('/shifts/start', { id, at: at('01T05:00') });
+  assert.deepEqual([resent.id, resent.startedAt], [id, at('01T06:00')]);
+
   const added = await org.operator.post('/shifts', {
     userId: worker.user.id,
     startedAt: at('01T15:00'),

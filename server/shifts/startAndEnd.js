@@ -73,12 +73,20 @@ const openShift = async (tx, { id, at }) => {
 
 const covers = (shift, at) => shift && (!shift.endedAt || at < shift.endedAt);
 
+// A correction may have moved a shift away from the time of its Start.
+const shiftOfRepeat = (tx, { id, at }) =>
+  tx.row(sql`
+    select id from shifts where user_id = ${tx.user.id}
+    order by id = ${id} desc, started_at <= ${at} desc, started_at desc limit 1`);
+
 /** A Start during a shift gives that shift. */
 export const startShift = async (tx, input) => {
   const action = await recordAction(tx, 'start', input);
-  const last = await lastBegunBy(tx, action.at);
-  const created = !(action.repeat && last) && !covers(last, action.at);
-  const { id } = created ? await openShift(tx, action) : last;
+  const known = await (action.repeat
+    ? shiftOfRepeat(tx, action)
+    : lastBegunBy(tx, action.at));
+  const created = !action.repeat && !covers(known, action.at);
+  const { id } = created ? await openShift(tx, action) : known;
   return { created, shift: await shifts.read(tx, id) };
 };
 
