@@ -19,6 +19,7 @@ import {
 import { space } from '../config/theme';
 import DayTimeline from './DayTimeline';
 import { useFigureFormat } from './figures';
+import { isDay } from './useScope';
 
 const MARKS = {
   present: <Dot tone="success" size={8} />,
@@ -88,7 +89,7 @@ const Calendar = ({ month, days, isTeam, selected, onSelect }) => {
 /** A month of a worker's or a team's shifts, over the timeline of one of its days. */
 const AttendanceTab = ({ subject, firstDay }) => {
   const today = useFormat().today();
-  const [day, setDay] = useState(firstDay ?? today);
+  const [day, setDay] = useState(isDay(firstDay) ? firstDay : today);
   const month = day.slice(0, 7);
   const query = useAttendance(subject, monthRange(month));
   const select = chosen => setDay(chosen < today ? chosen : today);

@@ -22,13 +22,16 @@ const Doing = ({ worker, now }) => {
   const format = useFormat();
   const open = useOpen();
   const { task, openTasks, id, name } = worker;
-  const waiting = t('workforce.openTasks', { count: openTasks });
+  const waiting =
+    openTasks > 0 && t('workforce.openTasks', { count: openTasks });
   const openList = () =>
     open('TaskList', { title: name, assigneeId: id, status: 'open' });
   if (!task) {
     return (
-      <Tap onPress={openTasks > 0 ? openList : undefined} style={styles.doing}>
-        <Text color={openTasks > 0 ? 'brand' : 'muted'}>{waiting}</Text>
+      <Tap onPress={waiting ? openList : undefined} style={styles.doing}>
+        <Text color={waiting ? 'brand' : 'muted'}>
+          {waiting || t('workforce.noOwnTasks')}
+        </Text>
       </Tap>
     );
   }
@@ -47,7 +50,9 @@ const Doing = ({ worker, now }) => {
         <Icon name="time-outline" size={13} color="muted" />
         <Column fill>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {`${lasted} · ${task.blockedReason ?? waiting}`}
+            {[lasted, task.blockedReason ?? waiting]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Column>
       </Row>

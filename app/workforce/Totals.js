@@ -1,17 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { hasFewTasks } from '../../domain/workforce';
 import { changeOf } from '../../domain/workforceTrend';
 import { Card, Icon, Row, Tap, Text, useFormat } from '../components';
-import { space, themedStyles } from '../config/theme';
+import { size, space, themedStyles, typeScale } from '../config/theme';
 import { FIGURE_LOOK, useFigureFormat } from './figures';
 import FigureSheet from './FigureSheet';
 import Trend from './Trend';
 
 const ARROWS = { '-1': 'arrow-down', 1: 'arrow-up' };
 const VERDICTS = { '-1': 'danger', 1: 'success' };
-const ROOMY_CHARACTERS = 8;
+const SIZES = ['figure', 'title', 'heading', 'label'];
+const DIGIT_WIDTH_EM = 0.56;
+
+/** The largest type in which the longest value fits a third of the card. */
+const useValueVariant = values => {
+  const { width, fontScale } = useWindowDimensions();
+  const room =
+    (Math.min(width, size.column) - 2 * space.gutter) / 3 - 2 * space.md;
+  const longest = Math.max(...values.map(value => value.length));
+  const fits = variant =>
+    longest * DIGIT_WIDTH_EM * typeScale[variant].fontSize * fontScale <= room;
+  return SIZES.find(fits) ?? SIZES.at(-1);
+};
 
 /** What stands under a figure: a warning of few tasks, or else its change. */
 const useRemark = (figure, { totals, previous }) => {
@@ -37,11 +49,10 @@ const useRemark = (figure, { totals, previous }) => {
   };
 };
 
-const Total = ({ figure, summary, onPress }) => {
+const Total = ({ figure, value, variant, summary, onPress }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { text, spoken = text, icon, tone } = useRemark(figure, summary);
-  const value = useFigureFormat().figure(figure, summary.totals);
   const name = t(`workforce.figure.${figure}.name`);
   return (
     <Tap
@@ -55,7 +66,7 @@ const Total = ({ figure, summary, onPress }) => {
         </Text>
         <Icon name="chevron-forward" size={12} color="outline" />
       </Row>
-      <Text variant={value.length > ROOMY_CHARACTERS ? 'title' : 'figure'}>
+      <Text variant={variant} weight="bold">
         {value}
       </Text>
       {Boolean(text) && (
@@ -76,15 +87,20 @@ const Totals = ({ figures, summary, scope, withTrend, wide }) => {
   const format = useFormat();
   const styles = useStyles();
   const [explained, setExplained] = useState(null);
+  const show = useFigureFormat();
+  const values = figures.map(figure => show.figure(figure, summary.totals));
+  const variant = useValueVariant(values);
   const { from, to } = summary.previous;
   return (
     <Card flush style={wide && styles.sideBySide}>
       <View style={wide && styles.half}>
         <View style={styles.grid}>
-          {figures.map(figure => (
+          {figures.map((figure, index) => (
             <Total
               key={figure}
               figure={figure}
+              value={values[index]}
+              variant={variant}
               summary={summary}
               onPress={() => setExplained(figure)}
             />

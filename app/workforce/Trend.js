@@ -22,6 +22,7 @@ const Trend = ({ trend, height, style }) => {
       <BarChart
         mode="stacked"
         height={height}
+        yTickCount={3}
         barRadius={bars.length > 14 ? 1 : 3}
         label={title}
         data={bars.map(bar => ({ ...bar, day: labelOf(bar.day) }))}

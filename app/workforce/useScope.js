@@ -1,5 +1,9 @@
 import { useState } from 'react';
+import { day } from '../../domain/schemas/fields';
 import { useDateRange } from '../components';
+
+/** Params may come from a typed address. */
+export const isDay = value => day.safeParse(value).success;
 
 const given = fields =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
@@ -12,7 +16,7 @@ const useScope = (params = {}) => {
   const [usual] = useDateRange('last7');
   const [range, setRange] = useState(() => {
     const { from, to, preset = null } = params;
-    return from && to ? { from, to, preset } : usual;
+    return isDay(from) && isDay(to) ? { from, to, preset } : usual;
   });
   const [filters, setFilters] = useState(() => {
     const { teamId, zoneId, contractId, serviceType } = params;

@@ -9,6 +9,11 @@ const { useWorkforceQuery } = api.injectEndpoints({
   endpoints: build => ({
     workforce: build.query({
       query: ({ path, params }) => ({ url: `/workforce${path}`, params }),
+      // A range can come from an address, with no field to show its fault beside.
+      transformErrorResponse: error => ({
+        ...error,
+        message: error.fields?.to ?? error.message,
+      }),
       providesTags: derivedFrom('workforce'),
     }),
   }),
