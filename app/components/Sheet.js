@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -37,6 +38,12 @@ const OpenSheet = ({
   const insets = useSafeAreaInsets();
   const paddingBottom = insets.bottom + space.gutter;
 
+  // An `onClose` that gives false keeps the sheet, so one dragged away comes back.
+  const sheet = useRef(null);
+  const closeOrReturn = async () => {
+    if ((await onClose()) === false) sheet.current?.snapToIndex(0);
+  };
+
   const heading = (
     <Row style={styles.heading}>
       <Column fill gap={0}>
@@ -74,6 +81,7 @@ const OpenSheet = ({
             />
             <View style={styles.column}>
               <BottomSheet
+                ref={sheet}
                 accessible={false}
                 accessibilityRole={null}
                 accessibilityLabel={null}
@@ -87,7 +95,7 @@ const OpenSheet = ({
                 topInset={insets.top + space.xl}
                 backgroundComponent={Backing}
                 handleComponent={Grip}
-                onClose={() => onClose()}
+                onClose={closeOrReturn}
               >
                 {tall ? (
                   <View style={[styles.fill, { paddingBottom }]}>

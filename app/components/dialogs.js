@@ -1,3 +1,5 @@
+import i18next from '../i18n';
+
 // Dialogs and toasts can be asked for from anywhere; `DialogHost` draws them.
 let state = { dialogs: [], toast: null, hosts: [] };
 const listeners = new Set();
@@ -34,6 +36,16 @@ const present = content =>
  */
 export const askToConfirm = question =>
   present({ ...question, kind: 'question' });
+
+/** Resolves to whether what was typed may be thrown away. */
+export const askToDiscard = () =>
+  askToConfirm({
+    title: i18next.t('common.discard.title'),
+    message: i18next.t('common.discard.message'),
+    confirmLabel: i18next.t('common.discard.confirm'),
+    cancelLabel: i18next.t('common.discard.cancel'),
+    danger: true,
+  });
 
 /** Takes `{ok?, title?, message?}`; resolves once it is dismissed. */
 export const showResult = ({ ok = true, ...result }) =>

@@ -54,7 +54,7 @@ export { default as useFormat } from '../i18n/useFormat';
 export { default as useIsRtl } from '../i18n/useIsRtl';
 export { default as DateRangePicker, useDateRange } from './DateRangePicker';
 export { BarChart, DonutChart, Dot, Legend, LineChart } from './charts';
-export { askToConfirm, showResult, showToast } from './dialogs';
+export { askToConfirm, askToDiscard, showResult, showToast } from './dialogs';
 export * from './forms/choiceFields';
 export * from './forms/dateFields';
 export * from './forms/textFields';

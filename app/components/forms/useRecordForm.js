@@ -4,21 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { validate } from '../../../domain/validation';
 import errorText from '../../i18n/errorText';
-import { askToConfirm } from '../dialogs';
+import { askToDiscard } from '../dialogs';
 
 const useLeaveGuard = (unsaved, mayLeave) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
-    const leave =
-      mayLeave.current ||
-      (await askToConfirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        danger: true,
-      }));
+    const leave = mayLeave.current || (await askToDiscard());
     if (leave) navigation.dispatch(data.action);
   });
 };
