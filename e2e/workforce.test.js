@@ -65,6 +65,8 @@ test('a supervisor corrects a forgotten shift, and the worker can check it', asy
   await page.getByText('Shift closed automatically').waitFor();
   await button(page, 'Correct the shift').click();
   await page.getByLabel('End: time').fill('14:00');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await page.getByText('Required').waitFor();
   await page

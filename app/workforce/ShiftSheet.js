@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { shiftCorrectionInput } from '../../domain/schemas/shifts';
 import shifts from '../../services/api/shifts';
 import {
+  askToDiscard,
   DateTimeField,
   FormFooter,
   Sheet,
@@ -38,13 +39,17 @@ const ShiftSheet = ({ shift, day, onClose }) => {
       onClose();
     },
   });
-  const { control } = form;
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const leave = async () => (!isDirty || (await askToDiscard())) && onClose();
 
   return (
     <Sheet
       title={t(`workforce.correct.${id ? 'title' : 'add'}`)}
       subtitle={t('workforce.correct.recorded')}
-      onClose={onClose}
+      onClose={leave}
       footer={<FormFooter form={form} />}
     >
       {['startedAt', 'endedAt'].map(name => (
