@@ -231,7 +231,7 @@ test('signing out with unsent work warns first', async () => {
   await press('Start shift');
   await screen.findByText(/On shift since/);
   await press('Profile');
-  await press('Sign out');
+  fireEvent.press(await screen.findByText('Sign out'));
   await screen.findByText(/1 update has not been sent/);
 });
 
