@@ -116,7 +116,11 @@ test('a long press selects, and the tabs follow the assignment', async () => {
   await screen.findByText('1 selected');
   await press('button', 'Assign');
   await press('radio', new RegExp(org.worker.user.name));
-  await screen.findByRole('tab', { name: /^Assigned\s*1$/ });
+  await eventually(() =>
+    expect(screen.getByRole('tab', { name: 'Assigned' })).toHaveTextContent(
+      /1$/,
+    ),
+  );
   await expectStored([{ assigneeUserId: org.worker.user.id }]);
 });
 

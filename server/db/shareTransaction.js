@@ -8,8 +8,9 @@ const MAX_SHARERS = 500;
  * `work(tx, items)` gives a result for each item, where an Error refuses that item
  * alone. If it throws, each half of the group is tried apart, so a bad item fails
  * no other. Gives `submit(db, scope, item)`, which settles after the commit.
+ * Up to `lanes` groups of a scope run at once; with one, they keep their order.
  */
-export const shareTransaction = work => {
+export const shareTransaction = (work, { lanes = 1 } = {}) => {
   const queuesByDatabase = new WeakMap();
 
   const settle = async (db, scope, group) => {
@@ -31,14 +32,17 @@ export const shareTransaction = work => {
     }
   };
 
-  const drain = async (db, scope, queues, key) => {
-    const queue = queues.get(key);
-    while (queue.length > 0) {
+  const drain = async (db, scope, queue, forget) => {
+    while (queue.callers.length > 0) {
       // Requests that have already arrived get to join.
+      queue.gathering = true;
       await nextTurn();
-      await settle(db, scope, queue.splice(0, MAX_SHARERS));
+      queue.gathering = false;
+      const group = queue.callers.splice(0, MAX_SHARERS);
+      if (group.length > 0) await settle(db, scope, group);
     }
-    queues.delete(key);
+    queue.running -= 1;
+    if (queue.running === 0) forget();
   };
 
   return (db, scope, item) =>
@@ -46,12 +50,11 @@ export const shareTransaction = work => {
       if (!queuesByDatabase.has(db)) queuesByDatabase.set(db, new Map());
       const queues = queuesByDatabase.get(db);
       const key = `${scope.orgId} ${scope.sessionId} ${scope.locale}`;
-      const caller = { item, resolve, reject };
-      if (queues.has(key)) {
-        queues.get(key).push(caller);
-      } else {
-        queues.set(key, [caller]);
-        drain(db, scope, queues, key);
-      }
+      if (!queues.has(key)) queues.set(key, { callers: [], running: 0 });
+      const queue = queues.get(key);
+      queue.callers.push({ item, resolve, reject });
+      if (queue.gathering || queue.running === lanes) return;
+      queue.running += 1;
+      drain(db, scope, queue, () => queues.delete(key));
     });
 };

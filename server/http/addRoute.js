@@ -6,6 +6,8 @@ import { describeRoute } from './describeRoute.js';
 import { forbidden, notFound, parse, Problem } from './Problem.js';
 import { PUBLIC } from './roles.js';
 
+// While one group waits for its commit, the next ones are already being written.
+const LANES = 3;
 const anyObject = z.looseObject({});
 const unauthorized = () => new Problem(401, 'unauthorized');
 
@@ -83,20 +85,25 @@ export const addRoute = (app, services, route) => {
     };
   };
 
-  const serveTogether = shareTransaction(async (tx, arrivals) => {
-    const calls = arrivals.map(({ request, reply }) => {
-      try {
-        admit(tx, request);
-        return callFor(request, reply);
-      } catch (refusal) {
-        return refusal;
-      }
-    });
-    const admitted = calls.filter(call => !(call instanceof Error));
-    const results =
-      admitted.length > 0 ? await route.handleMany(tx, admitted) : [];
-    return calls.map(call => (call instanceof Error ? call : results.shift()));
-  });
+  const serveTogether = shareTransaction(
+    async (tx, arrivals) => {
+      const calls = arrivals.map(({ request, reply }) => {
+        try {
+          admit(tx, request);
+          return callFor(request, reply);
+        } catch (refusal) {
+          return refusal;
+        }
+      });
+      const admitted = calls.filter(call => !(call instanceof Error));
+      const results =
+        admitted.length > 0 ? await route.handleMany(tx, admitted) : [];
+      return calls.map(call =>
+        call instanceof Error ? call : results.shift(),
+      );
+    },
+    { lanes: LANES },
+  );
 
   const serve = async (request, reply) => {
     reply.code(status);

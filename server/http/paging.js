@@ -3,8 +3,10 @@ import * as z from 'zod';
 import { columnRef } from '../db/fragments.js';
 import { invalidField } from './Problem.js';
 
+const USUAL_LIMIT = 50;
+
 export const pageQuery = {
-  limit: z.coerce.number().int().min(1).max(1000).default(50),
+  limit: z.coerce.number().int().min(1).max(1000).default(USUAL_LIMIT),
   cursor: z.string().max(2000).optional(),
 };
 
@@ -22,15 +24,22 @@ const readCursor = (cursor, length) => {
 /**
  * Keyset paging of the table aliased `r`. `by` lists fields that are both its
  * columns and the rows' keys, are never null, and together are unique.
+ * `onePlan` suits a busy list whose best plan does not depend on its values.
  */
-export const keysetPage = ({ limit, cursor }, { by, descending = false }) => {
+export const keysetPage = (
+  { limit, cursor },
+  { by, descending = false, onePlan = false },
+) => {
   const columns = by.map(field => sql`r.${columnRef(field)}`);
   const direction = sql.raw(descending ? 'desc' : 'asc');
+  // With the limit in view, the database keeps one plan instead of planning each request.
+  const rowCount =
+    onePlan && limit === USUAL_LIMIT ? sql.lit(limit + 1) : limit + 1;
   return {
     after:
       cursor &&
       sql`(${sql.join(columns)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(readCursor(cursor, by.length))})`,
-    orderAndLimit: sql`order by ${sql.join(columns.map(column => sql`${column} ${direction}`))} limit ${limit + 1}`,
+    orderAndLimit: sql`order by ${sql.join(columns.map(column => sql`${column} ${direction}`))} limit ${rowCount}`,
     finish: rows => {
       if (rows.length <= limit) return { items: rows, nextCursor: null };
       const position = JSON.stringify(by.map(field => rows[limit - 1][field]));

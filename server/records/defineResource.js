@@ -40,15 +40,15 @@ export const defineResource = definition => {
     ]),
   );
 
+  const filterConditions = (tx, query) =>
+    Object.entries(filters).map(
+      ([name, [, condition]]) =>
+        query[name] !== undefined && condition(query[name], tx),
+    );
+
   /** The condition that a list's query stands for. */
   const matching = (tx, query) =>
-    allOf([
-      visible?.(tx),
-      ...Object.entries(filters).map(
-        ([name, [, condition]]) =>
-          query[name] !== undefined && condition(query[name], tx),
-      ),
-    ]);
+    allOf([visible?.(tx), ...filterConditions(tx, query)]);
 
   const finish = (tx, rows) =>
     present ? rows.map(row => present(row, tx)) : rows;
@@ -62,7 +62,9 @@ export const defineResource = definition => {
       ),
     );
 
-  const load = (tx, ids) => where(tx, sql`r.id = any(${ids})`);
+  // Shown the number of ids, the database would plan each request anew.
+  const load = (tx, ids) =>
+    where(tx, sql`r.id = any((select ${ids}::uuid[])::uuid[])`);
 
   const read = async (tx, id) => {
     const [record] = await where(tx, sql`r.id = ${id}`);
@@ -128,6 +130,7 @@ export const defineResource = definition => {
       ...filterQuery,
       ...definition.listOptions,
     }),
+    filterConditions,
     matching,
     where,
     load,

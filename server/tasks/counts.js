@@ -53,7 +53,7 @@ const countTasks = async (tx, query) => {
   const ofKind = Object.entries({ status, serviceType, priority }).map(
     ([name, value]) => value && taskFilters[name][1](value),
   );
-  const options = { replan: Boolean(search) };
+  const options = { replan: !scope || Boolean(search) };
   const [rows, overdue] = await Promise.all([
     tx.rows(
       scope

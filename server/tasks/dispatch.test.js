@@ -273,6 +273,21 @@ test('search reads the title, the reference and the container code, as they are 
   );
 });
 
+test('a listed task is the same record as one read alone', async () => {
+  const container = await add.container();
+  const task = await add.task({
+    title: 'A "quoted" \\ title\nمع سطر',
+    containerId: container.id,
+    assigneeUserId: worker.user.id,
+  });
+  await moveThrough(worker, task, 'in_progress', 'done');
+  for (const client of [operator, worker])
+    assert.deepEqual(await listAll(client, `ids=${task.id}`), [
+      await client.get(`/tasks/${task.id}`),
+    ]);
+  assert.deepEqual(await listAll(worker, `assigneeId=${admin.user.id}`), []);
+});
+
 test('imported history is searched and counted, however common the word', async () => {
   const org = await server.newOrganisation();
   const first = await org.add.task({ title: 'Gate 0' });

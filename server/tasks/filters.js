@@ -12,7 +12,7 @@ import { idFilter } from '../records/references.js';
 import { matchesTyped } from './search.js';
 
 export const IS_OPEN = sql`r.status not in ('done', 'cancelled')`;
-export const IS_OVERDUE = sql`${IS_OPEN} and r.due_at < app_now()`;
+export const IS_OVERDUE = sql`${IS_OPEN} and r.due_at < (select app_now())`;
 
 export const assignedTo = holder =>
   sql`r.assignee_user_id = ${holder} or r.assignee_team_id = ${holder}`;

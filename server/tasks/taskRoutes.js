@@ -44,12 +44,14 @@ const createEach = async (tx, calls) => {
     ...body,
     id: body.id ?? randomUUID(),
   }));
-  await refuseDisabledAssignee(tx, ...drafts);
   const created = await createTasks(tx, drafts, { apart: true });
-  const records = await tasks.load(
-    tx,
-    drafts.map(draft => draft.id),
-  );
+  const [records] = await Promise.all([
+    tasks.load(
+      tx,
+      drafts.map(draft => draft.id),
+    ),
+    refuseDisabledAssignee(tx, ...created),
+  ]);
   const byId = new Map(records.map(task => [task.id, task]));
   const fresh = new Set(created.map(task => task.id));
   return drafts.map(({ id }, index) => {
@@ -83,7 +85,13 @@ const updateTask = async ({ tx, params, body }) => {
 
 export const taskRoutes = [
   ...resourceRoutes(tasks, {
-    list: { handler: ({ tx, query }) => listTasks(tx, query) },
+    list: {
+      handler: async ({ tx, query, reply }) => {
+        const json = await listTasks(tx, query);
+        reply.type('application/json; charset=utf-8');
+        return json;
+      },
+    },
     create: {
       description: 'An `id` that is already stored gives 200 and that task.',
       status: [201, 200],

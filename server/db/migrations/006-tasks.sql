@@ -80,10 +80,15 @@ create index on tasks (org_id, redo_of_id) where redo_of_id is not null;
 create index on tasks (org_id, due_at, id) include (service_type, priority, status, phrase_id)
   where status not in ('done', 'cancelled');
 create index on tasks (org_id, zone_id, due_at, id) where status not in ('done', 'cancelled');
+create index on tasks (org_id, contract_id, due_at, id)
+  where status not in ('done', 'cancelled') and contract_id is not null;
 create index on tasks (org_id, assignee_user_id, due_at, id)
   where status not in ('done', 'cancelled') and assignee_user_id is not null;
 create index on tasks (org_id, assignee_team_id, due_at, id)
   where status not in ('done', 'cancelled') and assignee_team_id is not null;
+
+-- Packed into one page, teams would be read whole for each row of a list that names one.
+alter table teams set (fillfactor = 10);
 
 -- What search reads in place of the tasks: each folded title with its container's code.
 create table task_phrases (
