@@ -78,6 +78,8 @@ export const buildApp = async ({ services, routes, signingKey }) => {
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 2048,
+    // Up to here, compressing at once is quicker than streaming through the thread pool.
+    syncThreshold: 256 * 1024,
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });
