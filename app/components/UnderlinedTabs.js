@@ -1,15 +1,46 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { radius, space, themedStyles } from '../config/theme';
 import useFormat from '../i18n/useFormat';
+import useIsRtl from '../i18n/useIsRtl';
 import Tap from './Tap';
 import Text from './Text';
+
+/** Scrolls the active tab toward the middle, which also shows what lies beyond it. */
+const useCentring = value => {
+  const rtl = useIsRtl();
+  const ref = useRef();
+  const [places, setPlaces] = useState({});
+  const [barWidth, setBarWidth] = useState(0);
+  const [lineWidth, setLineWidth] = useState(0);
+  const middle = places[value];
+  useEffect(() => {
+    if (middle === undefined || !barWidth || lineWidth <= barWidth) return;
+    // Browsers count a right-to-left offset down from the right edge.
+    const origin = rtl && Platform.OS === 'web' ? lineWidth - barWidth : 0;
+    ref.current.scrollTo({ x: middle - barWidth / 2 - origin });
+  }, [barWidth, lineWidth, middle, rtl]);
+  return {
+    bar: {
+      ref,
+      onLayout: event => setBarWidth(event.nativeEvent.layout.width),
+      onContentSizeChange: setLineWidth,
+    },
+    place:
+      tab =>
+      ({ nativeEvent: { layout } }) =>
+        setPlaces(known => ({ ...known, [tab]: layout.x + layout.width / 2 })),
+  };
+};
 
 /** `tabs` is `[{value, label, count?}]`. They share the width, and scroll when they must. */
 const UnderlinedTabs = ({ tabs, value, onChange }) => {
   const styles = useStyles();
   const format = useFormat();
+  const { bar, place } = useCentring(value);
   return (
     <ScrollView
+      {...bar}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -24,6 +55,7 @@ const UnderlinedTabs = ({ tabs, value, onChange }) => {
             role="tab"
             aria-selected={active}
             onPress={() => onChange(tab.value)}
+            onLayout={place(tab.value)}
             style={styles.tab}
           >
             <Text variant="label" color={active ? 'brand' : 'muted'}>
