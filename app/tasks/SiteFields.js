@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { polygonContains } from '../../domain/geometry';
 import containers from '../../services/api/containers';
 import facilities from '../../services/api/facilities';
 import routes from '../../services/api/routes';
@@ -29,6 +30,8 @@ const SiteFields = ({ form, editing, onSite }) => {
     'lat',
     'lng',
   ]);
+  const { record: zone } = zones.useOne(zoneId, { skip: lat === null });
+  const outside = zone && !polygonContains(zone.polygon, { lat, lng });
   const routeFixed = editing && kind === 'route';
   const offered = ['zone', ...Object.keys(SITES)].filter(
     other => !editing || (other === 'route') === routeFixed,
@@ -104,7 +107,8 @@ const SiteFields = ({ form, editing, onSite }) => {
       {lat !== null && (
         <Notice
           icon="location-outline"
-          title={t('tasks.form.point')}
+          tone={outside ? 'warning' : 'brand'}
+          title={t(outside ? 'tasks.form.pointOutside' : 'tasks.form.point')}
           message={`${format.number(lat, 5)}, ${format.number(lng, 5)}`}
           action={{ title: t('tasks.form.removePoint'), onPress: dropPoint }}
         />

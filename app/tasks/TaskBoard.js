@@ -37,6 +37,8 @@ const TaskBoard = ({
   const rows = useRef();
   const [scrolledIn, setScrolledIn] = useState(null);
 
+  if (scrolledIn && scrolledIn !== listKey) setScrolledIn(null);
+
   const steady = scrolledIn === listKey || selection.active;
   const { hold, release } = list;
   useEffect(() => {

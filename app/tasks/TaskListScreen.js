@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useTaskCounts } from '../../services/api/tasks';
 import { SearchField, useFormat } from '../components';
+import { space } from '../config/theme';
 import TaskBoard from './TaskBoard';
 import { sortFor } from './views';
 
@@ -17,16 +19,17 @@ const TaskListScreen = ({ route }) => {
     <TaskBoard
       title={title ?? t('common.screen.Tasks')}
       subtitle={
-        count === undefined
-          ? t('common.loading')
-          : t('tasks.count', { count, shown: format.number(count) })
+        count !== undefined &&
+        t('tasks.count', { count, shown: format.number(count) })
       }
       toolbar={
-        <SearchField
-          initialText={q}
-          placeholder={t('tasks.search')}
-          onSearch={setQ}
-        />
+        <View style={styles.search}>
+          <SearchField
+            initialText={q}
+            placeholder={t('tasks.search')}
+            onSearch={setQ}
+          />
+        </View>
       }
       filters={filters}
       total={count}
@@ -42,5 +45,7 @@ const TaskListScreen = ({ route }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({ search: { paddingBottom: space.xs } });
 
 export default TaskListScreen;

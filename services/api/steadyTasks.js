@@ -75,7 +75,9 @@ export const useSteadyTasks = filters => {
     items: head.items,
     nextCursor: head.nextCursor,
   };
-  const hold = () => !held && head.items.length > 0 && setKept(current);
+  // Rows from the saved cache are not held until they have been refreshed.
+  const hold = () =>
+    !held && !head.isFetching && head.items.length > 0 && setKept(current);
   const release = useCallback(() => setKept(null), []);
 
   /** Loads up to `limit` more, and gives every row. */
