@@ -91,3 +91,19 @@ export const scaleBar = ({ lat, zoom }, maxWidth) => {
   const metres = power * [5, 2, 1].find(step => step * power <= most);
   return { metres, width: metres / metresPerPoint };
 };
+
+/** How many screen points lie between a point and a line through `points`. */
+export const gapToLine = (point, points, zoom) => {
+  const p = project(point, zoom);
+  const corners = points.map(corner => project(corner, zoom));
+  const gaps = corners.slice(1).map((b, index) => {
+    const a = corners[index];
+    const [across, down] = [b.x - a.x, b.y - a.y];
+    const along =
+      ((p.x - a.x) * across + (p.y - a.y) * down) /
+      (across ** 2 + down ** 2 || 1);
+    const share = clamp(along, 0, 1);
+    return Math.hypot(a.x + share * across - p.x, a.y + share * down - p.y);
+  });
+  return Math.min(...gaps);
+};

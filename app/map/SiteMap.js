@@ -60,7 +60,7 @@ const SiteMap = ({ site, points = [], stops = [], depot, zone, height }) => {
   const tour = {
     id: 'tour',
     points: tourPoints(stops, depot),
-    color: theme.tones.brand.fill,
+    color: theme.tones.accent.fill,
     width: 3,
   };
 

@@ -4,11 +4,12 @@ import { boundsOf } from '../../domain/geometry';
 export const LAYER = {
   halo: 1,
   name: 2,
-  place: 3,
-  container: 4,
-  stop: 5,
-  vehicle: 6,
-  selected: 7,
+  pin: 3,
+  place: 4,
+  container: 5,
+  stop: 6,
+  vehicle: 7,
+  selected: 8,
 };
 
 export const boundsOfPoints = points =>

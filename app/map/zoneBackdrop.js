@@ -41,5 +41,6 @@ export const zoneNames = (theme, zones, { camera, size }, margin = 0) => {
       ...layoutOf(zone).middle,
       face: zoneNameFace(theme, zone.name),
       layer: LAYER.name,
+      zone,
     }));
 };

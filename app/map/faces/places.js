@@ -41,10 +41,15 @@ export const dotFace = defineFace((theme, tone, caption) =>
 );
 
 export const stopFace = defineFace((theme, order, done, rise = 0) => {
-  const { card, success, brand } = theme.colors;
+  const { card, success, accent } = theme.colors;
   return {
     box: centredBox(28 + 2 * rise),
-    paths: solid(theme, circle(11, -rise, -rise), done ? success : brand, card),
+    paths: solid(
+      theme,
+      circle(11, -rise, -rise),
+      done ? success : accent,
+      card,
+    ),
     texts: [
       done
         ? glyph('checkmark', card, 15, -rise, -rise)

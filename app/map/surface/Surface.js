@@ -1,4 +1,4 @@
-import { memo, useImperativeHandle, useRef } from 'react';
+import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Polygon, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { MAX_ZOOM, MIN_ZOOM, zoomOfSpan } from '../../../domain/viewport';
@@ -59,7 +59,7 @@ const KeptLine = memo(Line);
  * - `polygons`: `{id, rings, color, fillOpacity, width}`, with GeoJSON rings.
  * - `lines`: `{id, points, color, width, opacity?, dashed?}`.
  * - `events`: a ref to `{onCamera(camera, byUser), onPress(point), onMarkerPress(id), onMarkerDrag(id, point, ended)}`.
- * - `gestures`: `all`, `inline` (leaves the wheel to the page) or `none`.
+ * - `gestures`: `all`, `drawing` (no double tap), `inline` (leaves the wheel to the page too) or `none`.
  */
 const Surface = ({
   ref,
@@ -71,11 +71,13 @@ const Surface = ({
   polygons,
   lines,
   events,
+  bottom,
 }) => {
   const { dark, tones } = useTheme();
   const map = useRef(null);
   // The native map ignores its camera until it is ready.
   const start = useRef({ ready: false, camera: null });
+  const [ready, setReady] = useState(false);
   const moves = gestures !== 'none';
 
   const moveTo = (camera, animated) => {
@@ -102,14 +104,20 @@ const Surface = ({
       userInterfaceStyle={dark ? 'dark' : 'light'}
       customMapStyle={QUIET_STYLE}
       loadingBackgroundColor={tones.neutral.tint}
+      // Lifts Google's logo over what covers the foot; equal above, so the middle stays put.
+      mapPadding={
+        ready ? { top: bottom, right: 0, bottom, left: 0 } : undefined
+      }
       scrollEnabled={moves}
       zoomEnabled={moves}
+      zoomTapEnabled={gestures === 'all'}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => {
         start.current.ready = true;
+        setReady(true);
         if (start.current.camera) moveTo(start.current.camera);
       }}
       onPress={press}

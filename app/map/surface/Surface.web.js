@@ -8,6 +8,7 @@ import { keepLines, keepMarkers, keepPolygons } from './leafletLayers.web';
 import './surface.css';
 
 const GESTURES = ['pointerdown', 'wheel', 'keydown'];
+const DOUBLE_CLICK_MS = 250;
 const WORLD = [
   [-85, -180],
   [85, 180],
@@ -31,7 +32,7 @@ const openMap = (element, { initialCamera, gestures, events }) => {
     touchZoom: moves,
     keyboard: moves,
     doubleClickZoom: gestures === 'all',
-    scrollWheelZoom: gestures === 'all',
+    scrollWheelZoom: moves && gestures !== 'inline',
   });
 
   let byUser = false;
@@ -43,7 +44,14 @@ const openMap = (element, { initialCamera, gestures, events }) => {
       byUser,
     ),
   );
-  map.on('click', ({ latlng }) => events.current.onPress?.({ ...latlng }));
+  let press;
+  map.on('click', ({ latlng }) => {
+    const report = () => events.current.onPress?.({ ...latlng });
+    clearTimeout(press);
+    if (gestures === 'all') press = setTimeout(report, DOUBLE_CLICK_MS);
+    else report();
+  });
+  map.on('dblclick unload', () => clearTimeout(press));
 
   // Leaflet drops a move that is asked for during a zoom.
   let zooming = false;

@@ -1,0 +1,126 @@
+import { FILL_BANDS } from '../../../domain/fillBands';
+import { SERVICE_TYPE_LOOK } from '../../config/looks';
+import { CREW_TONE, isPressing } from '../conditions';
+import { clusterFace, containerFace } from '../faces/containers';
+import { pinFace } from '../faces/places';
+import {
+  facilityFace,
+  fleetFace,
+  vehicleFace,
+  workerFace,
+} from '../faces/resources';
+import { LAYER } from '../shapes';
+
+// How each kind of record is drawn and read aloud, alone and in a group.
+
+const HEADING_STEP = 10;
+
+export const containerLook = ({ theme, t, conditionOf, tasked }) => ({
+  kind: 'container',
+  layer: LAYER.container,
+  one: (container, close) => {
+    const { code, fillPct, id } = container;
+    const condition = conditionOf(container);
+    const reads = FILL_BANDS.includes(condition);
+    return {
+      face: containerFace(
+        theme,
+        condition,
+        reads ? fillPct : null,
+        tasked.has(id),
+        close ? code : null,
+      ),
+      label: t('map.marker.container', {
+        code,
+        state: reads ? `${fillPct}%` : t(`map.condition.${condition}`),
+      }),
+    };
+  },
+  many: containers => {
+    const tally = { high: 0, medium: 0, low: 0 };
+    for (const container of containers) {
+      const condition = conditionOf(container);
+      if (condition in tally) tally[condition] += 1;
+    }
+    const total = containers.length;
+    return {
+      face: clusterFace(theme, total, tally),
+      label: t('map.group.container', { total, ...tally }),
+    };
+  },
+});
+
+export const vehicleLook = ({ theme, t, format, now, isStale }) => ({
+  kind: 'vehicle',
+  layer: LAYER.vehicle,
+  one: (vehicle, close) => {
+    const { plate, lastHeading, lastSeen } = vehicle;
+    const stale = isStale(vehicle);
+    const ago = format.relative(Math.min(now, Date.parse(lastSeen)), now);
+    const seen = stale ? t('map.staleSince', { ago }) : ago;
+    const heading =
+      lastHeading === null
+        ? null
+        : Math.round(lastHeading / HEADING_STEP) * HEADING_STEP;
+    const captions = close ? [plate, seen] : [stale && t('map.stale')];
+    return {
+      face: vehicleFace(theme, stale, heading, ...captions),
+      label: t('map.marker.vehicle', { plate, seen }),
+      glides: true,
+    };
+  },
+  many: vehicles => {
+    const total = vehicles.length;
+    const stale = vehicles.filter(isStale).length;
+    return {
+      face: fleetFace(theme, total, stale === total),
+      label: t('map.group.vehicle', { total, stale }),
+    };
+  },
+});
+
+export const workerLook = ({ theme, t }) => ({
+  kind: 'worker',
+  layer: LAYER.stop,
+  one: ({ name, state }, close) => ({
+    face: workerFace(theme, CREW_TONE[state], 1, close ? name : null),
+    label: t('map.marker.worker', { name }),
+    glides: true,
+  }),
+  many: ({ length: total }) => ({
+    face: workerFace(theme, 'neutral', total),
+    label: t('map.group.worker', { total }),
+  }),
+});
+
+export const facilityLook = ({ theme, t }) => ({
+  kind: 'facility',
+  layer: LAYER.place,
+  one: ({ name }, close) => ({
+    face: facilityFace(theme, 1, close ? name : null),
+    label: t('map.marker.facility', { name }),
+  }),
+  many: ({ length: total }) => ({
+    face: facilityFace(theme, total),
+    label: t('map.group.facility', { total }),
+  }),
+});
+
+const taskTone = tasks => (tasks.some(isPressing) ? 'danger' : 'accent');
+
+export const taskLook = ({ theme, t }) => ({
+  kind: 'task',
+  layer: LAYER.pin,
+  one: task => ({
+    face: pinFace(
+      theme,
+      taskTone([task]),
+      SERVICE_TYPE_LOOK[task.serviceType].icon.replace('-outline', ''),
+    ),
+    label: t('map.marker.task', { title: task.title }),
+  }),
+  many: tasks => ({
+    face: pinFace(theme, taskTone(tasks), null, tasks.length),
+    label: t('map.group.task', { total: tasks.length }),
+  }),
+});

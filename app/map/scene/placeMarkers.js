@@ -1,0 +1,109 @@
+import { polygonContains } from '../../../domain/geometry';
+import { project, shifted, visibleBounds } from '../../../domain/viewport';
+import { haloFace, pinFace } from '../faces/places';
+import { LAYER } from '../shapes';
+import { zoneNames } from '../zoneBackdrop';
+import { routeMarkers } from './routeShapes';
+
+const MAX_MARKERS = 200;
+// Drawn beyond the edges, so that a short pan finds its markers there.
+const MARGIN = 48;
+const LIMITS = { vehicle: 36, worker: 14, facility: 14, task: 14, stop: 26 };
+const MAX_CHOSEN_STOPS = 90;
+const STREET_ZOOM = 15;
+const CAPTION_ZOOM = { container: 17.5, vehicle: 14, other: 16 };
+const FEW = { container: 150, vehicle: 6 };
+const CLEARANCE = 34;
+const NAME_STEPS = [0, -28, 28, -48, 48, -70, 70];
+
+const isClear = (taken, { x, y }, across, down = across) =>
+  taken.every(
+    other => Math.abs(other.x - x) >= across || Math.abs(other.y - y) >= down,
+  );
+
+/** Moves a zone's name up or down to a free spot inside the zone, if there is one. */
+const dodge = (name, taken, zoom) => {
+  const { x, y } = project(name, zoom);
+  const across = name.face.box.width / 2 + 10;
+  const step = NAME_STEPS.find(
+    down =>
+      isClear(taken, { x, y: y + down }, across, 27) &&
+      polygonContains(name.zone.polygon, shifted(name, zoom, 0, down)),
+  );
+  return step ? { ...name, ...shifted(name, zoom, 0, step) } : name;
+};
+
+const selectionMarkers = ({ theme, layers, selection, selected }) => {
+  if (selection?.kind === 'point') {
+    const face = pinFace(theme, 'brand', 'ellipse');
+    return [{ id: 'point', ...selected, face, layer: LAYER.selected }];
+  }
+  const layer = layers[selection?.kind];
+  if (!layer || !selected || selected.lat === null) return [];
+  const marker = layer.markerOf(selected, true);
+  const { lat, lng, glides } = marker;
+  const halo = { id: `halo:${marker.id}`, lat, lng, glides };
+  return [
+    { ...halo, face: haloFace(theme), layer: LAYER.halo },
+    { ...marker, layer: LAYER.selected },
+  ];
+};
+
+/** Every marker for one view, never more than 200. Containers get what the rest leave. */
+export const placeMarkers = scene => {
+  const { theme, t, view, layers, switches, selection, selected } = scene;
+  const { zoom } = view.camera;
+  const bounds = visibleBounds(view.camera, view.size, MARGIN);
+  const coarse = Math.round(zoom);
+  const fine = Math.floor(zoom) + 1;
+  const atStreet = zoom >= STREET_ZOOM;
+  const route = selection?.kind === 'route' ? selected : null;
+
+  const markersOf = (kind, options) =>
+    switches[kind] && (!route || kind === 'vehicle')
+      ? layers[kind].markersIn(bounds, {
+          level: atStreet ? fine : coarse,
+          limit: LIMITS[kind],
+          close: zoom >= (CAPTION_ZOOM[kind] ?? CAPTION_ZOOM.other),
+          ...options,
+        })
+      : [];
+
+  const stops = route
+    ? routeMarkers(scene, route, bounds, true).slice(0, MAX_CHOSEN_STOPS)
+    : (atStreet ? scene.routes : [])
+        .flatMap(each => routeMarkers(scene, each, bounds, false))
+        .slice(0, LIMITS.stop);
+  const vehicles = markersOf('vehicle', {
+    level: fine,
+    ...(layers.vehicle.size <= FEW.vehicle && { close: true }),
+  });
+  const names = zoneNames(theme, scene.zones, view, MARGIN);
+  const lesser = ['worker', 'facility', 'task'].flatMap(kind =>
+    markersOf(kind),
+  );
+  const fixed = [...selectionMarkers(scene), ...stops, ...vehicles];
+  const containers = markersOf('container', {
+    limit: MAX_MARKERS - fixed.length - names.length - lesser.length,
+    ...(layers.container.size <= FEW.container && { level: fine }),
+  });
+
+  // From afar the lesser kinds give way to groups of containers, whose counts matter more.
+  const place = marker => project(marker, zoom);
+  const groups = atStreet ? [] : containers.filter(({ group }) => group);
+  const blocked = groups.map(place);
+  const spared = lesser.filter(marker => {
+    const { x, y } = place(marker);
+    return isClear(blocked, { x, y: y - marker.face.lift }, CLEARANCE);
+  });
+
+  const standing = [...fixed, ...containers, ...spared];
+  const taken = standing.map(place);
+  return standing.concat(
+    names.map(name => ({
+      ...dodge(name, taken, zoom),
+      label: t('map.marker.zone', { name: name.zone.name }),
+      target: { kind: 'zone', id: name.zone.id },
+    })),
+  );
+};
