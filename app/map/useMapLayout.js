@@ -21,14 +21,14 @@ const useMapLayout = () => {
   const open = {
     top: (wide ? BARS.search : BARS.top) + space.md,
     right: space.gutter,
-    bottom: foot + (wide ? 0 : BARS.bottom) + space.md,
+    bottom: foot + BARS.bottom + space.md,
     left: space.gutter,
   };
   const around = { top: BARS.search + AIR, right: AIR, left: AIR };
   const beside = wide
     ? {
         ...around,
-        bottom: foot + AIR,
+        bottom: open.bottom + AIR,
         [isRtl ? 'right' : 'left']: SIDE_WIDTH + 2 * AIR,
       }
     : { ...around, bottom: peek + AIR };

@@ -48,7 +48,7 @@ const useSelection = ({ city, view, inset, params }) => {
     if (!record) return showToast(t('map.gone'));
     setSelection(target);
     const bounds = boundsOfRecord(target.kind, record);
-    const maxZoom = target.kind === 'vehicle' ? 15 : 17;
+    const maxZoom = target.kind === 'vehicle' ? 15 : 18;
     if (bounds) view.fit(bounds, { inset, animated, maxZoom });
   };
 

@@ -9,7 +9,7 @@ import {
   words,
 } from './drawing';
 
-const ARROW = 'M0 -24L8 -13H-8z';
+const ARROW = 'M0 -20L7 -10H-7z';
 
 const vehicleColor = ({ colors, tones }, stale) =>
   stale ? tones.neutral.fill : colors.logo;
@@ -19,17 +19,17 @@ export const vehicleFace = defineFace((theme, stale, heading, ...captions) => {
   const color = vehicleColor(theme, stale);
   const arrow = heading === null ? [] : solid(theme, ARROW, color);
   const body = {
-    box: centredBox(54),
+    box: centredBox(48),
     paths: [
       ...arrow.map(path => ({ ...path, turn: heading })),
-      ...solid(theme, circle(14), color),
+      ...solid(theme, circle(11.5), color),
     ],
-    texts: [glyph('bus', theme.colors.onFill, 15)],
+    texts: [glyph('bus', theme.colors.onFill, 13)],
   };
   return captions
     .filter(Boolean)
     .reduce(
-      (face, caption, line) => captioned(theme, face, caption, 30 + 14 * line),
+      (face, caption, line) => captioned(theme, face, caption, 26 + 14 * line),
       body,
     );
 });

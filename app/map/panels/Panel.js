@@ -67,11 +67,7 @@ const Panel = ({ frame, title, subtitle, badge, footer, children }) => {
       onLayout={event => (measured.now = event.nativeEvent.layout.height)}
       style={
         wide
-          ? [
-              styles.panel,
-              styles.side,
-              { maxHeight: full - foot - UNDER_SEARCH },
-            ]
+          ? [styles.panel, styles.side, { maxHeight: full - foot }]
           : [
               styles.panel,
               styles.foot,

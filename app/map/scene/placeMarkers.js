@@ -10,27 +10,33 @@ const MAX_MARKERS = 200;
 const MARGIN = 48;
 const LIMITS = { vehicle: 36, worker: 14, facility: 14, task: 14, stop: 26 };
 const MAX_CHOSEN_STOPS = 90;
-const STREET_ZOOM = 15;
+const STREET_ZOOM = 16;
+const DISTRICT_ZOOM = 14;
 const CAPTION_ZOOM = { container: 17.5, vehicle: 14, other: 16 };
-const FEW = { container: 150, vehicle: 6 };
+const FEW = { container: 150, vehicle: 6, groups: 5 };
 const CLEARANCE = 34;
-const NAME_STEPS = [0, -28, 28, -48, 48, -70, 70];
+const STEPS = [0, -14, 14, -28, 28, -42, 42, -60, 60];
+const NAME_STEPS = STEPS.flatMap(right =>
+  STEPS.map(down => [right, down]),
+).sort((a, b) => Math.hypot(...a) - Math.hypot(...b));
 
 const isClear = (taken, { x, y }, across, down = across) =>
   taken.every(
     other => Math.abs(other.x - x) >= across || Math.abs(other.y - y) >= down,
   );
 
-/** Moves a zone's name up or down to a free spot inside the zone, if there is one. */
+/** Moves a zone's name to the nearest free spot inside the zone; with none, nothing is drawn. */
 const dodge = (name, taken, zoom) => {
   const { x, y } = project(name, zoom);
-  const across = name.face.box.width / 2 + 10;
+  const across = name.face.box.width / 2 + 8;
   const step = NAME_STEPS.find(
-    down =>
-      isClear(taken, { x, y: y + down }, across, 27) &&
-      polygonContains(name.zone.polygon, shifted(name, zoom, 0, down)),
+    ([right, down]) =>
+      isClear(taken, { x: x + right, y: y + down }, across, 25) &&
+      polygonContains(name.zone.polygon, shifted(name, zoom, right, down)),
   );
-  return step ? { ...name, ...shifted(name, zoom, 0, step) } : name;
+  if (!step) return [];
+  taken.push({ x: x + step[0], y: y + step[1] });
+  return [{ ...name, ...shifted(name, zoom, ...step) }];
 };
 
 const selectionMarkers = ({ theme, layers, selection, selected }) => {
@@ -82,9 +88,9 @@ export const placeMarkers = scene => {
   const lesser = ['worker', 'facility', 'task'].flatMap(kind =>
     markersOf(kind),
   );
-  const fixed = [...selectionMarkers(scene), ...stops, ...vehicles];
+  const chosen = selectionMarkers(scene);
   const containers = markersOf('container', {
-    limit: MAX_MARKERS - fixed.length - names.length - lesser.length,
+    limit: MAX_MARKERS - [chosen, stops, vehicles, names, lesser].flat().length,
     ...(layers.container.size <= FEW.container && { level: fine }),
   });
 
@@ -92,18 +98,23 @@ export const placeMarkers = scene => {
   const place = marker => project(marker, zoom);
   const groups = atStreet ? [] : containers.filter(({ group }) => group);
   const blocked = groups.map(place);
+  const crowded = zoom < DISTRICT_ZOOM && groups.length > FEW.groups;
   const spared = lesser.filter(marker => {
     const { x, y } = place(marker);
-    return isClear(blocked, { x, y: y - marker.face.lift }, CLEARANCE);
+    return (
+      !crowded && isClear(blocked, { x, y: y - marker.face.lift }, CLEARANCE)
+    );
   });
 
-  const standing = [...fixed, ...containers, ...spared];
+  // Names keep clear of what stands still; dodging vehicles would make them jump about.
+  const standing = [...stops, ...containers, ...spared];
   const taken = standing.map(place);
-  return standing.concat(
-    names.map(name => ({
-      ...dodge(name, taken, zoom),
+  const named = names
+    .flatMap(name => dodge(name, taken, zoom))
+    .map(name => ({
+      ...name,
       label: t('map.marker.zone', { name: name.zone.name }),
       target: { kind: 'zone', id: name.zone.id },
-    })),
-  );
+    }));
+  return [...chosen, ...vehicles, ...standing, ...named];
 };
