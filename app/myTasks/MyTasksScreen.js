@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { arrangeDay } from '../../domain/workerDay';
 import { useWorkerTasks } from '../../services/outbox';
@@ -25,11 +26,10 @@ const EMPTY_LOOK = {
 // An urgent task joins at the top, where it must be seen.
 const NO_ANCHORING = { disabled: true };
 
-const MyTasksScreen = () => {
+const Day = ({ list }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const list = useWorkerTasks();
   const steps = useSteps();
   const [part, setPart] = useState('open');
 
@@ -93,5 +93,12 @@ const MyTasksScreen = () => {
     </Screen>
   );
 };
+
+// Behind a task's detail the list stands still, which keeps taps there quick.
+const DayWhileShown = memo(Day, (before, { shown }) => !shown);
+
+const MyTasksScreen = () => (
+  <DayWhileShown list={useWorkerTasks()} shown={useIsFocused()} />
+);
 
 export default MyTasksScreen;

@@ -1,7 +1,7 @@
-import { Fragment } from 'react';
+import { Fragment, memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { shallowEqual, useDispatch } from 'react-redux';
 import { tickStop } from '../../services/outbox';
 import {
   Divider,
@@ -14,21 +14,61 @@ import {
 } from '../components';
 import { radius, themedStyles } from '../config/theme';
 
-/** A route task's stops, which can be ticked and unticked if it `ticks`. */
-const Stops = ({ task, ticks }) => {
+const isSameRow = (a, b) =>
+  a.onToggle === b.onToggle && shallowEqual(a.stop, b.stop);
+
+// Only the ticked row redraws, so the tick shows at once on a slow phone.
+const StopRow = memo(function StopRow({ stop, onToggle }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const { order, code, doneAt } = stop;
+  const checkbox = onToggle && {
+    role: 'checkbox',
+    'aria-checked': Boolean(doneAt),
+    label: t('myTasks.stops.label', { order, code }),
+    onPress: () => onToggle(stop),
+  };
+  return (
+    <ListRow
+      title={code}
+      subtitle={doneAt && t('myTasks.doneAt', { time: format.time(doneAt) })}
+      chevron={false}
+      leading={
+        <View style={styles.order}>
+          <Text variant="label" tone="neutral" align="center">
+            {order}
+          </Text>
+        </View>
+      }
+      trailing={
+        (onToggle || doneAt) && (
+          <Icon
+            name={doneAt ? 'checkmark-circle' : 'ellipse-outline'}
+            color={doneAt ? 'success' : 'muted'}
+            size={32}
+          />
+        )
+      }
+      style={styles.stop}
+      {...checkbox}
+    />
+  );
+}, isSameRow);
+
+/** A route task's stops, which can be ticked and unticked if it `ticks`. */
+const Stops = ({ task, ticks }) => {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const { run } = useAction();
   const done = task.stops.filter(stop => stop.doneAt).length;
 
-  const tickable = stop => ({
-    role: 'checkbox',
-    'aria-checked': Boolean(stop.doneAt),
-    label: t('myTasks.stops.label', { order: stop.order, code: stop.code }),
-    onPress: () => run(() => dispatch(tickStop(task, stop, !stop.doneAt))),
+  const toggle = useRef(null);
+  useEffect(() => {
+    toggle.current = stop =>
+      run(() => dispatch(tickStop(task, stop, !stop.doneAt)));
   });
+  const onToggle = useCallback(stop => toggle.current(stop), []);
 
   return (
     <Section
@@ -39,32 +79,7 @@ const Stops = ({ task, ticks }) => {
       {task.stops.map((stop, index) => (
         <Fragment key={stop.containerId}>
           {index > 0 && <Divider />}
-          <ListRow
-            title={stop.code}
-            subtitle={
-              stop.doneAt &&
-              t('myTasks.doneAt', { time: format.time(stop.doneAt) })
-            }
-            chevron={false}
-            leading={
-              <View style={styles.order}>
-                <Text variant="label" tone="neutral" align="center">
-                  {stop.order}
-                </Text>
-              </View>
-            }
-            trailing={
-              (ticks || stop.doneAt) && (
-                <Icon
-                  name={stop.doneAt ? 'checkmark-circle' : 'ellipse-outline'}
-                  color={stop.doneAt ? 'success' : 'muted'}
-                  size={32}
-                />
-              )
-            }
-            style={styles.stop}
-            {...(ticks && tickable(stop))}
-          />
+          <StopRow stop={stop} onToggle={ticks ? onToggle : null} />
         </Fragment>
       ))}
     </Section>

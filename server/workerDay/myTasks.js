@@ -19,9 +19,15 @@ export const myTasksRoute = {
   handler: async ({ tx, query }) => {
     const { start } = rangeBounds(tx.today, tx.today, tx.org.timeZone);
     const page = keysetPage(query, { by: ['id'] });
-    const inDay = sql`${IS_OPEN} or coalesce(r.completed_at, r.cancelled_at) >= ${start}`;
-    // Found first and sorted after, or the planner may walk every task in id order.
-    const ids = sql`array(select id from tasks r where ${heldBy(tx.user)} and (${inDay}))`;
+    // One look-up each, by its own index, so that none reads the worker's history.
+    const parts = [
+      IS_OPEN,
+      sql`r.completed_at >= ${start}`,
+      sql`r.status = 'cancelled' and r.cancelled_at >= ${start}`,
+    ].map(
+      part => sql`select id from tasks r where ${heldBy(tx.user)} and ${part}`,
+    );
+    const ids = sql`array(${sql.join(parts, sql` union all `)})`;
     return page.finish(
       await tasks.where(
         tx,

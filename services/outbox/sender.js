@@ -37,7 +37,7 @@ const startLane = (store, saved, pick, signal) => {
     const settled = entry =>
       entry.kind === 'position' ? null : { ...entry, ...outcome, answeredAt };
     // If this is never stored, the entry is sent again, to no further effect.
-    return saved.note({
+    return saved.noteQuietly({
       entries: Object.fromEntries(batch.map(each => [each.id, settled(each)])),
     });
   };
@@ -48,14 +48,15 @@ const startLane = (store, saved, pick, signal) => {
       const { locale } = selectSession(store.getState());
       const request = await requestFor(batch, locale);
       const reply = await store.dispatch(send({ ...request, signal }));
-      await settle(batch, outcomeOf(entry, reply));
-      if (entry.kind === 'photo') await discardPhoto(entry.id);
+      const stored = settle(batch, outcomeOf(entry, reply));
+      if (entry.kind === 'photo')
+        await stored.then(() => discardPhoto(entry.id));
     } catch (error) {
       if (error.code === 'internal')
         serverFaults.set(entry.id, (serverFaults.get(entry.id) ?? 0) + 1);
       if (!isRefusal(error)) throw error;
       const { code, message } = error;
-      await settle(batch, { state: 'refused', error: { code, message } });
+      settle(batch, { state: 'refused', error: { code, message } });
     }
   };
 
