@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import errorText from '../i18n/errorText';
 import { showResult, showToast } from './dialogs';
 
@@ -8,7 +8,7 @@ import { showResult, showToast } from './dialogs';
  */
 const useAction = () => {
   const [busy, setBusy] = useState(false);
-  const run = async (work, doneText) => {
+  const run = useCallback(async (work, doneText) => {
     setBusy(true);
     try {
       await work();
@@ -20,7 +20,7 @@ const useAction = () => {
     } finally {
       setBusy(false);
     }
-  };
+  }, []);
   return { run, busy };
 };
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -108,4 +109,4 @@ const useStyles = themedStyles(({ colors }) => ({
   summary: { gap: 10 },
 }));
 
-export default WorkCard;
+export default memo(WorkCard);

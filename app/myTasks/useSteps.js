@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { moveTask, tickStop } from '../../services/outbox';
@@ -22,32 +22,35 @@ const useSteps = () => {
     return () => clearTimeout(timer);
   }, [resting]);
 
-  const take = (step, doneText) => {
-    setResting(true);
-    return run(() => dispatch(step), doneText);
-  };
+  // The same object each time, so that only the card that changed redraws.
+  return useMemo(() => {
+    const take = (step, doneText) => {
+      setResting(true);
+      return run(() => dispatch(step), doneText);
+    };
 
-  const finish = async task => {
-    const count = task.stops.filter(stop => !stop.doneAt).length;
-    const sure =
-      count === 0 ||
-      (await askToConfirm({
-        title: t('myTasks.unticked.title', { count }),
-        message: t('myTasks.unticked.message'),
-        confirmLabel: t('myTasks.unticked.confirm'),
-      }));
-    if (sure) await take(moveTask(task, 'done'), t('myTasks.step.finished'));
-  };
+    const finish = async task => {
+      const count = task.stops.filter(stop => !stop.doneAt).length;
+      const sure =
+        count === 0 ||
+        (await askToConfirm({
+          title: t('myTasks.unticked.title', { count }),
+          message: t('myTasks.unticked.message'),
+          confirmLabel: t('myTasks.unticked.confirm'),
+        }));
+      if (sure) await take(moveTask(task, 'done'), t('myTasks.step.finished'));
+    };
 
-  return {
-    resting,
-    blocking,
-    setBlocking,
-    finish,
-    start: task => take(moveTask(task, 'in_progress')),
-    tick: (task, stop) => take(tickStop(task, stop, true)),
-    block: note => dispatch(moveTask(blocking, 'blocked', note)),
-  };
+    return {
+      resting,
+      blocking,
+      setBlocking,
+      finish,
+      start: task => take(moveTask(task, 'in_progress')),
+      tick: (task, stop) => take(tickStop(task, stop, true)),
+      block: note => dispatch(moveTask(blocking, 'blocked', note)),
+    };
+  }, [blocking, dispatch, resting, run, t]);
 };
 
 export default useSteps;
