@@ -67,8 +67,8 @@ export const dailyWork = (
     users || sums.includes('shift_ms')
       ? chosen('s.user_id')
       : sql`s.user_id in (
-    select user_id from team_memberships where team_id in (
-      select team_id from task_credits c where c.by_crew and ${credited} and ${ANY_SERVICE}))`;
+    select user_id from team_memberships where team_id = any(array(
+      select distinct team_id from task_credits c where c.by_crew and ${credited} and ${ANY_SERVICE})))`;
 
   const shifts = sql`
     select s.user_id, m.team_id, greatest(s.started_at, ${start}) as a, least(${SHIFT_END}, ${end}) as b
