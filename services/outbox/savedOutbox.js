@@ -1,4 +1,3 @@
-import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 import storage from '../device/storage';
 import { joinOtherTabs } from '../device/tabs';
 import {
@@ -81,11 +80,6 @@ export const openSavedOutbox = (store, userId) => {
     tabs.tell(changes);
   };
 
-  const note = (changes, meta) => {
-    show({ ...outboxChanged(changes), meta });
-    return inTurn(() => write(changes)).catch(() => {});
-  };
-
   return {
     load: () => inTurn(() => {}),
 
@@ -100,10 +94,10 @@ export const openSavedOutbox = (store, userId) => {
       }),
 
     /** Shows changes at once and stores them behind: for what is safe to lose. */
-    note,
-
-    /** The same, but screens redraw at the next frame, not before the caller goes on. */
-    noteQuietly: changes => note(changes, { [SHOULD_AUTOBATCH]: true }),
+    note: changes => {
+      show(outboxChanged(changes));
+      return inTurn(() => write(changes)).catch(() => {});
+    },
 
     close: lastChanges => {
       open = false;

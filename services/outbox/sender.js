@@ -4,6 +4,7 @@ import { discardPhoto } from '../device/photos';
 import { send } from '../http/send';
 import { retryRequested, wentOnline } from '../live/connectionSlice';
 import { onAction } from '../live/onAction';
+import { throttle } from '../live/throttle';
 import { selectSession } from '../session/sessionSlice';
 import { FIX_TIMEOUT_MS } from './enqueue';
 import { LANES } from './lanes';
@@ -12,6 +13,7 @@ import { isRefusal, outcomeOf, requestFor } from './requests';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_PAUSE_MS = 15_000;
+const RECORD_EVERY_MS = 400;
 const FAULTS_BEFORE_SETTING_ASIDE = 4;
 
 const startLane = (store, saved, pick, signal) => {
@@ -32,14 +34,28 @@ const startLane = (store, saved, pick, signal) => {
     return Date.now() - since < FIX_TIMEOUT_MS + FIRST_RETRY_MS;
   };
 
+  // Outcomes gather, so a long queue redraws the screen a few times a second. One
+  // that is never stored leaves its entry to be sent again, to no further effect.
+  const answered = new Map();
+  const record = throttle(async () => {
+    const entries = Object.fromEntries(answered);
+    answered.clear();
+    await saved.note({ entries });
+    for (const entry of Object.values(entries)) {
+      if (entry?.kind === 'photo' && !entry.error) discardPhoto(entry.id);
+    }
+  }, RECORD_EVERY_MS);
+
   const settle = (batch, outcome) => {
     const answeredAt = Date.now();
-    const settled = entry =>
-      entry.kind === 'position' ? null : { ...entry, ...outcome, answeredAt };
-    // If this is never stored, the entry is sent again, to no further effect.
-    return saved.noteQuietly({
-      entries: Object.fromEntries(batch.map(each => [each.id, settled(each)])),
-    });
+    for (const entry of batch) {
+      const kept = entry.kind !== 'position';
+      answered.set(
+        entry.id,
+        kept ? { ...entry, ...outcome, answeredAt } : null,
+      );
+    }
+    if (!signal.aborted) record();
   };
 
   const deliver = async batch => {
@@ -48,9 +64,7 @@ const startLane = (store, saved, pick, signal) => {
       const { locale } = selectSession(store.getState());
       const request = await requestFor(batch, locale);
       const reply = await store.dispatch(send({ ...request, signal }));
-      const stored = settle(batch, outcomeOf(entry, reply));
-      if (entry.kind === 'photo')
-        await stored.then(() => discardPhoto(entry.id));
+      settle(batch, outcomeOf(entry, reply));
     } catch (error) {
       if (error.code === 'internal')
         serverFaults.set(entry.id, (serverFaults.get(entry.id) ?? 0) + 1);
@@ -64,7 +78,11 @@ const startLane = (store, saved, pick, signal) => {
   const drain = async () => {
     await saved.load();
     while (!signal.aborted) {
-      const batch = pick(selectEntries(store.getState()), isSetAside);
+      const entries = selectEntries(store.getState());
+      const batch = pick(
+        entries.filter(({ id }) => !answered.has(id)),
+        isSetAside,
+      );
       if (batch.length === 0) break;
       if (awaitsFix(batch[0])) return FIRST_RETRY_MS;
       await deliver(batch);
@@ -111,6 +129,7 @@ const startLane = (store, saved, pick, signal) => {
     // After a failure, news of another entry is no reason to cut the pause short.
     noticeChange: () => failures === 0 && wake(),
     stop: () => {
+      record.cancel();
       clearTimeout(timer);
       return running;
     },
