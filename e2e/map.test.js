@@ -126,7 +126,7 @@ test('a vehicle silent for 11 minutes is grey and stale', async () => {
   const { operator, add } = await journeys.newOrganisation();
   await add.zone();
   for (const [plate, lng, minutes] of [
-    ['OLD 1', 46.62, 11],
+    ['<i>&amp;', 46.62, 11],
     ['NEW 2', 46.68, 1],
   ]) {
     const { trackerId } = await add.vehicle({ plate });
@@ -139,9 +139,9 @@ test('a vehicle silent for 11 minutes is grey and stale', async () => {
     });
   }
   const page = await journeys.openApp({ as: operator, path: '/map' });
-  const silent = page.getByRole('button', { name: /^Vehicle OLD 1, stale/ });
+  const silent = page.getByRole('button', { name: /^Vehicle <i>&amp;, stale/ });
   await painted(silent, GREY);
-  assert.match(await silent.textContent(), /stale/);
+  assert.match(await silent.textContent(), /<i>&amp;stale/);
   await painted(page.getByRole('button', { name: /^Vehicle NEW 2/ }), BLUE);
 
   // With no news at all, time alone turns the other one stale.

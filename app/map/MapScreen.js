@@ -75,9 +75,9 @@ const MapScreen = ({ route: { params } }) => {
   const pressMarker = id => {
     const marker = drawn.markers.find(each => each.id === id);
     if (marker?.group) openGroup(marker.group);
-    else if (['zone', 'route'].includes(marker?.target.kind))
+    else if (['zone', 'route'].includes(marker?.target?.kind))
       chosen.show(marker.target);
-    else if (marker) chosen.select(marker.target, marker);
+    else if (marker?.target) chosen.select(marker.target, marker);
   };
 
   const pressGround = point => {

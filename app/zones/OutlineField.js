@@ -51,7 +51,7 @@ const OutlineField = ({ control, zone, holesFor }) => {
   const polygon = { coordinates: [ringOf(corners), ...holesFor(corners)] };
   const closed = corners.length >= 3;
   const handles = handlesOf({ theme, t, view, outline });
-  const handleOf = id => handles.find(handle => handle.id === id);
+  const handleOf = id => handles?.find(handle => handle.id === id);
   const firstEdge = {
     id: 'edge',
     points: corners,
@@ -110,8 +110,8 @@ const OutlineField = ({ control, zone, holesFor }) => {
       }}
       onMarkerPress={id => {
         const handle = handleOf(id);
-        if (handle.draggable) outline.choose(handle.at);
-        else outline.insert(handle.at + 1, handle);
+        if (handle?.draggable) outline.choose(handle.at);
+        else if (handle) outline.insert(handle.at + 1, handle);
       }}
       onMarkerDrag={(id, point, ended) =>
         outline.drag(handleOf(id).at, point, ended)

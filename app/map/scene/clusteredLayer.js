@@ -21,14 +21,7 @@ export const clusteredLayer = ({
   one,
   many,
 }) => {
-  const shownByGroup = new Map();
   const drawn = [new Map(), new Map()];
-
-  const shownIn = ({ key, members }) => {
-    if (!shownByGroup.has(key))
-      shownByGroup.set(key, members.map(at => records[at]).filter(shows));
-    return shownByGroup.get(key);
-  };
 
   const markerOf = (record, close) => ({
     id: `${kind}:${record.id}`,
@@ -40,7 +33,7 @@ export const clusteredLayer = ({
   });
 
   const draw = (group, close) => {
-    const members = shownIn(group);
+    const members = group.members.map(at => records[at]).filter(shows);
     if (members.length === 1) return markerOf(members[0], close);
     return {
       id: `${kind}-group:${group.key}`,
@@ -55,7 +48,7 @@ export const clusteredLayer = ({
   const markersIn = (bounds, { level, limit, close = false }) => {
     const groups = index
       .groupsIn(bounds, level)
-      .filter(group => shownIn(group).length > 0);
+      .filter(({ members }) => members.some(at => shows(records[at])));
     if (groups.length > limit && level > 0)
       return markersIn(bounds, { level: level - 1, limit, close });
     const kept = drawn[Number(close)];

@@ -40,7 +40,8 @@ const NativeMarker = ({
       tracksViewChanges={settled !== face}
       tappable={Boolean(label)}
       draggable={draggable}
-      onPress={() => label && events.current.onMarkerPress?.(id)}
+      // Android has no marker that lets a tap through, so there every press is reported.
+      onPress={() => events.current.onMarkerPress?.(id)}
       onDrag={dragged(false)}
       onDragEnd={dragged(true)}
     >

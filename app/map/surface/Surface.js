@@ -138,8 +138,13 @@ const Surface = ({
       {lines.map(line => (
         <KeptLine key={line.id} {...line} />
       ))}
-      {markers.map(marker => (
-        <NativeMarker key={marker.id} {...marker} events={events} />
+      {/* Only what is drawn is passed on, so that an unchanged marker is left alone. */}
+      {markers.map(({ id, lat, lng, face, layer, label: name, draggable }) => (
+        <NativeMarker
+          key={id}
+          {...{ id, lat, lng, face, layer, draggable, events }}
+          label={name}
+        />
       ))}
     </MapView>
   );

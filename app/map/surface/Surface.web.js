@@ -1,10 +1,15 @@
-import { GridLayer, map as createMap, tileLayer } from 'leaflet';
+import { map as createMap, tileLayer } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../domain/viewport';
 import { useSession } from '../../../services/session';
 import { useTheme } from '../../config/theme';
-import { keepLines, keepMarkers, keepPolygons } from './leafletLayers.web';
+import {
+  addDots,
+  keepLines,
+  keepMarkers,
+  keepPolygons,
+} from './leafletLayers.web';
 import './surface.css';
 
 const GESTURES = ['pointerdown', 'wheel', 'keydown'];
@@ -98,15 +103,15 @@ const Surface = ({ ref, label, size, markers, polygons, lines, ...setUp }) => {
   useImperativeHandle(ref, () => opened.current, []);
 
   useLayoutEffect(() => {
+    const { map } = opened.current;
     const ground = tileUrl
       ? tileLayer(tileUrl, {
           maxZoom: MAX_ZOOM,
           className: dark ? 'map-night' : '',
           // Tile servers ask who is calling, and the page's own policy names nobody.
           referrerPolicy: 'origin',
-        })
-      : new GridLayer({ className: 'map-grid' });
-    ground.addTo(opened.current.map);
+        }).addTo(map)
+      : addDots(map);
     return () => ground.remove();
   }, [tileUrl, dark]);
 

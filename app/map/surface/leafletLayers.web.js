@@ -1,64 +1,16 @@
-import { Icon, marker as createMarker, polygon, polyline } from 'leaflet';
+import {
+  DomUtil,
+  Icon,
+  marker as createMarker,
+  polygon,
+  polyline,
+} from 'leaflet';
+import { faceMarkup } from './faceMarkup.web';
 
-const SVG = 'http://www.w3.org/2000/svg';
-const HALF_TARGET = 22;
 // Leaflet stacks markers by their height on screen; a layer outweighs any height.
 const LAYER_STEP = 10_000;
+const DOT_GAP = 32;
 const GLIDE = { duration: 900, easing: 'ease-out' };
-
-const svgNode = (name, attributes) => {
-  const node = document.createElementNS(SVG, name);
-  for (const [key, value] of Object.entries(attributes))
-    if (value !== undefined) node.setAttribute(key, value);
-  return node;
-};
-
-const pathNode = ({ d, fill = 'none', stroke, width, opacity, turn }) =>
-  svgNode('path', {
-    d,
-    fill,
-    stroke,
-    opacity,
-    'stroke-width': width,
-    'stroke-linejoin': 'round',
-    transform: turn && `rotate(${turn})`,
-  });
-
-const textNode = ({ text, x, y, size, font, color, halo }) => {
-  const node = svgNode('text', {
-    x,
-    y,
-    fill: color,
-    stroke: halo,
-    'stroke-width': halo && 4,
-    'stroke-linejoin': halo && 'round',
-    'paint-order': halo && 'stroke',
-    'font-size': size,
-    'font-family': font,
-    'text-anchor': 'middle',
-    'dominant-baseline': 'central',
-    'unicode-bidi': 'plaintext',
-  });
-  node.textContent = text;
-  return node;
-};
-
-const drawings = new WeakMap();
-
-const drawFace = face => {
-  if (!drawings.has(face)) {
-    const side = 2 * HALF_TARGET;
-    const svg = svgNode('svg', {
-      width: side,
-      height: side,
-      viewBox: `${-HALF_TARGET} ${-HALF_TARGET - face.lift} ${side} ${side}`,
-      'aria-hidden': true,
-    });
-    svg.append(...face.paths.map(pathNode), ...face.texts.map(textNode));
-    drawings.set(face, svg);
-  }
-  return drawings.get(face).cloneNode(true);
-};
 
 const ElementIcon = Icon.extend({
   createIcon() {
@@ -69,8 +21,9 @@ const ElementIcon = Icon.extend({
 
 const dress = (element, { face, label }, before) => {
   if (face !== before?.face) {
-    element.replaceChildren(drawFace(face));
-    element.style.margin = `${-HALF_TARGET - face.lift}px 0 0 ${-HALF_TARGET}px`;
+    element.innerHTML = faceMarkup(face);
+    if (face.lift !== (before?.face.lift ?? 0))
+      element.style.top = `${-face.lift}px`;
   }
   if (label && label !== before?.label)
     element.setAttribute('aria-label', label);
@@ -114,7 +67,10 @@ export const keepMarkers = (map, events) => {
       draggable,
       autoPan: draggable,
     });
-    marker.on('click keypress', () => events.current.onMarkerPress?.(id));
+    marker.on('click keypress', ({ type, originalEvent }) => {
+      if (type === 'click' || ['Enter', ' '].includes(originalEvent.key))
+        events.current.onMarkerPress?.(id);
+    });
     if (draggable) {
       marker.on('drag dragend', ({ type }) => {
         draggedId = type === 'drag' ? id : null;
@@ -186,3 +142,23 @@ export const keepLines = map =>
       dashArray: dashed ? '2 8' : null,
     }),
   );
+
+/** Dots that move with the ground. One element, since a layer of tiles forces a layout at each zoom. */
+export const addDots = map => {
+  const dots = DomUtil.create('div', 'map-dots', map.getPane('tilePane'));
+  const follow = () => {
+    const middle = map.containerPointToLayerPoint(map.getSize().divideBy(2));
+    DomUtil.setPosition(
+      dots,
+      middle.divideBy(DOT_GAP).round().multiplyBy(DOT_GAP),
+    );
+  };
+  follow();
+  map.on('moveend', follow);
+  return {
+    remove: () => {
+      map.off('moveend', follow);
+      dots.remove();
+    },
+  };
+};
