@@ -32,7 +32,7 @@ const LINE_REACH = 12;
 // No zoom parts containers that stand this close, so their group opens as a list.
 const SAME_SPOT_M = 8;
 
-const MapScreen = ({ route: { params } }) => {
+const CityMap = ({ params }) => {
   const { t } = useTranslation();
   const layout = useMapLayout();
   const city = useCity();
@@ -102,7 +102,7 @@ const MapScreen = ({ route: { params } }) => {
   const covered = Boolean(selection) && !layout.wide;
   const bottom = layout.wide ? layout.foot : layout.aboveStrip;
   return (
-    <Screen wide scroll={false} title={t('common.screen.Map')}>
+    <>
       <MapFrame
         view={view}
         label={t('common.screen.Map')}
@@ -170,6 +170,16 @@ const MapScreen = ({ route: { params } }) => {
           onClose={() => setSheet(null)}
         />
       )}
+    </>
+  );
+};
+
+// The frame stays outside, so that a pan does not draw the header again.
+const MapScreen = ({ route }) => {
+  const { t } = useTranslation();
+  return (
+    <Screen wide scroll={false} title={t('common.screen.Map')}>
+      <CityMap params={route.params} />
     </Screen>
   );
 };

@@ -7,6 +7,9 @@ import { KIND_ICON, nameOfRecord } from './kinds';
 
 export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
+// Keeps an Arabic figure and its unit in order beside a Latin plate.
+const isolated = text => `\u2068${text}\u2069`;
+
 export const ConditionPill = ({ container, city }) => {
   const { t } = useTranslation();
   const condition = city.conditionOf(container);
@@ -61,7 +64,10 @@ const DETAILS = {
     subtitle: joined(facility.kind, facility.zoneName),
   }),
   route: (route, { format }) => ({
-    subtitle: joined(route.vehiclePlate, format.distance(route.distanceM)),
+    subtitle: joined(
+      route.vehiclePlate,
+      isolated(format.distance(route.distanceM)),
+    ),
   }),
   zone: () => ({}),
 };

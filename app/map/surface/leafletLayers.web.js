@@ -19,7 +19,8 @@ const ElementIcon = Icon.extend({
   createShadow: () => null,
 });
 
-const dress = (element, { face, label }, before) => {
+const dress = (element, { id, face, label }, before) => {
+  if (id !== before?.id) element.dataset.marker = id;
   if (face !== before?.face) {
     element.innerHTML = faceMarkup(face);
     if (face.lift !== (before?.face.lift ?? 0))
@@ -29,20 +30,31 @@ const dress = (element, { face, label }, before) => {
     element.setAttribute('aria-label', label);
 };
 
-/** Gives a function that makes the map's layers match a list, touching only what differs. */
-const keepInStep = (map, create, update) => {
+/**
+ * Gives a function that makes the map's layers match a list, touching only what differs.
+ * A layer that is leaving serves for an arrival of the same `sortOf`, which is cheaper than a new one.
+ */
+const keepInStep = (map, create, update, sortOf = item => item.id) => {
   let shown = new Map();
   return items => {
+    const ids = new Set(items.map(item => item.id));
+    const spares = new Map();
+    for (const [id, held] of shown) {
+      if (ids.has(id)) continue;
+      const sort = sortOf(held.item);
+      if (!spares.has(sort)) spares.set(sort, []);
+      spares.get(sort).push(held);
+    }
     const next = new Map();
     for (const item of items) {
-      const held = shown.get(item.id);
+      const held = shown.get(item.id) ?? spares.get(sortOf(item))?.pop();
       if (held) update(held.layer, item, held.item);
       next.set(item.id, {
         item,
         layer: held?.layer ?? create(item).addTo(map),
       });
     }
-    shown.forEach(({ layer }, id) => next.has(id) || layer.remove());
+    [...spares.values()].flat().forEach(({ layer }) => layer.remove());
     shown = next;
   };
 };
@@ -53,10 +65,9 @@ export const keepMarkers = (map, events) => {
   let draggedId = null;
 
   const create = item => {
-    const { id, label, draggable } = item;
+    const { label, draggable } = item;
     const element = document.createElement('div');
     element.className = 'leaflet-marker-icon map-marker';
-    element.dataset.marker = id;
     dress(element, item);
     const marker = createMarker([item.lat, item.lng], {
       icon: new ElementIcon({ element }),
@@ -69,10 +80,11 @@ export const keepMarkers = (map, events) => {
     });
     marker.on('click keypress', ({ type, originalEvent }) => {
       if (type === 'click' || ['Enter', ' '].includes(originalEvent.key))
-        events.current.onMarkerPress?.(id);
+        events.current.onMarkerPress?.(element.dataset.marker);
     });
     if (draggable) {
       marker.on('drag dragend', ({ type }) => {
+        const id = element.dataset.marker;
         draggedId = type === 'drag' ? id : null;
         events.current.onMarkerDrag(id, { ...marker.getLatLng() }, !draggedId);
       });
@@ -89,13 +101,20 @@ export const keepMarkers = (map, events) => {
     if (!moved || item.id === draggedId) return;
     const from = element.style.transform;
     marker.setLatLng([item.lat, item.lng]);
-    if (!item.glides) return;
+    if (!item.glides || item.id !== before.id) return;
     const glide = element.animate([{ transform: from, offset: 0 }], GLIDE);
     glides.add(glide);
     glide.onfinish = () => glides.delete(glide);
   };
 
-  return keepInStep(map, create, update);
+  // What moves by itself, or by hand, is not passed on.
+  return keepInStep(
+    map,
+    create,
+    update,
+    ({ id, label, draggable, glides: moves }) =>
+      draggable || moves ? id : Boolean(label),
+  );
 };
 
 const keepPaths = (map, draw, shapeField, toLatLngs, styleOf) =>
