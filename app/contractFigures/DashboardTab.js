@@ -1,0 +1,126 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useContractDashboardQuery } from '../../services/api/contractFigures';
+import {
+  Card,
+  FigureRow,
+  ListRow,
+  Loaded,
+  ProgressBar,
+  Row,
+  Section,
+  Tap,
+  Text,
+  useFormat,
+  useOpen,
+} from '../components';
+import IncompleteTasks from './IncompleteTasks';
+import Progress from './Progress';
+
+const LISTS = {
+  zones: 'Zones',
+  facilities: 'Facilities',
+  containers: 'Containers',
+  routes: 'Routes',
+};
+const PLANNED = 'open,done';
+
+const Dashboard = ({ contractId, figures }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpen();
+  const openTasks = (title, filters) => () =>
+    open('TaskList', {
+      title,
+      contractId,
+      contractDayTo: figures.today,
+      ...filters,
+    });
+  const figure = (name, status, tone) => {
+    const label = t(`contractFigures.${name}`);
+    return {
+      label,
+      tone,
+      value: format.number(figures[name]),
+      onPress: openTasks(label, { status }),
+    };
+  };
+  const missed = t('contractFigures.recentlyMissed');
+  return (
+    <>
+      <Card>
+        <Progress figures={figures} variant="display" />
+        <FigureRow
+          figures={[
+            figure('planned', PLANNED),
+            figure('done', 'done', 'success'),
+            figure('incompleteCount', 'open'),
+          ]}
+        />
+      </Card>
+      <Card flush>
+        <ListRow
+          icon="alarm-outline"
+          tone={figures.recentlyMissed > 0 ? 'warning' : 'neutral'}
+          title={missed}
+          chevron
+          trailing={
+            <Text variant="title">{format.number(figures.recentlyMissed)}</Text>
+          }
+          onPress={openTasks(missed, {
+            due: 'overdue',
+            contractDayFrom: figures.recentFrom,
+          })}
+        />
+      </Card>
+      <Section title={t('contractFigures.byService')}>
+        {figures.byServiceType.length === 0 && (
+          <Text color="muted">{t('contractFigures.nothingDue')}</Text>
+        )}
+        {figures.byServiceType.map(({ serviceType, done, planned, pct }) => {
+          const name = t(`messages.serviceType.${serviceType}`);
+          return (
+            <Tap
+              key={serviceType}
+              style={styles.bar}
+              onPress={openTasks(name, { serviceType, status: PLANNED })}
+            >
+              <Row spread>
+                <Text variant="label">{name}</Text>
+                <Text color="muted">
+                  {t('contractFigures.doneOf', {
+                    done: format.number(done),
+                    planned: format.number(planned),
+                  })}
+                </Text>
+              </Row>
+              <ProgressBar label={name} value={pct} />
+            </Tap>
+          );
+        })}
+      </Section>
+      <Section title={t('contractFigures.covers')}>
+        <FigureRow
+          figures={Object.entries(LISTS).map(([kind, screen]) => ({
+            label: t(`contractFigures.${kind}`),
+            value: format.number(figures.linked[kind]),
+            onPress: () => open(screen, { contractId }),
+          }))}
+        />
+      </Section>
+      <IncompleteTasks
+        filters={{ contractId, contractDayTo: figures.today, status: 'open' }}
+      />
+    </>
+  );
+};
+
+const DashboardTab = ({ contract }) => (
+  <Loaded query={useContractDashboardQuery(contract.id)}>
+    {figures => <Dashboard contractId={contract.id} figures={figures} />}
+  </Loaded>
+);
+
+const styles = StyleSheet.create({ bar: { minHeight: 44, gap: 6 } });
+
+export default DashboardTab;

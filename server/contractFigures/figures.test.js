@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { sql } from 'kysely';
+import { contractFixtures, feb } from '../testing/contractFixtures.js';
+import { startTestServer } from '../testing/harness.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+test('ten due, four done and one cancelled make 44%, and later days do not count', async () => {
+  server.clock.set(`${feb(10)}T23:50+03:00`);
+  const organisation = await server.newOrganisation();
+  const { admin, add } = organisation;
+  const make = contractFixtures(organisation);
+  const zone = await add.zone();
+  const contract = await make.contract({
+    zoneIds: [zone.id],
+    startDate: feb(1),
+    endDate: feb(12),
+  });
+  const read = async path => {
+    const answer = await admin.get(path);
+    return answer.body ?? answer;
+  };
+  const dashboard = () => read(`/contracts/${contract.id}/dashboard`);
+  assert.equal((await dashboard()).completionPct, null);
+  await make.line(contract);
+  await make.generate(contract, feb(1), feb(12));
+  await server.services.db.transaction({ orgId: organisation.id }, tx =>
+    tx.rows(sql`
+      update tasks set status = case when contract_day = ${feb(5)} then 'cancelled' else 'done' end
+      where contract_day <= ${feb(5)} or contract_day = ${feb(12)}`),
+  );
+  const figures = await dashboard();
+  assert.deepEqual(
+    [
+      figures.completionPct,
+      figures.incompleteCount,
+      figures.elapsedPct,
+      figures.atRisk,
+    ],
+    [44, 5, 83, true],
+  );
+  const listed = await read(
+    `/tasks?contractId=${contract.id}&status=open&contractDayTo=${figures.today}`,
+  );
+  assert.equal(listed.items.length, 5);
+  const overview = await read('/contracts/overview');
+  assert.equal(overview.countsByStatus.active, 1);
+  assert.equal(overview.items[0].completionPct, 44);
+});
