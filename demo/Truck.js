@@ -9,14 +9,12 @@ export class Truck {
   constructor({ vehicle, depot, stops, driver }) {
     Object.assign(this, { vehicle, stops, driver, spot: depot, heading: 0 });
     const calls = [{ spot: depot }, ...stops, { spot: depot }];
-    this.corners = calls
-      .slice(1)
-      .flatMap((call, index) =>
-        streetPath(calls[index].spot, call.spot).map(spot => ({
-          spot,
-          container: spot === call.spot && call.sensorId && call,
-        })),
-      );
+    this.corners = calls.slice(1).flatMap((call, index) =>
+      streetPath(calls[index].spot, call.spot).map(spot => ({
+        spot,
+        container: spot === call.spot && call.sensorId && call,
+      })),
+    );
   }
 
   /** Moves on, and gives the containers it reached. */
