@@ -5,11 +5,13 @@ import { themedStyles } from '../config/theme';
 import ContractActions from '../contracts/ContractActions';
 import HistoryTab from '../contracts/HistoryTab';
 import ScheduleTab from '../contracts/ScheduleTab';
+import CalendarTab from './CalendarTab';
 import DashboardTab from './DashboardTab';
 
 const TABS = {
   dashboard: DashboardTab,
   schedule: ScheduleTab,
+  calendar: CalendarTab,
   history: HistoryTab,
 };
 const NAMES = Object.keys(TABS);
@@ -25,7 +27,7 @@ const ContractDetailScreen = ({ route: { params }, navigation }) => {
     <Screen
       title={contract?.number ?? t('common.screen.Contracts')}
       subtitle={contract?.beneficiaryName}
-      scroll={!contract || tab === 'dashboard'}
+      scroll={!contract || ['dashboard', 'calendar'].includes(tab)}
       tabs={
         contract && (
           <Row gap={0} style={styles.bar}>

@@ -18,11 +18,7 @@ test('ten due, four done and one cancelled make 44%, and later days do not count
     startDate: feb(1),
     endDate: feb(12),
   });
-  const read = async path => {
-    const answer = await admin.get(path);
-    return answer.body ?? answer;
-  };
-  const dashboard = () => read(`/contracts/${contract.id}/dashboard`);
+  const dashboard = () => admin.get(`/contracts/${contract.id}/dashboard`);
   assert.equal((await dashboard()).completionPct, null);
   await make.line(contract);
   await make.generate(contract, feb(1), feb(12));
@@ -41,11 +37,22 @@ test('ten due, four done and one cancelled make 44%, and later days do not count
     ],
     [44, 5, 83, true],
   );
-  const listed = await read(
+  const listed = await admin.get(
     `/tasks?contractId=${contract.id}&status=open&contractDayTo=${figures.today}`,
   );
   assert.equal(listed.items.length, 5);
-  const overview = await read('/contracts/overview');
+  const overview = await admin.get('/contracts/overview');
   assert.equal(overview.countsByStatus.active, 1);
   assert.equal(overview.items[0].completionPct, 44);
+  const { days } = await admin.get(
+    `/contracts/${contract.id}/calendar?month=${feb(1).slice(0, 7)}`,
+  );
+  const missed = await admin.get(
+    `/tasks?contractId=${contract.id}&outcome=missed`,
+  );
+  assert.equal(missed.items.length, 5);
+  assert.equal(
+    days.reduce((sum, day) => sum + day.missed, 0),
+    5,
+  );
 });

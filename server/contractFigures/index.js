@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { CONTRACT_STATUSES, SERVICE_TYPES } from '../../domain/vocabulary.js';
 import { STAFF } from '../http/roles.js';
 import { commaList, out, pageOf } from '../http/wire.js';
+import { calendarRoute } from './calendar.js';
 import { readDashboard, readOverview } from './figures.js';
 
 const status = z.enum(CONTRACT_STATUSES);
@@ -21,6 +22,7 @@ const figures = {
 
 export default {
   routes: [
+    calendarRoute,
     {
       method: 'GET',
       url: '/contracts/overview',

@@ -3,19 +3,32 @@ import { withoutBlanks } from './defineResource';
 
 const providesTags = derivedFrom('contract', 'task', 'beneficiary');
 
-export const { useContractsOverviewQuery, useContractDashboardQuery } =
-  api.injectEndpoints({
-    endpoints: build => ({
-      contractsOverview: build.query({
-        query: filters => ({
-          url: '/contracts/overview',
-          params: withoutBlanks(filters),
-        }),
-        providesTags,
+export const {
+  useContractsOverviewQuery,
+  useContractDashboardQuery,
+  useContractCalendarQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    contractsOverview: build.query({
+      query: filters => ({
+        url: '/contracts/overview',
+        params: withoutBlanks(filters),
       }),
-      contractDashboard: build.query({
-        query: id => `/contracts/${id}/dashboard`,
-        providesTags,
-      }),
+      providesTags,
     }),
-  });
+    contractCalendar: build.query({
+      query: ({ id, month }) => ({
+        url: `/contracts/${id}/calendar`,
+        params: { month },
+      }),
+      providesTags: [
+        ...providesTags,
+        ...derivedFrom('service_line', 'schedule_exception'),
+      ],
+    }),
+    contractDashboard: build.query({
+      query: id => `/contracts/${id}/dashboard`,
+      providesTags,
+    }),
+  }),
+});

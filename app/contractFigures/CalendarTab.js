@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContractCalendarQuery } from '../../services/api/contractFigures';
+import {
+  Card,
+  Icon,
+  ListRow,
+  Loaded,
+  MonthGrid,
+  MonthStepper,
+  Section,
+  Text,
+  useFormat,
+  useOpen,
+} from '../components';
+
+// Worst first: a day shows the mark of the first outcome that it has.
+const OUTCOMES = [
+  { name: 'missed', icon: 'alert-circle', tone: 'danger' },
+  { name: 'late', icon: 'time', tone: 'warning' },
+  { name: 'pending', icon: 'ellipse-outline', tone: 'brand' },
+  { name: 'onTime', icon: 'checkmark-circle', tone: 'success' },
+  { name: 'scheduled', icon: 'calendar-outline', tone: 'brand', noTasks: true },
+  { name: 'cancelledAfter', icon: 'close-circle', tone: 'neutral' },
+  { name: 'cancelledBefore', icon: 'close-circle-outline', tone: 'neutral' },
+  { name: 'skipped', icon: 'moon-outline', tone: 'accent', noTasks: true },
+];
+
+const outcomesOf = days =>
+  OUTCOMES.map(each => ({
+    ...each,
+    count: days.reduce((sum, day) => sum + day[each.name], 0),
+  })).filter(each => each.count > 0);
+
+const DayMark = ({ day }) => {
+  const [worst] = outcomesOf([day]);
+  return (
+    <>
+      <Text variant="caption" color="muted">
+        {day.hijri.day}
+      </Text>
+      {worst && <Icon name={worst.icon} tone={worst.tone} size={14} />}
+    </>
+  );
+};
+
+const Month = ({ contractId, month, days }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpen();
+  const [selected, setSelected] = useState(null);
+  const on = date => days.find(each => each.day === date);
+  const chosen = on(selected);
+  const shown = chosen ? [chosen] : days;
+  const outcomes = outcomesOf(shown);
+  const label = name => t(`contractFigures.outcome.${name}`);
+  const openTasks = outcome =>
+    open('TaskList', {
+      title: label(outcome),
+      contractId,
+      outcome,
+      contractDayFrom: shown[0].day,
+      contractDayTo: shown[shown.length - 1].day,
+    });
+  const wholeMonth = t('contractFigures.wholeMonth');
+  return (
+    <>
+      <Card>
+        <MonthGrid
+          month={month}
+          selected={selected}
+          onSelect={setSelected}
+          renderDay={date => <DayMark day={on(date)} />}
+          describeDay={date =>
+            format.list(
+              outcomesOf([on(date)]).map(
+                ({ name, count }) => `${label(name)}: ${count}`,
+              ),
+            )
+          }
+        />
+      </Card>
+      <Section
+        flush
+        title={chosen ? format.date(selected) : wholeMonth}
+        hint={chosen && t('contractFigures.hijriDate', chosen.hijri)}
+        action={
+          chosen && { title: wholeMonth, onPress: () => setSelected(null) }
+        }
+      >
+        {outcomes.length === 0 && (
+          <ListRow title={t('contractFigures.noWork')} />
+        )}
+        {outcomes.map(({ name, icon, tone, count, noTasks }) => (
+          <ListRow
+            key={name}
+            chevron
+            icon={icon}
+            tone={tone}
+            title={label(name)}
+            trailing={<Text variant="title">{format.number(count)}</Text>}
+            onPress={noTasks ? undefined : () => openTasks(name)}
+          />
+        ))}
+      </Section>
+    </>
+  );
+};
+
+const CalendarTab = ({ contract: { id } }) => {
+  const format = useFormat();
+  const [month, setMonth] = useState(format.today().slice(0, 7));
+  const query = useContractCalendarQuery({ id, month });
+  return (
+    <>
+      <MonthStepper month={month} onChange={setMonth} />
+      <Loaded query={{ ...query, data: query.currentData }}>
+        {({ days }) => <Month contractId={id} month={month} days={days} />}
+      </Loaded>
+    </>
+  );
+};
+
+export default CalendarTab;
