@@ -5,8 +5,10 @@ import Row from './Row';
 import Tap from './Tap';
 import Text from './Text';
 
-/** A translucent figure for a `Screen`'s `hero`. Tiles share their `Row`. */
-const HeroTile = ({ label, value, note, icon, onPress }) => {
+const LONGEST_BESIDE_ICON = 5;
+
+/** A translucent figure for a `Screen`'s `hero`. Tiles share their `Row`; `alarm` marks the icon. */
+const HeroTile = ({ label, value, note, icon, alarm, onPress }) => {
   const styles = useStyles();
   return (
     <Tap
@@ -22,7 +24,15 @@ const HeroTile = ({ label, value, note, icon, onPress }) => {
           <Text variant="figure" color="onHeader">
             {value}
           </Text>
-          {icon && <Icon name={icon} color="onHeaderMuted" />}
+          {icon && String(value).length <= LONGEST_BESIDE_ICON && (
+            <View style={[styles.icon, alarm && styles.alarm]}>
+              <Icon
+                name={icon}
+                size={alarm ? 16 : 20}
+                color={alarm ? 'onFill' : 'onHeaderMuted'}
+              />
+            </View>
+          )}
         </Row>
       </View>
       {Boolean(note) && (
@@ -41,6 +51,13 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.headerTile,
   },
+  icon: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  alarm: { borderRadius: radius.pill, backgroundColor: colors.badge },
   // The label is still read first.
   figureOnTop: { flexDirection: 'column-reverse' },
 }));
