@@ -1,1 +1,5 @@
-export default [];
+import { STAFF } from '../navigation/roles';
+
+export default [
+  { name: 'Home', path: '', roles: STAFF, load: () => import('./HomeScreen') },
+];

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { HOME_FIGURES } from '../../domain/homeFigures';
+import { HeroTile, Row, Text, useFormat, useNow, useOpen } from '../components';
+
+const LIST_SCREENS = {
+  task: 'TaskList',
+  container: 'Containers',
+  vehicle: 'Vehicles',
+};
+
+/** Today's five figures, each of which opens the list that it counts. */
+const Hero = ({ summary }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpen();
+  const today = format.today(useNow());
+
+  const tile = name => {
+    const { list, filters } = HOME_FIGURES[name];
+    const label = t(`home.figure.${name}`);
+    return {
+      label,
+      value: format.number(summary?.[name]),
+      onPress: () =>
+        open(
+          LIST_SCREENS[list],
+          list === 'task' ? { title: label, ...filters } : filters,
+        ),
+    };
+  };
+
+  return (
+    <>
+      <Text variant="label" color="onHeaderMuted">
+        {t('home.date', {
+          weekday: format.weekday(today, 'long'),
+          date: format.date(today),
+        })}
+      </Text>
+      <Row align="stretch">
+        <HeroTile {...tile('openTasks')} icon="clipboard-outline" />
+        <HeroTile
+          {...tile('overdueTasks')}
+          icon="alarm-outline"
+          alarm={summary?.overdueTasks > 0}
+        />
+        <HeroTile {...tile('doneToday')} icon="checkmark-circle-outline" />
+      </Row>
+      <Row align="stretch">
+        <HeroTile
+          {...tile('fullContainers')}
+          icon="trash-outline"
+          alarm={summary?.fullContainers > 0}
+          note={t('home.threshold', {
+            percent: format.percent(summary?.fullThresholdPct),
+          })}
+        />
+        <HeroTile
+          {...tile('onlineVehicles')}
+          icon="bus-outline"
+          note={t('home.fleet', { total: format.number(summary?.vehicles) })}
+        />
+      </Row>
+    </>
+  );
+};
+
+export default Hero;
