@@ -50,6 +50,10 @@ create table sessions (
   org_id uuid not null,
   id uuid not null default gen_random_uuid(),
   user_id uuid not null,
+  -- Every refresh token of one sign-in starts with the same random stem, so that
+  -- after a restore a token newer than the backup still finds it.
+  stem_hash text unique,
+  restored boolean not null default false,
   -- The newest generation of refresh token that has been presented.
   used_generation int not null default 0,
   used_at timestamptz(3) not null default app_now(),
@@ -60,7 +64,7 @@ create index on sessions (org_id, user_id);
 
 create table refresh_tokens (
   org_id uuid not null,
-  token_hash text not null unique,
+  token_hash text not null,
   session_id uuid not null,
   generation int not null,
   created_at timestamptz(3) not null default app_now(),
@@ -94,8 +98,8 @@ grant select, insert, update, delete on setup_links, attempts to wasteops_app;
 create function org_of_email(address text) returns uuid language sql stable security definer
 return (select org_id from users where email = address);
 
-create function org_of_refresh_token(hash text) returns uuid language sql stable security definer
-return (select org_id from refresh_tokens where token_hash = hash);
+create function org_of_token_stem(hash text) returns uuid language sql stable security definer
+return (select org_id from sessions where stem_hash = hash);
 
 create function org_of_password_link(hash text) returns uuid language sql stable security definer
 return (select org_id from password_links where token_hash = hash);
