@@ -115,15 +115,15 @@ class Database extends EventEmitter {
   }
 }
 
-/** Opens PostgreSQL at `databaseUrl`, or else the embedded engine, and migrates it. */
+/** Opens PostgreSQL at `databaseUrl`, or else the embedded engine, and migrates it unless `asItIs`. */
 export const openDatabase = async (
   { databaseUrl, dataDir },
-  { clock = () => new Date(), listeners = {} } = {},
+  { clock = () => new Date(), listeners = {}, asItIs = false } = {},
 ) => {
   const embedded = databaseUrl ? null : await startEmbedded(dataDir);
   const db = new Database({ url: databaseUrl, embedded, clock, listeners });
   try {
-    await migrate(db);
+    if (!asItIs) await migrate(db);
   } catch (error) {
     await db.close();
     throw error;
