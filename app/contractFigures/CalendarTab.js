@@ -53,7 +53,7 @@ const Month = ({ contractId, month, days }) => {
   const chosen = on(selected);
   const shown = chosen ? [chosen] : days;
   const outcomes = outcomesOf(shown);
-  const label = name => t(`contractFigures.outcome.${name}`);
+  const label = name => t(`messages.statement.${name}`);
   const openTasks = outcome =>
     open('TaskList', {
       title: label(outcome),

@@ -7,11 +7,13 @@ import HistoryTab from '../contracts/HistoryTab';
 import ScheduleTab from '../contracts/ScheduleTab';
 import CalendarTab from './CalendarTab';
 import DashboardTab from './DashboardTab';
+import StatementTab from './StatementTab';
 
 const TABS = {
   dashboard: DashboardTab,
   schedule: ScheduleTab,
   calendar: CalendarTab,
+  statement: StatementTab,
   history: HistoryTab,
 };
 const NAMES = Object.keys(TABS);
@@ -27,7 +29,7 @@ const ContractDetailScreen = ({ route: { params }, navigation }) => {
     <Screen
       title={contract?.number ?? t('common.screen.Contracts')}
       subtitle={contract?.beneficiaryName}
-      scroll={!contract || ['dashboard', 'calendar'].includes(tab)}
+      scroll={!contract || ['dashboard', 'calendar', 'statement'].includes(tab)}
       tabs={
         contract && (
           <Row gap={0} style={styles.bar}>

@@ -6,6 +6,7 @@ import photos from './photos.js';
 import reports from './reports.js';
 import routes from './routes.js';
 import shifts from './shifts.js';
+import statement from './statement.js';
 import tasks from './tasks.js';
 import telemetry from './telemetry.js';
 import terms from './terms.js';
@@ -20,6 +21,7 @@ const catalogues = [
   reports,
   routes,
   shifts,
+  statement,
   tasks,
   telemetry,
 ];

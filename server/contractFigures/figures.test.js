@@ -55,4 +55,8 @@ test('ten due, four done and one cancelled make 44%, and later days do not count
     days.reduce((sum, day) => sum + day.missed, 0),
     5,
   );
+  const statement = `/contracts/${contract.id}/statement?month=${feb(1).slice(0, 7)}`;
+  const { total } = await admin.get(statement);
+  assert.deepEqual([total.name, total.planned, total.missed], ['Total', 12, 5]);
+  assert.match(String(await admin.get(`${statement}&format=csv`)), /Total,12,/);
 });

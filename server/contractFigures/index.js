@@ -4,6 +4,7 @@ import { STAFF } from '../http/roles.js';
 import { commaList, out, pageOf } from '../http/wire.js';
 import { calendarRoute } from './calendar.js';
 import { readDashboard, readOverview } from './figures.js';
+import { statementRoute } from './statement.js';
 
 const status = z.enum(CONTRACT_STATUSES);
 const numbers = names =>
@@ -23,6 +24,7 @@ const figures = {
 export default {
   routes: [
     calendarRoute,
+    statementRoute,
     {
       method: 'GET',
       url: '/contracts/overview',

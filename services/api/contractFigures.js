@@ -6,6 +6,7 @@ const providesTags = derivedFrom('contract', 'task', 'beneficiary');
 export const {
   useContractsOverviewQuery,
   useContractDashboardQuery,
+  useContractStatementQuery,
   useContractCalendarQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -19,6 +20,16 @@ export const {
     contractCalendar: build.query({
       query: ({ id, month }) => ({
         url: `/contracts/${id}/calendar`,
+        params: { month },
+      }),
+      providesTags: [
+        ...providesTags,
+        ...derivedFrom('service_line', 'schedule_exception'),
+      ],
+    }),
+    contractStatement: build.query({
+      query: ({ id, month }) => ({
+        url: `/contracts/${id}/statement`,
         params: { month },
       }),
       providesTags: [
