@@ -9,6 +9,7 @@ import { movableClock } from '../movableClock.js';
 import { startServer } from '../startServer.js';
 import { apiClient, signIn } from './client.js';
 import { fixturesFor, PASSWORD, unique } from './fixtures.js';
+import { copyMigratedFolder } from './migratedFolder.js';
 
 const onCluster = async statement => {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
@@ -46,6 +47,8 @@ export const startTestServer = async ({
   clock = movableClock(),
 } = {}) => {
   const ownStore = store ?? (await createTestStore());
+  if (!store && ownStore.env.DATA_DIR)
+    await copyMigratedFolder(ownStore.env.DATA_DIR);
   const config = readConfig({
     PORT: '0',
     LOG_LEVEL: 'error',
