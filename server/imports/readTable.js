@@ -71,6 +71,8 @@ const CSV_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
+  // The parser is slow over each short record, so empty lines are only counted.
+  skip_empty_lines: true,
 };
 
 /** The separator under which the file's first rows show the best headings. */
@@ -87,24 +89,24 @@ const findSeparator = (bytes, wanted) =>
     }),
   ).delimiter;
 
+const rowsRead = progress => progress.records + progress.empty_lines;
+
 export const readCsv = (bytes, wanted) => {
   const grid = [];
   let filled = 0;
-  const keep = cells => {
-    grid.push(cells);
+  const keep = (cells, progress) => {
+    const row = rowsRead(progress);
     if (isFilled(cells)) filled += 1;
-    checkRowCount(
-      grid.length > SPREADSHEET_ROWS
-        ? grid.length
-        : filled - HEADING_WITHIN_ROWS,
-    );
+    checkRowCount(row > SPREADSHEET_ROWS ? row : filled - HEADING_WITHIN_ROWS);
+    while (grid.length < row - 1) grid.push([]);
+    grid.push(cells);
   };
   try {
     const delimiter = findSeparator(bytes, wanted);
     parse(bytes, { ...CSV_OPTIONS, delimiter, on_record: keep });
   } catch (error) {
     if (error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
-    throw unusableFile('open_quote', { row: grid.length + 1 });
+    throw unusableFile('open_quote', { row: rowsRead(error) + 1 });
   }
   // A spreadsheet obeys this line and does not show it.
   if (/^sep=.?$/i.test(grid[0]?.join(''))) grid.shift();
