@@ -36,8 +36,13 @@ const movesOf = (
   neglected,
 ) => {
   const due = Date.parse(task.dueAt);
+  const userId = task.assigneeUserId ?? oneOf(present).id;
   if (random() < (neglected ? NEGLECTED_SHARE : crew.missed)) {
     const givenUp = !neglected && due < now - 10 * DAY_MS;
+    if (!givenUp && random() < 0.2) {
+      const note = say(oneOf(BLOCK_REASONS));
+      return [{ toStatus: 'blocked', ms: start + HOUR_MS, userId, note }];
+    }
     return givenUp
       ? [
           {
@@ -49,7 +54,6 @@ const movesOf = (
         ]
       : [];
   }
-  const userId = task.assigneeUserId ?? oneOf(present).id;
   const length =
     (task.routeId ? ROUTE_MINUTES : TYPICAL_MINUTES[task.serviceType]) *
     crew.pace *
