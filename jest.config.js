@@ -52,6 +52,8 @@ const project = (platform, tests) => ({
         `${TESTING}/native/${mock}.js`,
       ]),
     ),
+    // Its source, as Metro takes it. In its compiled form, worklets capture all of React Native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
     ...preset.moduleNameMapper,
   },
   setupFiles: [

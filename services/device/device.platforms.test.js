@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { shareDownload } from '../api/send';
 import {
+  afterTest,
   faults,
   launchServices,
   network,
@@ -11,6 +12,7 @@ import {
 import DateTimePicker from './DateTimePicker';
 import { pickDocument } from './documents';
 import { currentLocation, requestLocationPermission } from './location';
+import { trackShift } from './shiftTracking';
 
 test.each([
   ['date', '2027-02-28', '2027-03-01T00:30:00Z', '2027-03-01'],
@@ -46,6 +48,38 @@ test('location is null when it is denied or has no fix', async () => {
   phone.permissions.location = false;
   expect(await currentLocation()).toBeNull();
   expect(await requestLocationPermission()).toBe('denied');
+});
+
+const trackedLatitudes = async () => {
+  const latitudes = [];
+  const notice = { channel: 'Shift', title: 'On shift', body: 'Sharing' };
+  afterTest(await trackShift(notice, ({ lat }) => latitudes.push(lat)));
+  return latitudes;
+};
+
+test("asking where a task was done does not end a shift's tracking", async () => {
+  phone.location = { lat: 21, lng: 46 };
+  const latitudes = await trackedLatitudes();
+  expect(await currentLocation()).toMatchObject({ lat: 21 });
+  phone.moveTo({ lat: 22, lng: 46 });
+  expect(await currentLocation()).toMatchObject({ lat: 22 });
+  expect(latitudes).toEqual([21, 22]);
+});
+
+test('an approximate location serves for tasks and shifts', async () => {
+  phone.permissions.preciseLocation = false;
+  expect(await currentLocation()).toMatchObject(phone.location);
+  expect(await trackedLatitudes()).toEqual([phone.location.lat]);
+});
+
+test('tracking begins when location is switched on during a shift', async () => {
+  jest.useFakeTimers();
+  afterTest(() => jest.useRealTimers());
+  phone.location = null;
+  const latitudes = await trackedLatitudes();
+  phone.moveTo({ lat: 22, lng: 46 });
+  jest.advanceTimersByTime(60_000);
+  expect(latitudes).toEqual([22]);
 });
 
 test('a picked document comes with its type and bytes', async () => {

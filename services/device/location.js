@@ -10,7 +10,8 @@ export const configureLocation = authorizationLevel =>
     // On Android the library would ask again at every fix.
     skipPermissionRequests: Platform.OS === 'android',
     authorizationLevel,
-    locationProvider: 'auto',
+    // Android's own provider. The library's Play services one can crash after a failed fix.
+    locationProvider: 'android',
   });
 
 configureLocation('whenInUse');
@@ -47,8 +48,13 @@ export const isLocationRefused = async () =>
     PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION,
   ));
 
+/** Asked for high accuracy, Android gives nothing to one who allowed only an approximate place. */
+export const mayBePrecise = async () =>
+  Platform.OS !== 'android' ||
+  PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.ACCESS_FINE_LOCATION);
+
 /** `{lat, lng, accuracyM}`, or null when denied, switched off or too slow. */
 export const currentLocation = async ({ timeout = 5000 } = {}) => {
-  if (Platform.OS === 'android' && !(await askAndroid())) return null;
-  return readFix(Geolocation, timeout);
+  if ((await isLocationRefused()) && !(await askAndroid())) return null;
+  return readFix(Geolocation, timeout, await mayBePrecise());
 };

@@ -4,16 +4,36 @@ import notifee, {
 } from '@notifee/react-native';
 import Geolocation from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
-import { configureLocation } from './location';
+import { configureLocation, mayBePrecise } from './location';
 import { watchFixes } from './locationFix';
 
 const CHANNEL_ID = 'shift';
+const REWATCH_MS = 15_000;
 
 // While this task is pending, Android keeps JavaScript and its timers running.
 let finishTask;
 notifee.registerForegroundService(
   () => new Promise(resolve => (finishTask = resolve)),
 );
+
+// A watch begun while the phone's location is switched off reports one error and never starts.
+const keepWatching = (onFix, precise) => {
+  let stopWatching;
+  let timer;
+  const onError = () => {
+    clearTimeout(timer);
+    timer = setTimeout(watch, REWATCH_MS);
+  };
+  const watch = () => {
+    stopWatching?.();
+    stopWatching = watchFixes(Geolocation, onFix, { precise, onError });
+  };
+  watch();
+  return () => {
+    clearTimeout(timer);
+    stopWatching();
+  };
+};
 
 const trackOnAndroid = async ({ channel, title, body }, onFix) => {
   await notifee.createChannel({
@@ -36,7 +56,7 @@ const trackOnAndroid = async ({ channel, title, body }, onFix) => {
       pressAction: { id: 'default' },
     },
   });
-  const stopWatching = watchFixes(Geolocation, onFix);
+  const stopWatching = keepWatching(onFix, await mayBePrecise());
   return async () => {
     stopWatching();
     await notifee.stopForegroundService();

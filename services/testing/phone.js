@@ -3,7 +3,13 @@ const newPhone = () => ({
   keychain: new Map(),
   /** Path to text or Buffer. */
   files: new Map(),
-  permissions: { notifications: true, location: true, camera: true },
+  permissions: {
+    notifications: true,
+    location: true,
+    preciseLocation: true,
+    camera: true,
+  },
+  /** Null when the phone's location is switched off. */
   location: { lat: 24.7136, lng: 46.6753 },
   /** What the user will choose next: `{name, content}` each; none means they cancel. */
   document: null,

@@ -22,6 +22,17 @@ jest.mock('react-native-safe-area-context', () => {
   };
 });
 
+// The bottom sheet names its hooks' dependencies for the web's sake, and on phones
+// Reanimated remarks that it ignores them. All else that it says is passed on.
+global.__reanimatedLoggerConfig = {
+  level: 1,
+  strict: true,
+  logFunction: ({ message }) => {
+    // eslint-disable-next-line no-console
+    if (!message.includes('Dependencies should only')) console.warn(message);
+  },
+};
+
 global.fetch = phoneFetch;
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -38,7 +49,9 @@ AppState.addEventListener = (event, listener) => ({
 });
 
 const isAllowed = permission => {
-  if (permission.includes('LOCATION')) return phone.permissions.location;
+  const { location, preciseLocation } = phone.permissions;
+  if (permission.includes('FINE_LOCATION')) return location && preciseLocation;
+  if (permission.includes('LOCATION')) return location;
   if (permission.includes('CAMERA')) return phone.permissions.camera;
   return phone.permissions.notifications;
 };
