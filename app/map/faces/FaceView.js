@@ -2,27 +2,31 @@ import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 // Text stays out of the SVG, which does not join Arabic letters on Android.
-const Words = ({ box, text, x, y, size, font, color, halo }) => (
-  <Text
-    allowFontScaling={false}
-    numberOfLines={1}
-    style={[
-      styles.words,
-      {
-        left: x - box.left - box.width / 2,
-        top: y - box.top - size,
-        width: box.width,
-        lineHeight: 2 * size,
-        fontSize: size,
-        fontFamily: font,
-        color,
-      },
-      halo && { textShadowColor: halo, textShadowRadius: 3 },
-    ]}
-  >
-    {text}
-  </Text>
-);
+const Words = ({ box, text, x, y, size, font, color, halo }) => {
+  // Android widens a marker's picture to hold any child that sticks out, which moves it off its place.
+  const reach = Math.min(x - box.left, box.left + box.width - x);
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[
+        styles.words,
+        {
+          left: x - box.left - reach,
+          top: y - box.top - size,
+          width: 2 * reach,
+          lineHeight: 2 * size,
+          fontSize: size,
+          fontFamily: font,
+          color,
+        },
+        halo && { textShadowColor: halo, textShadowRadius: 3 },
+      ]}
+    >
+      {text}
+    </Text>
+  );
+};
 
 /** A marker's face as a view: on the phones' map, and in legends and lists. */
 const FaceView = ({ face: { box, paths, texts } }) => (

@@ -7,7 +7,6 @@ import NativeMarker from './NativeMarker';
 import { toCoordinate, toPoint } from './coordinates';
 
 const GLIDE = { duration: 300 };
-const DASHES = [8, 8];
 // Shops and bus stops would be mistaken for our own markers.
 const QUIET_STYLE = ['poi.business', 'transit'].map(featureType => ({
   featureType,
@@ -41,12 +40,11 @@ const Area = ({ rings, color, fillOpacity, width }) => (
 );
 const KeptArea = memo(Area);
 
-const Line = ({ points, color, opacity = 1, width, dashed }) => (
+const Line = ({ points, color, opacity = 1, width }) => (
   <Polyline
     coordinates={points.map(toCoordinate)}
     strokeColor={withOpacity(color, opacity)}
     strokeWidth={width}
-    lineDashPattern={dashed ? DASHES : undefined}
     zIndex={1}
   />
 );
@@ -57,7 +55,7 @@ const KeptLine = memo(Line);
  *
  * - `markers`: `{id, lat, lng, face, layer, label?, draggable?}`. Only one with a label can be pressed.
  * - `polygons`: `{id, rings, color, fillOpacity, width}`, with GeoJSON rings.
- * - `lines`: `{id, points, color, width, opacity?, dashed?}`.
+ * - `lines`: `{id, points, color, width, opacity?}`.
  * - `events`: a ref to `{onCamera(camera, byUser), onPress(point), onMarkerPress(id), onMarkerDrag(id, point, ended)}`.
  * - `gestures`: `all`, `drawing` (no double tap), `inline` (leaves the wheel to the page too) or `none`.
  */
