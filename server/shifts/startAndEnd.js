@@ -57,7 +57,7 @@ const endingOf = async (tx, at) => {
   const end = await firstActionBetween(tx, 'end', at, latestEnd);
   if (end) return { endedAt: end.at, autoClosed: false };
   const closing = earliest(hoursAfter(at, FORGOTTEN_SHIFT_HOURS), nextStart);
-  return closing <= tx.now
+  return nextStart || closing <= tx.now
     ? { endedAt: closing, autoClosed: true }
     : { endedAt: null, autoClosed: false };
 };
