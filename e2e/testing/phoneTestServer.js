@@ -28,6 +28,8 @@ const control = createServer(async (request, response) => {
   }
 }).listen(0, '127.0.0.1');
 await once(control, 'listening');
+// A Jest worker that is busy compiling would miss the closing of an idle connection.
+for (const each of [control, server.app.server]) each.keepAliveTimeout = 0;
 
 // Also when Jest is killed.
 process.once('disconnect', async () => {
