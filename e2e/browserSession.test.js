@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setUpJourneys } from './testing/journey.js';
+import { setUpJourneys, signInOnPage } from './testing/journey.js';
 
 const { newOrganisation, openApp } = setUpJourneys();
 
@@ -24,10 +24,20 @@ test('the page catches up when the network comes back', async () => {
   const { admin, worker } = await newOrganisation();
   const page = await openApp({ as: worker, path: '/profile' });
   const retry = page.getByRole('button', { name: 'Retry' });
+  await page.getByText('On time').waitFor();
   await page.context().setOffline(true);
   await retry.waitFor();
   await admin.patch(`/users/${worker.user.id}`, { name: 'Renamed worker' });
   await page.context().setOffline(false);
   await page.getByText('Renamed worker').waitFor();
   await retry.waitFor({ state: 'detached' });
+});
+
+test('a screen whose code failed to arrive comes back with Retry', async () => {
+  const { worker } = await newOrganisation();
+  const page = await openApp({ path: '/profile' });
+  await page.route('**/OwnFigures-*.js', route => route.abort(), { times: 1 });
+  await signInOnPage(page, worker);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByText('On time').waitFor();
 });

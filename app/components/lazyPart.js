@@ -1,11 +1,21 @@
 import { useEffect, useState } from 'react';
+import { useConnection } from '../../services/connection';
+import { reloadApp } from '../../services/device/environment';
 import ErrorState from './ErrorState';
 
 const UNREACHABLE = { status: 0, code: 'network' };
 
+// A browser remembers a failed import until the page is loaded again.
+const FailedToLoad = () => {
+  const { online, retry } = useConnection();
+  return (
+    <ErrorState error={UNREACHABLE} onRetry={online ? reloadApp : retry} />
+  );
+};
+
 /**
- * A component whose code loads on first use. Unlike `React.lazy` it can try again
- * after a failure, and it never holds content back behind a fallback's delay.
+ * A component whose code loads on first use. Unlike `React.lazy` it never holds
+ * content back behind a fallback's delay.
  */
 const lazyPart = load => {
   let loaded;
@@ -22,8 +32,7 @@ const lazyPart = load => {
       );
     }, [Part, failed]);
 
-    if (failed)
-      return <ErrorState error={UNREACHABLE} onRetry={() => setState({})} />;
+    if (failed) return <FailedToLoad />;
     return Part ? <Part {...props} /> : null;
   };
   return LazyPart;

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useConnection } from '../../services/connection';
 import { loadCharts } from '../components/charts';
 import lazyPart from '../components/lazyPart';
 import { useTheme } from '../config/theme';
@@ -44,16 +45,22 @@ const Tabs = () => {
 };
 
 // A browser fetches each screen's code apart, so fetch it all before the network goes.
-const usePrefetch = role =>
+// It never asks twice for a file that failed, so stop at the first failure.
+const usePrefetch = role => {
+  const { online } = useConnection();
   useEffect(() => {
-    if (Platform.OS !== 'web' || role === GUEST) return undefined;
-    const loaders = [loadCharts, ...partsFor(role).map(part => part.load)];
+    if (Platform.OS !== 'web' || role === GUEST || !online) return undefined;
+    const loaders = [...partsFor(role).map(part => part.load), loadCharts];
+    const loadInTurn = async () => {
+      for (const load of loaders) await load();
+    };
     const timer = setTimeout(
-      () => Promise.allSettled(loaders.map(load => load())),
+      () => loadInTurn().catch(() => {}),
       PREFETCH_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [role]);
+  }, [role, online]);
+};
 
 /** The screens of one role. It starts at `startUrl` where that names one of them. */
 const Navigator = ({ role, startUrl }) => {

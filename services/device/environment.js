@@ -17,3 +17,6 @@ export const defaultServerUrl = __DEV__
 
 export const deviceLocale = () =>
   new Intl.DateTimeFormat().resolvedOptions().locale;
+
+// A phone's bundle holds every screen, so there is never code to fetch again.
+export const reloadApp = () => {};
