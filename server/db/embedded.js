@@ -23,7 +23,6 @@ class ThreadSocket extends Duplex {
     super();
     this.thread = thread;
     thread.on('message', reply => this.push(reply));
-    thread.on('error', error => this.destroy(error));
   }
 
   connect() {
@@ -49,13 +48,28 @@ class ThreadSocket extends Duplex {
   }
 }
 
+const ADVICE = 'Check that its disk has room, then start wasteops again.';
+
+// Thrown where nothing catches it: a process with no engine must end, not look healthy.
+const endProcess = () => {
+  throw new Error(`The embedded database stopped. ${ADVICE}`);
+};
+
 export const startEmbedded = async dataDir => {
   const lock = lockFolder(dataDir);
   const syncCount = new Int32Array(new SharedArrayBuffer(4));
   const thread = new Worker(new URL('./embeddedThread.js', import.meta.url), {
     workerData: { folder: join(dataDir, 'database'), syncCount },
+    // Deep enough that PostgreSQL's own limit, which fails one statement, is met first.
+    resourceLimits: { stackSizeMb: 64 },
   });
-  await once(thread, 'message');
+  await once(thread, 'message').catch(cause => {
+    closeSync(lock);
+    throw new StartupError(
+      `The embedded database in ${dataDir} did not open (${cause.message}). ${ADVICE}`,
+    );
+  });
+  thread.once('exit', endProcess);
   return {
     poolOptions: {
       user: 'postgres',
@@ -68,7 +82,7 @@ export const startEmbedded = async dataDir => {
     },
     syncCount: () => Atomics.load(syncCount, 0),
     stop: async () => {
-      thread.postMessage('close');
+      thread.off('exit', endProcess).postMessage('close');
       await once(thread, 'exit');
       closeSync(lock);
     },
