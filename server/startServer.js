@@ -9,6 +9,8 @@ import { addressesOfChanges, Waiters } from './feed/Waiters.js';
 import { buildApp } from './http/buildApp.js';
 import { scheduleJobs } from './jobs/runner.js';
 
+const SWEEP_MS = 100;
+
 const loadSigningKey = db =>
   db.asOwner(async tx => {
     const fresh = randomBytes(32).toString('base64url');
@@ -36,7 +38,14 @@ export const startServer = async (config, { clock, withJobs = true } = {}) => {
 
   const close = async () => {
     waiters.close();
-    await Promise.all([app?.close(), stopJobs?.()]);
+    // A connection that is busy now would otherwise stay open long after its answer.
+    const sweep = setInterval(
+      () => app?.server.closeIdleConnections(),
+      SWEEP_MS,
+    );
+    await Promise.all([app?.close(), stopJobs?.()]).finally(() =>
+      clearInterval(sweep),
+    );
     await relay?.stop();
     await db.close();
   };

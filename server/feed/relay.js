@@ -18,7 +18,7 @@ export const startRelay = async (connectionString, waiters) => {
   const pending = new Set();
   let client;
   let stopped = false;
-  let sending = false;
+  let sending;
 
   const connect = async () => {
     const next = new pg.Client({
@@ -47,7 +47,6 @@ export const startRelay = async (connectionString, waiters) => {
   };
 
   const sendPending = async () => {
-    sending = true;
     await pause(GATHER_MS);
     while (pending.size > 0) {
       const addresses = [...pending].slice(0, ADDRESSES_PER_NOTICE);
@@ -59,18 +58,19 @@ export const startRelay = async (connectionString, waiters) => {
         ])
         .catch(() => {});
     }
-    sending = false;
+    sending = undefined;
   };
 
   await connect();
   return {
     publish: addresses => {
       addresses.forEach(address => pending.add(address));
-      if (!sending) sendPending();
+      sending ??= sendPending();
     },
-    stop: () => {
+    stop: async () => {
       stopped = true;
-      return client.end();
+      await sending;
+      await client.end();
     },
   };
 };
