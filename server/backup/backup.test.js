@@ -13,13 +13,13 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import sharp from 'sharp';
 import { readConfig } from '../config.js';
 import { openDatabase } from '../db/database.js';
 import { applyMigrations, migrationNames } from '../db/migrate.js';
 import { apiClient, assertRefused } from '../testing/client.js';
 import { runCommand } from '../testing/commandLine.js';
 import { createTestStore, startTestServer } from '../testing/harness.js';
+import { noisyPhoto } from '../testing/noisyPhoto.js';
 import { tableDigests } from '../testing/tableDigests.js';
 import { backUp } from './backUp.js';
 import { writeBackupFile } from './backupFile.js';
@@ -53,17 +53,7 @@ const task = await add.task({
 });
 const { event } = await worker.post(
   `/tasks/${task.id}/photos`,
-  await sharp({
-    create: {
-      width: 600,
-      height: 400,
-      channels: 3,
-      noise: { type: 'gaussian' },
-      background: 'grey',
-    },
-  })
-    .jpeg()
-    .toBuffer(),
+  await noisyPhoto(600),
   { 'content-type': 'image/jpeg' },
 );
 const photoPath = `/tasks/${task.id}/photos/${event.id}`;

@@ -39,5 +39,11 @@ export const startCommand = async (words, env, ready = ADDRESS) => {
     child.kill(signal);
     return exitCode;
   };
-  return { url: ADDRESS.exec(output())[0], pid: child.pid, output, stop };
+  return {
+    url: ADDRESS.exec(output())[0],
+    pid: child.pid,
+    output,
+    stop,
+    exitCode,
+  };
 };
