@@ -59,9 +59,9 @@ const layOut = () =>
 
 const faultsOf = async (store, role, { name, load }, address) => {
   const { default: Part } = await load();
-  await act(async () =>
-    navigationRef.resetRoot(stateFromUrl(`/app/${address}`, role)),
-  );
+  // Without the tabs beneath it, which would be drawn again for each screen.
+  const routes = stateFromUrl(`/app/${address}`, role).routes.slice(-1);
+  await act(async () => navigationRef.resetRoot({ routes }));
   await eventually(() => screen.UNSAFE_getByType(Part));
   expect(navigationRef.getCurrentRoute().name).toBe(name);
   await settled(store);
