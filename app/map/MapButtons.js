@@ -1,3 +1,4 @@
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { currentLocation } from '../../services/device/location';
@@ -5,23 +6,22 @@ import { Divider, IconButton, showToast } from '../components';
 import { radius, space, themedStyles } from '../config/theme';
 import { boundsOfPoints } from './shapes';
 
-/** Zoom and "my location", under any children, at the foot of a `MapFrame`. */
-const MapButtons = ({ view, bottom = 0, onLocated, children }) => {
+// `latest` is a ref, so that a pan does not draw the buttons again.
+const Controls = ({ latest }) => {
   const { t } = useTranslation();
   const styles = useStyles();
 
   const locate = async () => {
     const here = await currentLocation();
     if (!here) return showToast(t('map.noLocation'));
+    const { view, onLocated } = latest.current;
     if (!view.surface.current) return;
     view.fit(boundsOfPoints([here]), { maxZoom: 16 });
     onLocated?.(here);
   };
 
-  if (!view.camera) return null;
   return (
-    <View style={[styles.column, { bottom: bottom + space.md }]}>
-      {children}
+    <>
       <IconButton
         raised
         icon="locate"
@@ -32,15 +32,31 @@ const MapButtons = ({ view, bottom = 0, onLocated, children }) => {
         <IconButton
           icon="add"
           label={t('map.zoomIn')}
-          onPress={() => view.zoomBy(1)}
+          onPress={() => latest.current.view.zoomBy(1)}
         />
         <Divider />
         <IconButton
           icon="remove"
           label={t('map.zoomOut')}
-          onPress={() => view.zoomBy(-1)}
+          onPress={() => latest.current.view.zoomBy(-1)}
         />
       </View>
+    </>
+  );
+};
+const KeptControls = memo(Controls);
+
+/** Zoom and "my location", under any children, at the foot of a `MapFrame`. */
+const MapButtons = ({ view, bottom = 0, onLocated, children }) => {
+  const styles = useStyles();
+  const latest = useRef(null);
+  latest.current = { view, onLocated };
+
+  if (!view.camera) return null;
+  return (
+    <View style={[styles.column, { bottom: bottom + space.md }]}>
+      {children}
+      <KeptControls latest={latest} />
     </View>
   );
 };

@@ -54,7 +54,8 @@ const CityMap = ({ params }) => {
     view,
   });
 
-  const openGroup = group => {
+  const openGroup = ({ kind, listMembers }) => {
+    const group = { kind, members: listMembers() };
     const bounds = boundsOfPoints(group.members);
     const { west, south, east, north } = bounds;
     const spread = distanceM(

@@ -121,7 +121,7 @@ test('of 5,000 containers at most 200 are mounted, and one new fill redraws one'
   }
 
   await eventually(() =>
-    expect(markers().filter(marker => marker.tracksViewChanges)).toEqual([]),
+    expect(markers().some(marker => marker.tracksViewChanges)).toBe(false),
   );
   const before = new Set(markers());
   await operator.post('/sensor-readings', {

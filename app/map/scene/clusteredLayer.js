@@ -1,16 +1,13 @@
-const centreOf = points => {
-  let [lat, lng] = [0, 0];
-  for (const point of points) {
-    lat += point.lat;
-    lng += point.lng;
-  }
-  return { lat: lat / points.length, lng: lng / points.length };
-};
+const UNREAD = 0;
+const HIDDEN = 1;
+const FIRST_TRAIT = 2;
+const MAX_TRAITS = 4;
 
 /**
  * One kind of record on the map. `index` is a `PointIndex` of all `records`, and `shows`
- * picks those to draw. `one(record, close)` and `many(records)` give a marker's
- * `{face, label}`; each is asked once, so panning costs only what comes into view.
+ * picks those to draw. `one(record, close)` and `many(total, counts)` give a marker's
+ * `{face, label}`, where `counts` tallies a group by `traitOf(record)`, a number from
+ * 0 to 3. Each is asked once, so panning costs only what comes into view.
  */
 export const clusteredLayer = ({
   kind,
@@ -18,10 +15,22 @@ export const clusteredLayer = ({
   index,
   records,
   shows,
+  traitOf = () => 0,
   one,
   many,
 }) => {
   const drawn = [new Map(), new Map()];
+
+  // From afar each zoom counts every record again, and bytes are far quicker to visit.
+  const codes = new Uint8Array(records.length);
+  const codeAt = at => {
+    if (codes[at] === UNREAD) {
+      const record = records[at];
+      codes[at] = shows(record) ? FIRST_TRAIT + traitOf(record) : HIDDEN;
+    }
+    return codes[at];
+  };
+  const isShown = at => codeAt(at) !== HIDDEN;
 
   const markerOf = (record, close) => ({
     id: `${kind}:${record.id}`,
@@ -32,15 +41,32 @@ export const clusteredLayer = ({
     ...one(record, close),
   });
 
-  const draw = (group, close) => {
-    const members = group.members.map(at => records[at]).filter(shows);
-    if (members.length === 1) return markerOf(members[0], close);
+  const draw = ({ key, members }, close) => {
+    const { lats, lngs } = index;
+    const counts = new Array(MAX_TRAITS).fill(0);
+    let total = 0;
+    let lat = 0;
+    let lng = 0;
+    for (let member = 0; member < members.length; member += 1) {
+      const at = members[member];
+      const code = codeAt(at);
+      if (code === HIDDEN) continue;
+      counts[code - FIRST_TRAIT] += 1;
+      total += 1;
+      lat += lats[at];
+      lng += lngs[at];
+    }
+    if (total === 1) return markerOf(records[members.find(isShown)], close);
     return {
-      id: `${kind}-group:${group.key}`,
-      ...centreOf(members),
+      id: `${kind}-group:${key}`,
+      lat: lat / total,
+      lng: lng / total,
       layer,
-      group: { kind, members },
-      ...many(members),
+      group: {
+        kind,
+        listMembers: () => members.filter(isShown).map(at => records[at]),
+      },
+      ...many(total, counts),
     };
   };
 
@@ -48,7 +74,7 @@ export const clusteredLayer = ({
   const markersIn = (bounds, { level, limit, close = false }) => {
     const groups = index
       .groupsIn(bounds, level)
-      .filter(({ members }) => members.some(at => shows(records[at])));
+      .filter(({ members }) => members.some(isShown));
     if (groups.length > limit && level > 0)
       return markersIn(bounds, { level: level - 1, limit, close });
     const kept = drawn[Number(close)];

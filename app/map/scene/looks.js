@@ -36,18 +36,12 @@ export const containerLook = ({ theme, t, conditionOf, tasked }) => ({
       }),
     };
   },
-  many: containers => {
-    const tally = { high: 0, medium: 0, low: 0 };
-    for (const container of containers) {
-      const condition = conditionOf(container);
-      if (condition in tally) tally[condition] += 1;
-    }
-    const total = containers.length;
-    return {
-      face: clusterFace(theme, total, tally),
-      label: t('map.group.container', { total, ...tally }),
-    };
-  },
+  // 0 for a container in no band.
+  traitOf: container => FILL_BANDS.indexOf(conditionOf(container)) + 1,
+  many: (total, [, high, medium, low]) => ({
+    face: clusterFace(theme, total, { high, medium, low }),
+    label: t('map.group.container', { total, high, medium, low }),
+  }),
 });
 
 export const vehicleLook = ({ theme, t, format, now, isStale }) => ({
@@ -69,14 +63,11 @@ export const vehicleLook = ({ theme, t, format, now, isStale }) => ({
       glides: true,
     };
   },
-  many: vehicles => {
-    const total = vehicles.length;
-    const stale = vehicles.filter(isStale).length;
-    return {
-      face: fleetFace(theme, total, stale === total),
-      label: t('map.group.vehicle', { total, stale }),
-    };
-  },
+  traitOf: vehicle => (isStale(vehicle) ? 1 : 0),
+  many: (total, [, stale]) => ({
+    face: fleetFace(theme, total, stale === total),
+    label: t('map.group.vehicle', { total, stale }),
+  }),
 });
 
 export const workerLook = ({ theme, t }) => ({
@@ -87,7 +78,7 @@ export const workerLook = ({ theme, t }) => ({
     label: t('map.marker.worker', { name }),
     glides: true,
   }),
-  many: ({ length: total }) => ({
+  many: total => ({
     face: workerFace(theme, 'neutral', total),
     label: t('map.group.worker', { total }),
   }),
@@ -100,13 +91,13 @@ export const facilityLook = ({ theme, t }) => ({
     face: facilityFace(theme, 1, close ? name : null),
     label: t('map.marker.facility', { name }),
   }),
-  many: ({ length: total }) => ({
+  many: total => ({
     face: facilityFace(theme, total),
     label: t('map.group.facility', { total }),
   }),
 });
 
-const taskTone = tasks => (tasks.some(isPressing) ? 'danger' : 'accent');
+const taskTone = pressing => (pressing ? 'danger' : 'accent');
 
 export const taskLook = ({ theme, t }) => ({
   kind: 'task',
@@ -114,13 +105,14 @@ export const taskLook = ({ theme, t }) => ({
   one: task => ({
     face: pinFace(
       theme,
-      taskTone([task]),
+      taskTone(isPressing(task)),
       SERVICE_TYPE_LOOK[task.serviceType].icon.replace('-outline', ''),
     ),
     label: t('map.marker.task', { title: task.title }),
   }),
-  many: tasks => ({
-    face: pinFace(theme, taskTone(tasks), null, tasks.length),
-    label: t('map.group.task', { total: tasks.length }),
+  traitOf: task => (isPressing(task) ? 1 : 0),
+  many: (total, [, pressing]) => ({
+    face: pinFace(theme, taskTone(pressing > 0), null, total),
+    label: t('map.group.task', { total }),
   }),
 });

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { conditionAt } from '../../../domain/fillBands';
 import { isVehicleStale } from '../../../domain/whereabouts';
 import containers from '../../../services/api/containers';
 import { crew } from '../../../services/api/crew';
@@ -11,6 +10,7 @@ import zones from '../../../services/api/zones';
 import openTasks from '../../../services/map/openTasks';
 import { useSession } from '../../../services/session';
 import { useNow } from '../../components';
+import useContainerRules from './useContainerRules';
 
 const TICK_MS = 15_000;
 
@@ -51,10 +51,7 @@ const useCity = () => {
   };
 
   const { sensorOfflineMin = 0, vehicleStaleMin = 0 } = settings ?? {};
-  const conditionOf = useMemo(
-    () => conditionAt(now, { sensorOfflineMin }),
-    [now, sensorOfflineMin],
-  );
+  const rules = useContainerRules(lists.container.items, now, sensorOfflineMin);
   const isStale = useMemo(
     () => vehicle => isVehicleStale(vehicle, now, { vehicleStaleMin }),
     [now, vehicleStaleMin],
@@ -66,7 +63,7 @@ const useCity = () => {
   return {
     now,
     settings,
-    conditionOf,
+    ...rules,
     isStale,
     lists,
     error: failed[0]?.error,

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { CONDITIONS, isFullSoonAt } from '../../../domain/fillBands';
+import { CONDITIONS } from '../../../domain/fillBands';
 import { polygonContains } from '../../../domain/geometry';
 import { CONTAINER_TYPES } from '../../../domain/vocabulary';
 
@@ -37,12 +37,11 @@ const countChoices = (containers, filters, conditionOf, isSoon) => {
 };
 
 /** The map's filters, their counts, and `passes[kind](record)`. The zone narrows every kind. */
-const useFilters = ({ records, conditionOf, now }) => {
+const useFilters = ({ records, conditionOf, isSoon }) => {
   const [filters, setFilters] = useState(NO_FILTERS);
   const zone = records.zone.find(({ id }) => id === filters.zoneId);
   if (filters.zoneId && !zone) setFilters({ ...filters, zoneId: null });
 
-  const isSoon = useMemo(() => isFullSoonAt(now), [now]);
   const counts = useMemo(
     () => countChoices(records.container, filters, conditionOf, isSoon),
     [records.container, filters, conditionOf, isSoon],

@@ -1,5 +1,4 @@
 import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import PointIndex from '../../../services/map/PointIndex';
 import { useFormat } from '../../components';
 import { useTheme } from '../../config/theme';
@@ -11,6 +10,7 @@ import {
   vehicleLook,
   workerLook,
 } from './looks';
+import useQuickT from './useQuickT';
 
 const NO_IDS = new Set();
 
@@ -35,7 +35,7 @@ const useLayer = (look, all, { passes }, selection) => {
 /** The five clustered layers, each made anew only when its own records or rules change. */
 const useLayers = (city, filters, switches, selection) => {
   const { records, conditionOf, isStale, now } = city;
-  const { t } = useTranslation();
+  const t = useQuickT();
   const theme = useTheme();
   const format = useFormat();
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { visibleBounds } from '../../../domain/viewport';
 import { useVehicleTrail } from '../../../services/api/telemetry';
 import { useTheme } from '../../config/theme';
@@ -7,12 +6,13 @@ import { zonePolygon } from '../shapes';
 import { placeMarkers } from './placeMarkers';
 import { routeLine, routesIn } from './routeShapes';
 import useLayers from './useLayers';
+import useQuickT from './useQuickT';
 
 const NONE = [];
 
 /** What the surface draws now: `markers`, `polygons` and `lines`, and the `routes` behind those. */
 const useScene = ({ city, filters, switches, selection, selected, view }) => {
-  const { t } = useTranslation();
+  const t = useQuickT();
   const theme = useTheme();
   const layers = useLayers(city, filters, switches, selection);
   const idOf = kind => (selection?.kind === kind ? selection.id : undefined);

@@ -6,10 +6,11 @@ import { useSession } from '../../../services/session';
 import { useTheme } from '../../config/theme';
 import {
   addDots,
+  keepHandles,
   keepLines,
-  keepMarkers,
   keepPolygons,
 } from './leafletLayers.web';
+import { keepMarkers } from './markerLayer.web';
 import './surface.css';
 
 const GESTURES = ['pointerdown', 'wheel', 'keydown'];
@@ -74,10 +75,15 @@ const openMap = (element, { initialCamera, gestures, events }) => {
     if (next) queueMicrotask(() => moveTo(next, true));
   });
 
+  const showHandles = keepHandles(map, events);
+  const showOthers = keepMarkers(map, events);
   return {
     map,
     moveTo,
-    showMarkers: keepMarkers(map, events),
+    showMarkers: markers => {
+      showHandles(markers.filter(marker => marker.draggable));
+      showOthers(markers.filter(marker => !marker.draggable));
+    },
     showPolygons: keepPolygons(map),
     showLines: keepLines(map),
     close: () => {

@@ -5,116 +5,68 @@ import {
   polygon,
   polyline,
 } from 'leaflet';
-import { faceMarkup } from './faceMarkup.web';
+import MarkerElement from './markerElement.web';
+import { isPress, LAYER_STEP } from './markerLayer.web';
 
-// Leaflet stacks markers by their height on screen; a layer outweighs any height.
-const LAYER_STEP = 10_000;
 const DOT_GAP = 32;
-const GLIDE = { duration: 900, easing: 'ease-out' };
 
 const ElementIcon = Icon.extend({
   createIcon() {
-    return this.options.element;
+    return this.options.drawing.element;
   },
   createShadow: () => null,
 });
 
-const dress = (element, { id, face, label }, before) => {
-  if (id !== before?.id) element.dataset.marker = id;
-  if (face !== before?.face) {
-    element.innerHTML = faceMarkup(face);
-    if (face.lift !== (before?.face.lift ?? 0))
-      element.style.top = `${-face.lift}px`;
-  }
-  if (label && label !== before?.label)
-    element.setAttribute('aria-label', label);
-};
-
-/**
- * Gives a function that makes the map's layers match a list, touching only what differs.
- * A layer that is leaving serves for an arrival of the same `sortOf`, which is cheaper than a new one.
- */
-const keepInStep = (map, create, update, sortOf = item => item.id) => {
+/** Gives a function that makes the map's layers match a list, touching only what differs. */
+const keepInStep = (map, create, update) => {
   let shown = new Map();
   return items => {
-    const ids = new Set(items.map(item => item.id));
-    const spares = new Map();
-    for (const [id, held] of shown) {
-      if (ids.has(id)) continue;
-      const sort = sortOf(held.item);
-      if (!spares.has(sort)) spares.set(sort, []);
-      spares.get(sort).push(held);
-    }
     const next = new Map();
     for (const item of items) {
-      const held = shown.get(item.id) ?? spares.get(sortOf(item))?.pop();
+      const held = shown.get(item.id);
       if (held) update(held.layer, item, held.item);
       next.set(item.id, {
         item,
         layer: held?.layer ?? create(item).addTo(map),
       });
     }
-    [...spares.values()].flat().forEach(({ layer }) => layer.remove());
+    shown.forEach(({ layer }, id) => next.has(id) || layer.remove());
     shown = next;
   };
 };
 
-export const keepMarkers = (map, events) => {
-  const glides = new Set();
-  map.on('zoomstart viewreset', () => glides.forEach(glide => glide.finish()));
+/** The markers that can be dragged. The rest are in `markerLayer.web.js`. */
+export const keepHandles = (map, events) => {
   let draggedId = null;
+  const offsetOf = ({ layer }) => (layer + 1) * LAYER_STEP;
 
   const create = item => {
-    const { label, draggable } = item;
-    const element = document.createElement('div');
-    element.className = 'leaflet-marker-icon map-marker';
-    dress(element, item);
-    const marker = createMarker([item.lat, item.lng], {
-      icon: new ElementIcon({ element }),
+    const { id, label } = item;
+    const drawing = new MarkerElement('');
+    drawing.dress(item);
+    return createMarker([item.lat, item.lng], {
+      icon: new ElementIcon({ drawing }),
       interactive: Boolean(label),
       keyboard: Boolean(label),
-      zIndexOffset: item.layer * LAYER_STEP,
+      zIndexOffset: offsetOf(item),
       autoPanOnFocus: false,
-      draggable,
-      autoPan: draggable,
-    });
-    marker.on('click keypress', ({ type, originalEvent }) => {
-      if (type === 'click' || ['Enter', ' '].includes(originalEvent.key))
-        events.current.onMarkerPress?.(element.dataset.marker);
-    });
-    if (draggable) {
-      marker.on('drag dragend', ({ type }) => {
-        const id = element.dataset.marker;
+      draggable: true,
+      autoPan: true,
+    })
+      .on('click keypress', ({ originalEvent }) => {
+        if (isPress(originalEvent)) events.current.onMarkerPress?.(id);
+      })
+      .on('drag dragend', ({ type, target }) => {
         draggedId = type === 'drag' ? id : null;
-        events.current.onMarkerDrag(id, { ...marker.getLatLng() }, !draggedId);
+        events.current.onMarkerDrag(id, { ...target.getLatLng() }, !draggedId);
       });
-    }
-    return marker;
   };
 
-  const update = (marker, item, before) => {
-    const element = marker.getElement();
-    dress(element, item, before);
-    if (item.layer !== before.layer)
-      marker.setZIndexOffset(item.layer * LAYER_STEP);
-    const moved = item.lat !== before.lat || item.lng !== before.lng;
-    if (!moved || item.id === draggedId) return;
-    const from = element.style.transform;
-    marker.setLatLng([item.lat, item.lng]);
-    if (!item.glides || item.id !== before.id) return;
-    const glide = element.animate([{ transform: from, offset: 0 }], GLIDE);
-    glides.add(glide);
-    glide.onfinish = () => glides.delete(glide);
-  };
-
-  // What moves by itself, or by hand, is not passed on.
-  return keepInStep(
-    map,
-    create,
-    update,
-    ({ id, label, draggable, glides: moves }) =>
-      draggable || moves ? id : Boolean(label),
-  );
+  return keepInStep(map, create, (marker, item) => {
+    marker.getIcon().options.drawing.dress(item);
+    if (item.id === draggedId) return;
+    marker.setZIndexOffset(offsetOf(item)).setLatLng([item.lat, item.lng]);
+  });
 };
 
 const keepPaths = (map, draw, shapeField, toLatLngs, styleOf) =>
@@ -153,12 +105,11 @@ export const keepLines = map =>
     polyline,
     'points',
     points => points.map(({ lat, lng }) => [lat, lng]),
-    ({ color, opacity = 1, width, dashed }) => ({
+    ({ color, opacity = 1, width }) => ({
       className: 'map-line',
       color,
       opacity,
       weight: width,
-      dashArray: dashed ? '2 8' : null,
     }),
   );
 

@@ -23,6 +23,7 @@
   position: absolute;
   width: 44px;
   height: 44px;
+  fill: none;
   stroke-linejoin: round;
   overflow: visible;
   pointer-events: none;

@@ -1,0 +1,132 @@
+import { project } from '../../../domain/viewport';
+import MarkerElement from './markerElement.web';
+
+// Leaflet's own markers each carry listeners and set-up that a zoom cannot afford
+// two hundred times, so these are plain elements in its marker pane.
+
+const GLIDE = { duration: 900, easing: 'ease-out' };
+const TRANSITION_EVENTS = ['transitionrun', 'transitionstart', 'transitionend'];
+// Within a layer the southernmost is on top, by its height at this zoom.
+const STACKING_ZOOM = 18;
+export const LAYER_STEP = 256 * 2 ** STACKING_ZOOM;
+
+export const isPress = ({ type, key }) =>
+  type === 'click' || key === 'Enter' || key === ' ';
+
+// Markers of one sort differ in a few attributes only.
+const sortOf = ({ label, face }) =>
+  `${Boolean(label)} ${face.paths.length} ${face.texts.length}`;
+
+const createMarker = item => {
+  const marker = new MarkerElement(
+    `leaflet-zoom-animated ${item.label ? 'leaflet-interactive' : ''}`,
+  );
+  if (item.label) {
+    marker.element.tabIndex = 0;
+    marker.element.setAttribute('role', 'button');
+  }
+  return marker;
+};
+
+const reportPresses = (map, pane, events) => {
+  const report = event => {
+    const element = event.target.closest('.leaflet-interactive');
+    if (!element || !isPress(event)) return;
+    if (element.classList.contains('leaflet-marker-draggable')) return;
+    event.stopPropagation();
+    const endsPan = event.type === 'click' && map.dragging.moved();
+    if (!endsPan) events.current.onMarkerPress?.(element.dataset.marker);
+  };
+  pane.addEventListener('click', report);
+  pane.addEventListener('keypress', report);
+};
+
+// Each marker's slide in a zoom raises three events, and React would look into every one.
+const hushSlides = (map, pane) => {
+  const hush = event => {
+    if (event.target.parentNode === pane) event.stopPropagation();
+  };
+  for (const name of TRANSITION_EVENTS) {
+    window.addEventListener(name, hush, true);
+    map.on('unload', () => window.removeEventListener(name, hush, true));
+  }
+};
+
+/** Gives a function that makes the map's markers match a list. One that leaves is kept for the next to come. */
+export const keepMarkers = (map, events) => {
+  const pane = map.getPane('markerPane');
+  const spares = new Map();
+  const glides = new Set();
+  let shown = new Map();
+  reportPresses(map, pane, events);
+  hushSlides(map, pane);
+
+  let frame;
+  const place = ({ element, spot }) => {
+    const x = Math.round(spot.x * frame.scale - frame.x);
+    const y = Math.round(spot.y * frame.scale - frame.y);
+    element.style.transform = `translate3d(${x}px,${y}px,0)`;
+  };
+  const placeAll = (zoom, { x, y }) => {
+    const scale = 2 ** (zoom - STACKING_ZOOM);
+    if (frame?.scale === scale && frame.x === x && frame.y === y) return;
+    frame = { scale, x, y };
+    glides.forEach(glide => glide.finish());
+    shown.forEach(place);
+  };
+  const follow = () => placeAll(map.getZoom(), map.getPixelOrigin());
+  follow();
+  map.on('zoom viewreset', follow);
+  map.on('zoomanim', ({ center, zoom }) => {
+    const middle = map.containerPointToLayerPoint(map.getSize().divideBy(2));
+    placeAll(zoom, map.project(center, zoom).subtract(middle).round());
+  });
+
+  const update = (marker, item) => {
+    const { element, worn } = marker;
+    if (item === worn) return;
+    marker.dress(item);
+    const moved = item.lat !== worn.lat || item.lng !== worn.lng;
+    if (!moved && item.layer === worn.layer) return;
+    const glidesThere = moved && item.glides && item.id === worn.id;
+    const from = glidesThere && element.style.transform;
+    marker.spot = project(item, STACKING_ZOOM);
+    element.style.zIndex = item.layer * LAYER_STEP + Math.round(marker.spot.y);
+    if (element.parentNode) place(marker);
+    if (!from) return;
+    const glide = element.animate([{ transform: from, offset: 0 }], GLIDE);
+    glides.add(glide);
+    glide.onfinish = () => glides.delete(glide);
+  };
+
+  const sparesLike = item => {
+    const sort = sortOf(item);
+    if (!spares.has(sort)) spares.set(sort, []);
+    return spares.get(sort);
+  };
+
+  return items => {
+    const ids = new Set(items.map(item => item.id));
+    const leaving = [...shown.values()].filter(({ worn }) => !ids.has(worn.id));
+    for (const marker of leaving) {
+      // What moves by itself may still be on its way, and the focus must not pass to another.
+      const { worn, element } = marker;
+      if (!worn.glides && element !== document.activeElement)
+        sparesLike(worn).push(marker);
+    }
+    const next = new Map();
+    for (const item of items) {
+      const marker =
+        shown.get(item.id) ?? sparesLike(item).pop() ?? createMarker(item);
+      update(marker, item);
+      next.set(item.id, marker);
+      if (marker.element.parentNode) continue;
+      place(marker);
+      pane.appendChild(marker.element);
+    }
+    leaving
+      .filter(marker => next.get(marker.worn.id) !== marker)
+      .forEach(({ element }) => element.remove());
+    shown = next;
+  };
+};
