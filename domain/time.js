@@ -11,11 +11,21 @@ export const timeZoneNames = () => moment.tz.names();
 
 export const isTimeZone = name => moment.tz.zone(name)?.name === name;
 
-/** The calendar day on which an instant falls in a time zone. */
-export const dayOf = (instant, timeZone) => {
+const onLocalClock = (instant, timeZone) => {
   const ms = new Date(instant).getTime();
-  return utcDay(ms - moment.tz.zone(timeZone).utcOffset(ms) * MINUTE_MS);
+  return ms - moment.tz.zone(timeZone).utcOffset(ms) * MINUTE_MS;
 };
+
+/** The calendar day on which an instant falls in a time zone. */
+export const dayOf = (instant, timeZone) =>
+  utcDay(onLocalClock(instant, timeZone));
+
+/** An instant as `YYYY-MM-DD HH:mm` in a time zone, which spreadsheets read as a time. */
+export const clockTime = (instant, timeZone) =>
+  new Date(onLocalClock(instant, timeZone))
+    .toISOString()
+    .slice(0, 16)
+    .replace('T', ' ');
 
 /** The instant at which a zone's clocks show `time` on `day`. */
 export const instantAt = (day, time, timeZone) =>

@@ -1,1 +1,10 @@
-export default [];
+import { STAFF } from '../navigation/roles';
+
+export default [
+  {
+    name: 'Alerts',
+    path: 'alerts',
+    roles: STAFF,
+    load: () => import('./AlertsScreen'),
+  },
+];

@@ -1,19 +1,10 @@
-import { api, derivedFrom } from '../../services/api/base';
+import { usePendingCount } from '../../services/api/alerts';
 import { useCanOpen } from '../navigation/useOpen';
-
-const { useAlertBadgeQuery } = api.injectEndpoints({
-  endpoints: build => ({
-    alertBadge: build.query({
-      query: () => '/alerts/count',
-      providesTags: derivedFrom('alert'),
-    }),
-  }),
-});
 
 /** How many alerts are neither acknowledged nor resolved; 0 for those who see none. */
 const useAlertBadge = () => {
   const skip = !useCanOpen()('Alerts');
-  return useAlertBadgeQuery(undefined, { skip }).data?.count ?? 0;
+  return usePendingCount({}, { skip }) ?? 0;
 };
 
 export default useAlertBadge;

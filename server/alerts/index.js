@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
+import { ids, instant } from '../../domain/schemas/fields.js';
 import { ALERT_KINDS } from '../../domain/vocabulary.js';
-import { lookUp } from '../db/fragments.js';
+import { allOf, lookUp } from '../db/fragments.js';
+import { invalidField } from '../http/Problem.js';
 import { STAFF } from '../http/roles.js';
 import { commaList, out, queryFlag } from '../http/wire.js';
 import { defineResource } from '../records/defineResource.js';
@@ -49,11 +51,33 @@ const alerts = defineResource({
 
 /** The first acknowledgement stands. */
 const acknowledge = async (tx, condition) => {
-  const ids = await tx.column(sql`
+  const acknowledged = await tx.column(sql`
     update alerts r set ack_by = ${tx.user.id}, ack_at = app_now() where ${condition} and r.ack_at is null returning id`);
-  for (const id of ids) alerts.changed(tx, id);
-  return ids.length;
+  for (const id of acknowledged) alerts.changed(tx, id);
+  return acknowledged.length;
 };
+
+const acknowledgedCount = z.object({ acknowledged: out.number });
+
+const acknowledgeChosen = async ({ tx, body }) => {
+  const chosen = sql`r.id = any(${body.ids})`;
+  const known = await tx.value(
+    sql`select count(*) from alerts r where ${chosen}`,
+  );
+  if (known < body.ids.length) throw invalidField('ids', 'unknown_record');
+  return { acknowledged: await acknowledge(tx, chosen) };
+};
+
+const acknowledgePending = async ({ tx, body: { upTo, kind } }) => ({
+  acknowledged: await acknowledge(
+    tx,
+    allOf([
+      PENDING,
+      sql`r.created_at <= ${upTo}`,
+      kind && sql`r.kind = ${kind}`,
+    ]),
+  ),
+});
 
 export default {
   resources: [alerts],
@@ -64,9 +88,35 @@ export default {
       url: '/alerts/count',
       summary: 'Count the alerts that are neither acknowledged nor resolved',
       roles: STAFF,
+      query: z.object({ kind: alerts.filterQuery.kind }),
       response: z.object({ count: out.number }),
-      handler: ({ tx }) =>
-        tx.row(sql`select count(*) from alerts r where ${PENDING}`),
+      handler: ({ tx, query }) =>
+        tx.row(
+          sql`select count(*) from alerts r where ${alerts.matching(tx, { ...query, pending: true })}`,
+        ),
+    },
+    {
+      method: 'POST',
+      url: '/alerts/ack',
+      summary: 'Acknowledge the chosen alerts',
+      roles: STAFF,
+      body: z.object({ ids: ids().min(1) }),
+      response: acknowledgedCount,
+      handler: acknowledgeChosen,
+    },
+    {
+      method: 'POST',
+      url: '/alerts/ack-all',
+      summary: 'Acknowledge every pending alert up to a time',
+      roles: STAFF,
+      body: z.object({
+        upTo: instant.describe(
+          'The `createdAt` of the newest alert seen, so that later ones stay pending',
+        ),
+        kind: z.enum(ALERT_KINDS).nullish(),
+      }),
+      response: acknowledgedCount,
+      handler: acknowledgePending,
     },
     {
       method: 'POST',

@@ -16,7 +16,7 @@ import { workforceTaskFilters } from '../workforce/taskFilters.js';
 import { heldBy } from './access.js';
 import { IS_OVERDUE, taskFilters } from './filters.js';
 
-const named = (id, table, column) =>
+export const named = (id, table, column) =>
   `case when ${id} is not null then ${lookUp(table, column, id)} end`;
 
 /** Where a task's work is: its container, its facility, or its own point. */
