@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { parse } from 'csv-parse/sync';
+import { setUpJourneys } from './testing/journey.js';
+
+const { newOrganisation, openApp } = setUpJourneys();
+const button = (page, name) => page.getByRole('button', { name });
+
+test('Home follows a full container, and its alert is acknowledged', async () => {
+  const { add, operator } = await newOrganisation();
+  const { sensorId } = await add.container({ code: 'BIN-1' });
+  const page = await openApp({ as: operator });
+  await page.getByText('3 of 5 steps done').waitFor();
+  await operator.post('/sensor-readings', {
+    sensorId,
+    fillPct: 85,
+    at: new Date(),
+  });
+  await button(page, /^Full containers: 1/).click();
+  await button(page, /BIN-1/).waitFor();
+  await button(page, 'Back').click();
+
+  await button(page, 'Alerts: 1').click();
+  await button(page, 'Acknowledge: Container BIN-1 is 85% full').click();
+  await page.getByText('Nothing needs your attention').waitFor();
+  await page.getByRole('tab', { name: 'All' }).click();
+  await page.getByText(`Acknowledged by ${operator.user.name}`).waitFor();
+});
+
+test('an exported report has a header row and one row per task', async () => {
+  const { add, operator } = await newOrganisation();
+  const titles = ['Empty the bins', 'Sweep the market', 'Wash the square'];
+  for (const title of titles) await add.task({ title, dueAt: new Date() });
+  const page = await openApp({ as: operator, path: '/reports' });
+  await page.getByText(titles[0]).waitFor();
+  const download = page.waitForEvent('download');
+  await button(page, 'Export CSV').click();
+  const [header, ...rows] = parse(
+    await readFile(await (await download).path()),
+    { bom: true },
+  );
+  assert.deepEqual(
+    rows.map(row => row[header.indexOf('Title')]).sort(),
+    titles,
+  );
+});
