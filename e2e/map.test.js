@@ -122,6 +122,35 @@ test('a container that passes the threshold turns red, with one alert', async ()
   await button(page, 'Container C-1, Damaged').waitFor();
 });
 
+test('markers stay on their places through pans and zooms, and a pan presses none', async () => {
+  const { operator, add } = await journeys.newOrganisation();
+  await add.container({ code: 'C-1' });
+  await add.container({ code: 'C-2', lng: 46.654 });
+  const page = await journeys.openApp({ as: operator, path: '/map' });
+  const group = page.getByRole('button', { name: /^2 containers/ });
+  const middleOf = async locator => {
+    const { x, y, width, height } = await locator.boundingBox();
+    return [x + width / 2, y + height / 2];
+  };
+  await group.waitFor();
+
+  const [x, y] = await middleOf(group);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + 30, y + 20, { steps: 4 });
+  await page.mouse.up();
+  await button(page, 'Zoom out').click();
+  await group.hover();
+  // The zone is a square around the containers.
+  const [across, down] = await middleOf(page.locator('path.map-polygon'));
+  const [left, top] = await middleOf(group);
+  assert.ok(Math.hypot(left - across, top - down) < 8);
+
+  await group.press('Enter');
+  await page.getByRole('button', { name: /^Container C-2/ }).click();
+  await page.getByRole('region', { name: 'C-2' }).waitFor();
+});
+
 test('a vehicle silent for 11 minutes is grey and stale', async () => {
   const { operator, add } = await journeys.newOrganisation();
   await add.zone();

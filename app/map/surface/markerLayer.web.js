@@ -5,7 +5,12 @@ import MarkerElement from './markerElement.web';
 // two hundred times, so these are plain elements in its marker pane.
 
 const GLIDE = { duration: 900, easing: 'ease-out' };
-const TRANSITION_EVENTS = ['transitionrun', 'transitionstart', 'transitionend'];
+const TRANSITION_EVENTS = [
+  'transitionrun',
+  'transitionstart',
+  'transitionend',
+  'transitioncancel',
+];
 // Within a layer the southernmost is on top, by its height at this zoom.
 const STACKING_ZOOM = 18;
 export const LAYER_STEP = 256 * 2 ** STACKING_ZOOM;
