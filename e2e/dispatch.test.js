@@ -228,3 +228,28 @@ test('offline, the saved list stays with its time, and nothing can be written', 
   await card('Made meanwhile').waitFor();
   assert.ok(await button('New task').isEnabled());
 });
+
+test('a list covered by a task mounts no more rows, and keeps its place', async () => {
+  const { operator, add } = await journeys.newOrganisation();
+  await Promise.all(Array.from({ length: 45 }, () => add.task()));
+  const { page, cards, button, shows } = await openTasks(operator);
+  const mounted = page.getByTestId('task-card');
+  await cards.first().hover();
+  await page.mouse.wheel(0, 3000);
+  const { items } = await operator.get('/tasks?status=open&sort=dueAt');
+  const card = cards.filter({ hasText: items[19].title });
+  await card.scrollIntoViewIfNeeded();
+  await card.hover();
+  const place = await card.boundingBox();
+
+  await card.click();
+  await button('Assign').waitFor();
+  await operator.patch(`/tasks/${items[19].id}`, {
+    description: 'Use the back gate',
+  });
+  await shows('Use the back gate');
+  assert.ok((await mounted.count()) < 20);
+  await button('Back').click();
+  await card.waitFor();
+  assert.deepEqual(await card.boundingBox(), place);
+});

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, useTheme } from '../config/theme';
 import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
+import ListCell from './ListCell';
 import Skeleton from './Skeleton';
 import useBottomSpace from './useBottomSpace';
 import usePullToRefresh from './usePullToRefresh';
@@ -57,6 +58,7 @@ const PagedList = ({
       data={items}
       keyExtractor={idOf}
       renderItem={({ item, index, target }) => renderItem(item, index, target)}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null

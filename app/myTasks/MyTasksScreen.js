@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { arrangeDay } from '../../domain/workerDay';
 import { useWorkerTasks } from '../../services/outbox';
 import {
@@ -27,10 +26,7 @@ const EMPTY_LOOK = {
 // An urgent task joins at the top, where it must be seen.
 const NO_ANCHORING = { disabled: true };
 
-// A browser gives a covered screen's rows no height, so the list would mount them all.
-const ROWS_WHILE_COVERED = Platform.OS === 'web' ? 12 : Infinity;
-
-const Day = ({ list, shown }) => {
+const Day = ({ list }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -44,7 +40,6 @@ const Day = ({ list, shown }) => {
   );
   // A saved day is still the worker's day when it cannot be refreshed.
   const known = list.items.length > 0 || !(list.isLoading || list.error);
-  const items = shown ? day[part] : day[part].slice(0, ROWS_WHILE_COVERED);
   const emptiness = part === 'open' && day.done > 0 ? 'allDone' : part;
 
   return (
@@ -70,7 +65,7 @@ const Day = ({ list, shown }) => {
       <PagedList
         key={part}
         shape="card"
-        list={{ ...list, items, error: !known && list.error }}
+        list={{ ...list, items: day[part], error: !known && list.error }}
         maintainVisibleContentPosition={NO_ANCHORING}
         header={
           part === 'open' && (
