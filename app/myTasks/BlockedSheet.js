@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { blockedInput } from '../../domain/schemas/fieldWork';
 import { MAX_NOTE_LENGTH } from '../../domain/schemas/tasks';
 import {
-  askToConfirm,
+  askToDiscard,
   Button,
   Icon,
   Notice,
@@ -65,16 +65,7 @@ const OpenBlockedSheet = ({ steps }) => {
 
   const leave = async () => {
     const typed = note.trim() && !reasons.some(({ label }) => label === note);
-    const sure =
-      !typed ||
-      (await askToConfirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        danger: true,
-      }));
-    if (sure) close();
+    if (!typed || (await askToDiscard())) close();
   };
 
   return (
