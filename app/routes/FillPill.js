@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../services/session';
-import { Pill } from '../components';
-import { CONTAINER_STATUS_LOOK } from '../config/looks';
-import useFormat from '../i18n/useFormat';
+import { fillBand } from '../../domain/fillBands';
+import { Pill, useFormat } from '../components';
+import { CONDITION_LOOK } from '../map/conditions';
 
 const FillPill = ({ fillPct }) => {
   const { t } = useTranslation();
   const { percent } = useFormat();
-  const { fullThresholdPct } = useSession().settings;
   if (fillPct === null) return <Pill label={t('routes.noReading')} />;
-  const look =
-    fillPct >= fullThresholdPct
-      ? CONTAINER_STATUS_LOOK.full
-      : { tone: 'brand' };
-  return <Pill {...look} label={percent(fillPct)} />;
+  return (
+    <Pill {...CONDITION_LOOK[fillBand(fillPct)]} label={percent(fillPct)} />
+  );
 };
 
 export default FillPill;
