@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { settingsInput } from '../../domain/schemas/accounts';
+import { LOCALES } from '../../domain/vocabulary';
 import { updateSettings } from '../../services/api/account';
 import { useSession } from '../../services/session';
 import {
+  ChoiceField,
   Divider,
   FormFooter,
   Notice,
@@ -37,7 +39,7 @@ const SettingsScreen = () => {
     readOnly,
     label: t(`admin.settings.${label}`),
   });
-  const switched = (name, label) => ({
+  const chosen = (name, label) => ({
     control,
     name,
     disabled: readOnly,
@@ -66,13 +68,20 @@ const SettingsScreen = () => {
         />
       </Section>
       <Section title={t('admin.settings.automation')}>
-        <SwitchField {...switched('autoTaskOnFull', 'autoTask')} />
+        <SwitchField {...chosen('autoTaskOnFull', 'autoTask')} />
         <Divider />
-        <SwitchField {...switched('autoDistribute', 'autoDistribute')} />
+        <SwitchField {...chosen('autoDistribute', 'autoDistribute')} />
       </Section>
       <Section title={t('admin.settings.organisation')}>
         <TextField {...typed('name', 'name')} />
         <TimeZoneField control={control} disabled={readOnly} />
+        <ChoiceField
+          {...chosen('locale', 'language')}
+          options={LOCALES.map(value => ({
+            value,
+            label: t(`common.language.${value}`),
+          }))}
+        />
       </Section>
     </Screen>
   );
