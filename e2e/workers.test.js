@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '../domain/schemas/fieldWork.js';
 import { CENTRE } from '../server/testing/fixtures.js';
 import { setUpJourneys } from './testing/journey.js';
+import { catchNotifications } from './testing/pages.js';
 
 const journeys = setUpJourneys();
 
@@ -37,16 +38,7 @@ const choose = async (page, name, buffer) => {
 
 test('an urgent task reaches its worker as a notification that opens it', async () => {
   const { add, worker, page } = await beginDay();
-  // Headless Chromium has no notification centre.
-  await page.evaluate(() => {
-    window.rung = [];
-    window.Notification = class {
-      static permission = 'granted';
-      constructor(title, { body }) {
-        window.rung.push(Object.assign(this, { title, body, close: () => {} }));
-      }
-    };
-  });
+  const rung = await catchNotifications(page);
   const urgent = await add.task({
     title: 'Spill on the road',
     priority: 'urgent',
@@ -54,16 +46,14 @@ test('an urgent task reaches its worker as a notification that opens it', async 
   });
   assert.equal(urgent.status, 'assigned');
 
-  const notification = await page.waitForFunction(() =>
-    window.rung.find(({ title }) => title === 'Urgent task'),
-  );
+  const notification = await rung('Urgent task');
   assert.equal(await notification.evaluate(({ body }) => body), urgent.title);
   await shown(page, urgent.title);
   const [top, below] = await Promise.all(
     [urgent.title, /^Task-/].map(text => page.getByText(text).boundingBox()),
   );
   assert.ok(top.y < below.y);
-  await notification.evaluate(rung => rung.onclick());
+  await notification.evaluate(each => each.onclick());
   await shown(page, urgent.reference);
 });
 

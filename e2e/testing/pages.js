@@ -44,3 +44,31 @@ export const openPage = async (
   if (as) await signInOnPage(page, as);
   return page;
 };
+
+/**
+ * Headless Chromium has no notification centre, so this stands in for one.
+ * It gives `title => Promise` of a handle on the notification with that title.
+ */
+export const catchNotifications = async page => {
+  await page.evaluate(() => {
+    window.rung = [];
+    window.Notification = class {
+      static permission = 'granted';
+      constructor(title, { body }) {
+        window.rung.push(Object.assign(this, { title, body, close: () => {} }));
+      }
+    };
+  });
+  return title =>
+    page.waitForFunction(
+      wanted => window.rung.find(each => each.title === wanted),
+      title,
+    );
+};
+
+/** Opens an address of the app with no page load, as the browser's Forward does. */
+export const goTo = (page, path) =>
+  page.evaluate(address => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app${path}`);
