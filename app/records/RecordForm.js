@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useSession } from '../../services/session';
 import {
   askToConfirm,
   Fact,
@@ -61,7 +62,10 @@ const Editor = ({ definition, record, navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { run, busy } = useAction();
-  const [opened] = useState(() => fieldsOf(blank, record));
+  const { settings } = useSession();
+  const [opened] = useState(() =>
+    fieldsOf(blank, record ?? definition.presets?.(settings)),
+  );
   const [created, setCreated] = useState(null);
 
   const write = body =>

@@ -6,7 +6,8 @@ import RecordList from './RecordList';
  * Makes the list and form screens of a plain record from:
  * - `resource`, `schema`, `icon`, and `formScreen`, the form's route name;
  * - `texts`, the key that holds its `title`, `add`, `empty` and `emptyHint`;
- * - `blank`, the form's fields with their values for a new record;
+ * - `blank`, the form's fields with their values for a new record, and optionally
+ *   `presets(settings)`, those of them that follow the organisation;
  * - `Fields({form, record})`, the form's sections;
  * - `row(record, {t, format})`, the `ListRow` props besides the title.
  *

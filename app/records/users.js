@@ -151,6 +151,7 @@ export default defineRecord({
     locale: 'en',
     active: true,
   },
+  presets: ({ locale }) => ({ locale }),
   Fields,
   Created,
   row: (user, { t }) => ({
