@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { fillBand } from '../../domain/fillBands';
 import { containerInput } from '../../domain/schemas/places';
 import {
   CONTAINER_STATUSES,
@@ -16,6 +17,7 @@ import {
   TextField,
 } from '../components';
 import { CONTAINER_STATUS_LOOK } from '../config/looks';
+import { CONDITION_LOOK } from '../map/conditions';
 import LocationField from '../map/LocationField';
 import defineRecord from './defineRecord';
 import { BLANK_SITE, mapLink, siteFacts, zoneFilter } from './sites';
@@ -78,7 +80,8 @@ const statusPill = ({ status, fillPct }, { t, format }) => {
     return { ...look, label: t(`messages.containerStatus.${status}`) };
   if (fillPct === null) return { label: t('records.containers.noReading') };
   return {
-    ...(status === 'full' ? look : { tone: 'brand' }),
+    icon: status === 'full' ? look.icon : undefined,
+    tone: CONDITION_LOOK[fillBand(fillPct)].tone,
     label: format.percent(fillPct),
   };
 };
