@@ -62,6 +62,7 @@ const Button = ({
 const useStyles = themedStyles(({ colors, tones }) => ({
   button: {
     minHeight: 48,
+    minWidth: 44,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import {
   RefreshControl,
   ScrollView,
   StatusBar,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,6 +44,7 @@ const Screen = ({
   const styles = useStyles();
   const { dark } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const isTab = useIsTabScreen();
   const bottomSpace = useBottomSpace();
   const pull = usePullToRefresh(onRefresh);
@@ -63,7 +65,15 @@ const Screen = ({
       </View>
       {tabs && (
         <View style={styles.bar}>
-          <View style={column}>{tabs}</View>
+          <View
+            style={
+              wide
+                ? column
+                : [styles.tabs, { minWidth: Math.min(width, size.column) }]
+            }
+          >
+            {tabs}
+          </View>
         </View>
       )}
       <OfflineBanner />
@@ -110,6 +120,8 @@ const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   wide: { maxWidth: '100%' },
+  // A mouse cannot swipe, so tabs outgrow the column before they scroll.
+  tabs: { maxWidth: '100%', alignSelf: 'center' },
   navy: { backgroundColor: colors.header },
   bar: {
     backgroundColor: colors.card,

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import DateTimePicker from '../../../services/device/DateTimePicker';
 import useFormat from '../../i18n/useFormat';
 import Column from '../Column';
@@ -8,11 +9,16 @@ import { ValueBox } from './choiceFields';
 import Field from './Field';
 
 const END_OF_WORKDAY = '17:00';
+// Below this, half a row holds an Arabic date only without its icon.
+const NARROW_WINDOW = 400;
 
-const MomentBox = ({ mode, value, onChange, label, invalid }) => {
+const MomentBox = ({ mode, value, onChange, label, invalid, half }) => {
   const { t, i18n } = useTranslation();
   const format = useFormat();
+  const { width } = useWindowDimensions();
   const isDate = mode === 'date';
+  const icon = isDate ? 'calendar-outline' : 'time-outline';
+  const cramped = isDate && half && width < NARROW_WINDOW;
   return (
     <DateTimePicker
       mode={mode}
@@ -22,7 +28,7 @@ const MomentBox = ({ mode, value, onChange, label, invalid }) => {
       locale={i18n.language}
     >
       <ValueBox
-        icon={isDate ? 'calendar-outline' : 'time-outline'}
+        icon={cramped ? null : icon}
         endIcon={null}
         text={value ? (isDate ? format.date(value) : value) : null}
         placeholder={t('common.choose')}
@@ -38,6 +44,7 @@ const MomentField = ({ control, name, mode, ...frame }) => {
     <Field error={fieldState.error} {...frame}>
       <MomentBox
         mode={mode}
+        half={frame.fill}
         label={frame.label}
         value={field.value}
         onChange={field.onChange}
