@@ -38,7 +38,7 @@ const setUp = async () => {
 test('from the table to a worker to the tasks behind a figure', async () => {
   const { org } = await setUp();
   const page = await journeys.openApp({ as: org.operator, path: '/workforce' });
-  await button(page, 'Tasks completed: 7').waitFor();
+  await button(page, 'Done: 7').waitFor();
 
   const download = page.waitForEvent('download');
   await button(page, 'Export the table as CSV').click();
@@ -77,8 +77,8 @@ test('a supervisor corrects a forgotten shift, and the worker can check it', asy
   await page.getByText(/Before: 06:00 – 18:00.*Left with the crew/s).waitFor();
 
   const own = await journeys.openApp({ as: amal, path: '/profile' });
-  await button(own, 'Shift hours: 8 h').waitFor();
-  await button(own, 'Tasks completed: 6').click();
+  await button(own, 'On shift: 8 h').waitFor();
+  await button(own, 'Done: 6').click();
   await button(own, /^Completed tasks/).click();
   await own.getByText('6 tasks', { exact: true }).waitFor();
 });

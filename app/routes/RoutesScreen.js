@@ -25,7 +25,7 @@ import usePlanningData from './usePlanningData';
 const RouteCard = ({ route, onPress }) => {
   const { shortDate } = useFormat();
   return (
-    <Card label={route.name} onPress={onPress}>
+    <Card onPress={onPress}>
       <Row gap={space.md}>
         <IconTile icon="git-branch-outline" size={50} />
         <Column fill gap={0}>

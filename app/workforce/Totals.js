@@ -53,7 +53,7 @@ const Total = ({ figure, value, variant, summary, onPress }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { text, spoken = text, icon, tone } = useRemark(figure, summary);
-  const name = t(`workforce.figure.${figure}.name`);
+  const name = t(`workforce.figure.${figure}.short`);
   return (
     <Tap
       label={[`${name}: ${value}`, spoken].filter(Boolean).join(', ')}
@@ -62,7 +62,7 @@ const Total = ({ figure, value, variant, summary, onPress }) => {
     >
       <Row gap={2}>
         <Text variant="caption" color="muted" style={styles.name}>
-          {t(`workforce.figure.${figure}.short`)}
+          {name}
         </Text>
         <Icon name="chevron-forward" size={12} color="outline" />
       </Row>
