@@ -103,3 +103,27 @@ test('offline, writes are disabled until the connection returns', async () => {
   await page.getByText('Saved', { exact: true }).waitFor();
   assert.equal((await admin.get('/settings')).fullThresholdPct, 75);
 });
+
+test('a zone in use is not deleted, and an unused one is', async () => {
+  const { operator, add } = await journeys.newOrganisation();
+  const used = await add.zone({ name: 'Olaya' });
+  await add.container({ zoneId: used.id, code: 'C-1' });
+  await add.zone({ name: 'Spare' });
+  const page = await journeys.openApp({ as: operator, path: '/zones' });
+  const remove = async name => {
+    await page.getByLabel(`More actions for ${name}`).click();
+    await page.getByRole('button', { name: 'Delete' }).click();
+    await page
+      .getByRole('dialog', { name: `Delete ${name}?` })
+      .getByRole('button', { name: 'Delete' })
+      .click();
+  };
+
+  await remove('Spare');
+  await page
+    .getByLabel('More actions for Spare')
+    .waitFor({ state: 'detached' });
+  await remove('Olaya');
+  await page.getByText('Used by container C-1').waitFor();
+  assert.equal((await operator.get('/zones')).items.length, 1);
+});
