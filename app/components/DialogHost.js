@@ -77,7 +77,7 @@ const Dialog = ({
 
 const Toast = ({ toast }) => {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + 68;
+  const top = useSafeAreaInsets().top + space.sm;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
