@@ -62,7 +62,7 @@ const BadRow = ({ row, column, message }) => {
           numberOfLines={1}
           style={styles.column}
         >
-          {column}
+          {column === 'geometry' ? t('imports.shape') : column}
         </Text>
       </Row>
       <Text>{message}</Text>

@@ -54,6 +54,13 @@ const ZoneForm = ({ title, zone, navigation }) => {
       wide
       scroll={false}
       title={title}
+      actions={[
+        !zone && {
+          icon: 'cloud-upload-outline',
+          label: t('imports.importZones'),
+          onPress: () => navigation.replace('Import', { kind: 'zones' }),
+        },
+      ]}
       footer={
         <>
           <Row align="flex-start">

@@ -32,7 +32,7 @@ const ZonesScreen = ({ route: { params } }) => {
               {
                 icon: 'cloud-upload-outline',
                 label: t('common.screen.Import'),
-                onPress: () => open('Import'),
+                onPress: () => open('Import', { kind: 'zones' }),
               },
             ]
           : undefined
