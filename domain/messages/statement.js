@@ -13,6 +13,11 @@ const en = {
     cancelledAfter: 'Cancelled after falling due',
     skipped: 'Skipped by exception',
     proven: 'Done with a photo or on site',
+    withPhoto: 'Done with a photo',
+    onSite: 'Done on site',
+    number: 'Contract',
+    beneficiaryName: 'Beneficiary',
+    status: 'Status',
   },
 };
 
@@ -31,6 +36,11 @@ const ar = {
     cancelledAfter: 'أُلغيت بعد موعدها',
     skipped: 'مستثناة',
     proven: 'أُنجزت بصورة أو في الموقع',
+    withPhoto: 'أُنجزت بصورة',
+    onSite: 'أُنجزت في الموقع',
+    number: 'العقد',
+    beneficiaryName: 'المستفيد',
+    status: 'الحالة',
   },
 };
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
+import { recountTasks } from '../tasks/tallies.js';
 import { contractFixtures, feb } from '../testing/contractFixtures.js';
 import { startTestServer } from '../testing/harness.js';
 
@@ -22,11 +23,12 @@ test('ten due, four done and one cancelled make 44%, and later days do not count
   assert.equal((await dashboard()).completionPct, null);
   await make.line(contract);
   await make.generate(contract, feb(1), feb(12));
-  await server.services.db.transaction({ orgId: organisation.id }, tx =>
-    tx.rows(sql`
+  await server.services.db.transaction({ orgId: organisation.id }, async tx => {
+    await tx.rows(sql`
       update tasks set status = case when contract_day = ${feb(5)} then 'cancelled' else 'done' end
-      where contract_day <= ${feb(5)} or contract_day = ${feb(12)}`),
-  );
+      where contract_day <= ${feb(5)} or contract_day = ${feb(12)}`);
+    recountTasks(tx);
+  });
   const figures = await dashboard();
   assert.deepEqual(
     [

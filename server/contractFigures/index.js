@@ -1,9 +1,12 @@
 import * as z from 'zod';
 import { CONTRACT_STATUSES, SERVICE_TYPES } from '../../domain/vocabulary.js';
+import { pageQuery } from '../http/paging.js';
 import { STAFF } from '../http/roles.js';
 import { commaList, out, pageOf } from '../http/wire.js';
 import { calendarRoute } from './calendar.js';
-import { readDashboard, readOverview } from './figures.js';
+import { readDashboard } from './dashboard.js';
+import { headingShape } from './figures.js';
+import { readOverview } from './overview.js';
 import { statementRoute } from './statement.js';
 
 const status = z.enum(CONTRACT_STATUSES);
@@ -31,18 +34,14 @@ export default {
       summary: 'Completion of every contract, those at risk first',
       roles: STAFF,
       query: z.object({
+        ...pageQuery,
         q: z.string().trim().max(200).optional(),
         status: commaList(status).optional(),
       }),
-      response: pageOf(
-        z.object({
-          id: out.id,
-          number: out.text,
-          beneficiaryName: out.text,
-          status,
-          ...figures,
-        }),
-      ).extend({ countsByStatus: z.object(numbers(CONTRACT_STATUSES)) }),
+      response: pageOf(z.object({ ...headingShape, ...figures })).extend({
+        atRiskCount: out.number,
+        countsByStatus: z.object(numbers(CONTRACT_STATUSES)),
+      }),
       handler: ({ tx, query }) => readOverview(tx, query),
     },
     {
@@ -56,6 +55,9 @@ export default {
         recentFrom: out.day,
         linked: z.object(
           numbers(['zones', 'facilities', 'containers', 'routes']),
+        ),
+        overTime: z.array(
+          z.object({ day: out.day, ...numbers(['planned', 'done']) }),
         ),
         byServiceType: z.array(
           z.object({

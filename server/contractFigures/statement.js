@@ -1,64 +1,54 @@
-import { sql } from 'kysely';
 import * as z from 'zod';
 import { termEnd } from '../../domain/contractTerm.js';
 import { describeLine } from '../../domain/scheduleWords.js';
 import { contracts } from '../contracts/contracts.js';
-import { linesAsOf, plannedLineDays } from '../contracts/plan.js';
+import { linesAsOf } from '../contracts/plan.js';
 import { csvReply, formatQuery } from '../http/csv.js';
 import { STAFF } from '../http/roles.js';
 import { out } from '../http/wire.js';
 import { calendarRoute } from './calendar.js';
-import { OUTCOME, OUTCOMES } from './taskFilters.js';
+import {
+  addUp,
+  countOutcomes,
+  figureColumns,
+  figuresShape,
+} from './outcomes.js';
 
-const FIGURES = ['planned', ...OUTCOMES, 'scheduled', 'skipped', 'proven'];
-const eachFigure = value =>
-  Object.fromEntries(FIGURES.map(name => [name, value]));
 const row = z.object({
   serviceLineId: out.id.nullable(),
   name: out.text,
-  ...eachFigure(out.number),
+  ...figuresShape,
 });
 
 const readStatement = async (tx, id, month) => {
   const { number } = await contracts.read(tx, id);
   const from = `${month}-01`;
   const to = termEnd(from, 1);
-  const [counts, withoutTasks, lines] = await Promise.all([
-    tx.rows(sql`
-      select r.service_line_id, ${OUTCOME} as outcome, count(*) as tasks,
-        count(*) filter (where r.status = 'done' and (r.photo_count > 0 or r.site_check = 'on_site')) as proven
-      from tasks r
-      where r.contract_id = ${id} and r.contract_day between ${from} and ${to} group by 1, 2`),
-    plannedLineDays(tx, id, from, to),
+  const [counts, lines] = await Promise.all([
+    countOutcomes(tx, id, from, to),
     linesAsOf(tx, id, to),
   ]);
-  const blank = (serviceLineId, name) => ({
+  const byLine = new Map(lines.map(line => [line.id, []]));
+  const others = [];
+  counts.forEach(count =>
+    (byLine.get(count.serviceLineId) ?? others).push(count),
+  );
+  const rowOf = (serviceLineId, name, own) => ({
     serviceLineId,
     name,
-    ...eachFigure(0),
+    ...addUp(own),
   });
-  const rows = new Map(
-    lines.map(line => [line.id, blank(line.id, describeLine(line, tx.t))]),
-  );
-  const other = blank(null, tx.t('statement.otherTasks'));
-  const total = blank(null, tx.t('statement.total'));
-  const add = ({ serviceLineId, outcome, tasks = 1, proven = 0 }) => {
-    for (const each of [rows.get(serviceLineId) ?? other, total]) {
-      each[outcome] += tasks;
-      each.planned += tasks;
-      each.proven += proven;
-    }
-  };
-  counts.filter(count => count.outcome).forEach(add);
-  withoutTasks.forEach(({ serviceLineId, skipped }) =>
-    add({ serviceLineId, outcome: skipped ? 'skipped' : 'scheduled' }),
-  );
   return {
     number,
     from,
     to,
-    total,
-    lines: [...rows.values(), other].filter(each => each.planned > 0),
+    total: rowOf(null, tx.t('statement.total'), counts),
+    lines: [
+      ...lines.map(line =>
+        rowOf(line.id, describeLine(line, tx.t), byLine.get(line.id)),
+      ),
+      rowOf(null, tx.t('statement.otherTasks'), others),
+    ].filter(each => each.planned > 0),
   };
 };
 
@@ -82,10 +72,7 @@ export const statementRoute = {
       fileName: `statement-${statement.number}-${query.month}`,
       columns: [
         { heading: tx.t('statement.line'), value: line => line.name },
-        ...FIGURES.map(name => ({
-          heading: tx.t(`statement.${name}`),
-          value: line => line[name],
-        })),
+        ...figureColumns(tx.t),
       ],
       batches: [[...statement.lines, statement.total]],
     });

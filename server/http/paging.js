@@ -50,3 +50,13 @@ export const keysetPage = (
     },
   };
 };
+
+/** A page of a list that is worked out whole, so that a cursor is a row's number. */
+export const numberedPage = (rows, { limit, cursor = '0' }) => {
+  if (!/^\d+$/.test(cursor)) throw invalidField('cursor', 'invalid');
+  const end = Number(cursor) + limit;
+  return {
+    items: rows.slice(Number(cursor), end),
+    nextCursor: end < rows.length ? String(end) : null,
+  };
+};

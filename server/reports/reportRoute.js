@@ -22,6 +22,7 @@ const everyPage = async function* (first, readAfter) {
  * `GET /reports/<type>`: a list, or with `format=csv` all its pages as one file.
  * - `row`: the zod schema of an item; `columns({t, org})`: those of `csvReply`;
  * - `readPage(tx, {from, to, limit, cursor})` gives `{items, nextCursor}`;
+ * - `filters`: the zod schemas of further query fields;
  * - `batchSize`: the rows that the file reads in each transaction;
  * - `anyLength` lifts the usual limit on a range's length.
  */
@@ -31,6 +32,7 @@ export const reportRoute = ({
   row,
   columns,
   readPage,
+  filters,
   batchSize = 1000,
   anyLength,
 }) => ({
@@ -40,7 +42,7 @@ export const reportRoute = ({
   roles: STAFF,
   ownTransactions: true,
   query: z
-    .object({ from: day, to: day, ...pageQuery, ...formatQuery })
+    .object({ from: day, to: day, ...filters, ...pageQuery, ...formatQuery })
     .superRefine(anyLength ? checkOrder : checkDayRange),
   response: pageOf(row),
   handler: async ({ transact, query, reply, t, org }) => {

@@ -1,17 +1,11 @@
-import { invalidField } from '../http/Problem.js';
+import { numberedPage } from '../http/paging.js';
 import { workforceColumns } from '../workforce/csvColumns.js';
 import { readWorkforceTable } from '../workforce/table.js';
 import { workerRow } from '../workforce/wire.js';
 
-// The table is worked out whole, so a cursor is a row's number.
-const readPage = async (tx, { from, to, limit, cursor = '0' }) => {
-  if (!/^\d+$/.test(cursor)) throw invalidField('cursor', 'invalid');
+const readPage = async (tx, { from, to, ...page }) => {
   const { workers } = await readWorkforceTable(tx, { from, to, sort: 'name' });
-  const end = Number(cursor) + limit;
-  return {
-    items: workers.slice(Number(cursor), end),
-    nextCursor: end < workers.length ? String(end) : null,
-  };
+  return numberedPage(workers, page);
 };
 
 export const workforceReport = {
