@@ -99,3 +99,50 @@ test('a large batch comes in pages that skip nothing', async () => {
     ids,
   );
 });
+
+test('polls that are read together each get their own view, language and refusal', async () => {
+  const { admin, operator, worker, add, transact } =
+    await server.newOrganisation();
+  const [other, leaver] = await Promise.all([
+    add.user('worker'),
+    add.user('worker'),
+  ]);
+  const { cursor } = await admin.get('/changes');
+  const task = await add.task({ assigneeUserId: worker.user.id });
+  await worker.post(`/tasks/${task.id}/events`, {
+    toStatus: 'blocked',
+    note: 'Road closed',
+  });
+  await transact(tx =>
+    tx.changed('task', task.id, { audience: [other.user.id] }),
+  );
+  await admin.patch(`/users/${leaver.user.id}`, { active: false });
+  const polls = [
+    ...[admin, operator, worker, other, leaver].flatMap(client =>
+      ['en', 'ar'].map(locale => [client, cursor, locale]),
+    ),
+    [operator, 99999, 'en'],
+  ];
+  const ask = async ([client, since, locale]) => {
+    const { status, body } = await client.request(
+      'GET',
+      `/changes?since=${since}`,
+      undefined,
+      { 'accept-language': locale },
+    );
+    return { status, body };
+  };
+  const alone = [];
+  for (const poll of polls) alone.push(await ask(poll));
+  assert.equal(new Set(alone.map(JSON.stringify)).size, polls.length - 1);
+  assert.deepEqual(await Promise.all(polls.map(ask)), alone);
+});
+
+test('a waiting poll tells nothing to a user who was disabled meanwhile', async () => {
+  const { admin, operator } = await server.newOrganisation();
+  const { cursor } = await operator.get('/changes');
+  const waiting = operator.request('GET', `/changes?since=${cursor}&wait=12`);
+  await admin.get('/changes');
+  await admin.patch(`/users/${operator.user.id}`, { active: false });
+  await assertRefused(waiting, 403, 'account_disabled');
+});

@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { shareTransaction } from '../db/shareTransaction.js';
+import { asEachCaller, refusalOf } from '../http/callers.js';
 import { EVERYONE } from '../http/roles.js';
 import { out } from '../http/wire.js';
 import { presentCursor, pruneChanges, readChanges } from './readChanges.js';
@@ -6,21 +8,46 @@ import { addressesOf } from './Waiters.js';
 
 const MAX_WAIT_S = 12;
 
-const poll = async ({ query, transact, services, reply }) => {
+// One change wakes a whole crew and every supervisor, so an organisation's polls share a
+// transaction. Each is admitted anew, since a sign-in may have ended while it waited.
+const readTogether = shareTransaction(
+  async (tx, polls) => {
+    const callers = await asEachCaller(
+      tx,
+      polls.map(each => each.scope),
+    );
+    const refusals = callers.map(({ user }) => refusalOf(user, EVERYONE));
+    const admitted = polls
+      .map((each, index) => ({ ...each, caller: callers[index] }))
+      .filter((_, index) => !refusals[index]);
+    // Listening starts before the read, so a change in between is not missed.
+    for (const { listen, caller } of admitted) listen(caller);
+    const answers = await readChanges(tx, admitted, polls[0].services);
+    return refusals.map(refusal => refusal ?? answers.shift());
+  },
+  { lanes: 2 },
+);
+
+const poll = async ({ query, scope, transact, services, reply }) => {
   if (query.since === undefined) return transact(presentCursor);
-  const { waiters } = services;
+  const { db, waiters } = services;
   const deadline = performance.now() + Math.min(query.wait, MAX_WAIT_S) * 1000;
   let since = query.since;
   let waiting;
+  const listen = ({ org, user }) => {
+    waiting?.stop();
+    const remainingMs = Math.max(1, deadline - performance.now());
+    waiting = waiters.wait(addressesOf(org, user), remainingMs);
+  };
   try {
     for (;;) {
-      const remainingMs = deadline - performance.now();
-      const answer = await transact(tx => {
-        // Listening starts before the read, so a change in between is not missed.
-        waiting = waiters.wait(addressesOf(tx.org, tx.user), remainingMs);
-        return readChanges(tx, since, services);
-      });
-      const over = remainingMs < 5 || waiters.closed || reply.raw.destroyed;
+      const isLast = deadline - performance.now() < 5;
+      const answer = await readTogether(
+        db,
+        { orgId: scope.orgId },
+        { scope, since, listen, services },
+      );
+      const over = isLast || waiters.closed || reply.raw.destroyed;
       if (answer.changes.length > 0 || answer.more || over) return answer;
       since = Number(answer.cursor);
       await waiting.woken;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DAY_MS } from '../../domain/time.js';
+import { givenRows } from '../db/fragments.js';
 import { Problem } from '../http/Problem.js';
 import { isWorker } from '../http/roles.js';
 
@@ -11,18 +12,28 @@ const SCOPE_CHANGED = 'scope';
 export const expireCursors = (tx, userId) =>
   tx.changed(SCOPE_CHANGED, userId, { audience: [userId], forStaff: false });
 
-const changesAfter = (tx, since) => {
-  const mine = sql`audience && ${[tx.user.id, tx.user.teamId, tx.org.id].filter(Boolean)}::uuid[]`;
-  const audible = isWorker(tx.user)
-    ? sql`audience is not null and ${mine}`
-    : sql`(for_staff or ${mine})`;
+/** For each poll, the counter and the changes it may hear, as `[type, id, forStaff]`. */
+const changesAfter = async (tx, polls) => {
+  const asked = polls.map(({ since, caller: { user } }) => ({
+    since,
+    staff: !isWorker(user),
+    mine: [user.id, user.teamId, tx.org.id].filter(Boolean),
+  }));
+  const scan = audible => sql`(
+    select seq, type, id, for_staff from changes where seq > given.since and ${audible}
+    order by seq limit ${sql.lit(CHANGES_PER_REPLY)})`;
   // One statement, so that the counter and the rows come from one snapshot.
   return tx.rows(sql`
-    select counter.seq as head, counter.pruned_seq, heard.*
-    from change_counters counter left join (
-      select seq, type, id from changes where seq > ${since} and ${audible}
-      order by seq limit ${sql.lit(CHANGES_PER_REPLY)}
-    ) heard on true order by heard.seq`);
+    select counter.seq as head, counter.pruned_seq, heard.last_seq, coalesce(heard.rows, '[]') as rows
+    from change_counters counter,
+      ${givenRows(asked, { since: 'bigint', staff: 'boolean', mine: 'uuid[]' })},
+      lateral (
+        select max(seq) as last_seq, json_agg(json_build_array(type, id, for_staff) order by seq) as rows from (
+          ${scan(sql`given.staff and (for_staff or audience && mine)`)} union all
+          ${scan(sql`not given.staff and audience is not null and audience && mine`)}
+        ) audible
+      ) heard
+    order by ordinal`);
 };
 
 export const presentCursor = async tx => ({
@@ -31,38 +42,62 @@ export const presentCursor = async tx => ({
   changes: [],
 });
 
-/** The latest state of each record that changed after `since`, as this user may see it. */
-export const readChanges = async (tx, since, services) => {
-  const { resources } = services;
-  const rows = await changesAfter(tx, since);
-  const [{ head, prunedSeq }] = rows;
-  if (
-    since < prunedSeq ||
-    since > head ||
-    rows.some(row => row.type === SCOPE_CHANGED)
-  ) {
-    throw new Problem(410, 'cursor_expired');
-  }
-  const idsByType = new Map();
-  for (const { type, id } of rows) {
-    const resource = resources.get(type);
-    if (!(resource?.hearers ?? resource?.readers)?.includes(tx.user.role))
-      continue;
-    idsByType.set(type, (idsByType.get(type) ?? new Set()).add(id));
-  }
-  const groups = await Promise.all(
-    [...idsByType].map(async ([type, ids]) => {
-      const records = await resources.get(type).load(tx, [...ids], services);
-      const byId = new Map(records.map(record => [record.id, record]));
-      return [...ids].map(id => ({ type, id, record: byId.get(id) ?? null }));
-    }),
-  );
-  const more = rows.length === CHANGES_PER_REPLY;
+/** Gathers the records that polls want, so that each is loaded once for all who see it alike. */
+const gatherRecords = services => {
+  const loads = new Map();
   return {
-    cursor: String(more ? rows.at(-1).seq : head),
-    more,
-    changes: groups.flat(),
+    want: (caller, [type, id, forStaff]) => {
+      const { user, locale } = caller;
+      const viewer = forStaff && !isWorker(user) ? user.role : user.id;
+      const key = `${type} ${viewer} ${locale}`;
+      if (!loads.has(key)) loads.set(key, { caller, type, changes: new Map() });
+      const { changes } = loads.get(key);
+      if (!changes.has(id)) changes.set(id, { type, id, record: null });
+      return changes.get(id);
+    },
+    load: () =>
+      Promise.all(
+        [...loads.values()].map(async ({ caller, type, changes }) => {
+          const records = await services.resources
+            .get(type)
+            .load(caller, [...changes.keys()], services);
+          for (const record of records) changes.get(record.id).record = record;
+        }),
+      ),
   };
+};
+
+/**
+ * For each poll `{caller, since}`, the latest state of each record that changed after
+ * `since`, as that caller may see it; or a Problem, if the cursor has expired.
+ */
+export const readChanges = async (tx, polls, services) => {
+  const records = gatherRecords(services);
+  const found = await changesAfter(tx, polls);
+  const answers = polls.map(({ caller, since }, index) => {
+    const { head, prunedSeq, lastSeq, rows } = found[index];
+    if (
+      since < prunedSeq ||
+      since > head ||
+      rows.some(([type]) => type === SCOPE_CHANGED)
+    ) {
+      return new Problem(410, 'cursor_expired');
+    }
+    const changes = new Set();
+    for (const row of rows) {
+      const resource = services.resources.get(row[0]);
+      if ((resource?.hearers ?? resource?.readers)?.includes(caller.user.role))
+        changes.add(records.want(caller, row));
+    }
+    const more = rows.length === CHANGES_PER_REPLY;
+    return {
+      cursor: String(more ? lastSeq : head),
+      more,
+      changes: [...changes],
+    };
+  });
+  await records.load();
+  return answers;
 };
 
 export const pruneChanges = async tx => {

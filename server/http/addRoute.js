@@ -2,14 +2,14 @@ import * as z from 'zod';
 import { id } from '../../domain/schemas/fields.js';
 import { shareTransaction } from '../db/shareTransaction.js';
 import { requestedLocale } from '../translate.js';
+import { readCaller, refusalOf, unauthorized } from './callers.js';
 import { describeRoute } from './describeRoute.js';
-import { forbidden, notFound, parse, Problem } from './Problem.js';
+import { notFound, parse } from './Problem.js';
 import { PUBLIC } from './roles.js';
 
 // While one group waits for its commit, the next ones are already being written.
 const LANES = 3;
 const anyObject = z.looseObject({});
-const unauthorized = () => new Problem(401, 'unauthorized');
 
 export const bearerToken = request =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -20,10 +20,6 @@ const idParams = url => {
     ? z.object(Object.fromEntries(names.map(name => [name, id])))
     : undefined;
 };
-
-const readCaller = shareTransaction(({ user, org, t, locale }, requests) =>
-  requests.map(() => ({ user, org, t, locale })),
-);
 
 // `?status=` means no filter.
 const withoutBlanks = query =>
@@ -36,8 +32,8 @@ const withoutBlanks = query =>
  * - zod schemas `params` (ids by default), `query`, `response`, and `body` or
  *   `patch` (any of its fields; the handler checks them merged with the record);
  * - `handler({tx, params, query, body, request, reply, services})`, run as one transaction.
- *   With `ownTransactions` it gets `{transact, user, org, t}` in place of `tx`, so that
- *   it can hash, wait or stream between them; a device gets only `transact`;
+ *   With `ownTransactions` it gets `{transact, scope, user, org, t}` in place of `tx`, so
+ *   that it can hash, wait or stream between them; a device gets only the first two;
  * - or `handleMany(tx, calls)`, which gives a result or an Error for each: calls of one
  *   sign-in that arrive together share a transaction;
  * - `identifyDevice(request, services)`: gives `{orgId, …}` for a device's key, which
@@ -65,10 +61,9 @@ export const addRoute = (app, services, route) => {
 
   const admit = ({ user }, request) => {
     if (request.device) return;
-    if (!user) throw unauthorized();
-    request.userLocale = user.locale;
-    if (!user.active) throw new Problem(403, 'account_disabled');
-    if (!roles.includes(user.role)) throw forbidden();
+    request.userLocale = user?.locale;
+    const refusal = refusalOf(user, roles);
+    if (refusal) throw refusal;
   };
 
   const callFor = (request, reply) => {
@@ -124,7 +119,7 @@ export const addRoute = (app, services, route) => {
       return transact(tx => handler({ ...callFor(request, reply), tx }));
     const caller = request.device ? {} : await readCaller(services.db, scope);
     admit(caller, request);
-    return handler({ ...callFor(request, reply), ...caller, transact });
+    return handler({ ...callFor(request, reply), ...caller, scope, transact });
   };
 
   app.register(async scoped => {
