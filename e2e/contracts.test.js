@@ -174,3 +174,27 @@ test('Ramadan, a pause and a renewal each show at once and join the history', as
   ])
     await see(page, entry);
 });
+
+test('a date saved in Arabic goes on the wire in Western digits', async () => {
+  const organisation = await newOrganisation();
+  const { operator } = organisation;
+  const { id } = await contractFixtures(organisation).contract({
+    status: 'draft',
+  });
+  const page = await openApp({
+    as: operator,
+    locale: 'ar',
+    path: `/contracts/edit/${id}`,
+  });
+  await fill(page, 'تاريخ البداية', '2027-02-08');
+  await see(page, '8 فبراير 2027');
+  const saving = page.waitForResponse(
+    reply => reply.request().method() === 'PATCH',
+  );
+  await press(page, 'حفظ');
+  assert.equal((await saving).request().postDataJSON().startDate, '2027-02-08');
+  assert.equal(
+    (await operator.get(`/contracts/${id}`)).startDate,
+    '2027-02-08',
+  );
+});
