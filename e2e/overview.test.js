@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
+import { contractFixtures } from '../server/testing/contractFixtures.js';
 import { setUpJourneys } from './testing/journey.js';
 
 const { newOrganisation, openApp } = setUpJourneys();
@@ -44,4 +45,20 @@ test('an exported report has a header row and one row per task', async () => {
     rows.map(row => row[header.indexOf('Title')]).sort(),
     titles,
   );
+});
+
+test('the container, workforce and contract reports each list their records', async () => {
+  const organisation = await newOrganisation();
+  const { add, operator, worker } = organisation;
+  const container = await add.container();
+  const contract = await contractFixtures(organisation).contract();
+  const page = await openApp({ as: operator, path: '/reports' });
+  for (const [name, text] of [
+    ['Containers', container.code],
+    ['Workforce', worker.user.name],
+    ['Contracts', contract.number],
+  ]) {
+    await page.getByRole('tab', { name }).last().click();
+    await page.getByText(text).waitFor();
+  }
 });

@@ -1,4 +1,8 @@
-import { ContainerStatusPill, TaskStatusPill } from '../components';
+import {
+  ContainerStatusPill,
+  ContractStatusPill,
+  TaskStatusPill,
+} from '../components';
 
 /** Makers of `DataTable` columns, titled as the CSV's are. */
 const columnMakers = (t, format, headings = 'reportColumn') => {
@@ -80,6 +84,22 @@ export const TABLES = {
         number('activeHours', row => inUnits(row.activeS, 3600), 1),
         number('missed'),
         column('team', { render: row => row.teamName }),
+      ];
+    },
+  },
+  contract: {
+    screenOf: ({ id }) => ['ContractDetail', { id, tab: 'statement' }],
+    columns: (t, format) => {
+      const { column, number } = columnMakers(t, format, 'statement');
+      return [
+        column('number', { width: 104 }),
+        ...['planned', 'onTime', 'late', 'missed', 'skipped'].map(key =>
+          number(key),
+        ),
+        column('beneficiaryName', { width: 176 }),
+        column('status', {
+          render: row => <ContractStatusPill status={row.status} />,
+        }),
       ];
     },
   },
