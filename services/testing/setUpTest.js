@@ -22,6 +22,11 @@ jest.mock('react-native-safe-area-context', () => {
   };
 });
 
+// The test renderer has no native views, whose tags a scrolling sheet asks for.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
+
 // The bottom sheet names its hooks' dependencies for the web's sake, and on phones
 // Reanimated remarks that it ignores them. All else that it says is passed on.
 global.__reanimatedLoggerConfig = {
