@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import contracts from '../../services/api/contracts';
-import { Column, Loaded, Row, Screen, UnderlinedTabs } from '../components';
-import { themedStyles } from '../config/theme';
+import { Loaded, Screen, UnderlinedTabs } from '../components';
 import ContractActions from '../contracts/ContractActions';
 import HistoryTab from '../contracts/HistoryTab';
 import ScheduleTab from '../contracts/ScheduleTab';
@@ -20,7 +19,6 @@ const NAMES = Object.keys(TABS);
 
 const ContractDetailScreen = ({ route: { params }, navigation }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const query = contracts.useOne(params.id);
   const contract = query.record;
   const tab = NAMES.includes(params.tab) ? params.tab : 'dashboard';
@@ -29,22 +27,20 @@ const ContractDetailScreen = ({ route: { params }, navigation }) => {
     <Screen
       title={contract?.number ?? t('common.screen.Contracts')}
       subtitle={contract?.beneficiaryName}
-      scroll={!contract || ['dashboard', 'calendar', 'statement'].includes(tab)}
+      scroll={!contract || ['dashboard', 'calendar'].includes(tab)}
+      actions={
+        contract && [<ContractActions key="actions" contract={contract} />]
+      }
       tabs={
         contract && (
-          <Row gap={0} style={styles.bar}>
-            <Column fill>
-              <UnderlinedTabs
-                tabs={NAMES.map(value => ({
-                  value,
-                  label: t(`contractFigures.tab.${value}`),
-                }))}
-                value={tab}
-                onChange={value => navigation.setParams({ tab: value })}
-              />
-            </Column>
-            <ContractActions contract={contract} />
-          </Row>
+          <UnderlinedTabs
+            tabs={NAMES.map(value => ({
+              value,
+              label: t(`contractFigures.tab.${value}`),
+            }))}
+            value={tab}
+            onChange={value => navigation.setParams({ tab: value })}
+          />
         )
       }
     >
@@ -52,9 +48,5 @@ const ContractDetailScreen = ({ route: { params }, navigation }) => {
     </Screen>
   );
 };
-
-const useStyles = themedStyles(({ colors }) => ({
-  bar: { backgroundColor: colors.card },
-}));
 
 export default ContractDetailScreen;

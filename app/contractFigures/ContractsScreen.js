@@ -1,96 +1,60 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CONTRACT_STATUSES } from '../../domain/vocabulary';
-import { useContractsOverviewQuery } from '../../services/api/contractFigures';
+import { useContractsOverview } from '../../services/api/contractFigures';
 import {
   AddButton,
   Card,
-  Chip,
-  ChipRow,
-  Column,
-  ContractStatusPill,
+  DonutChart,
   PagedList,
-  Row,
   Screen,
   SearchField,
-  Text,
-  useFormat,
   useOpen,
 } from '../components';
-import Progress from './Progress';
-
-const ContractCard = ({ contract }) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const open = useOpen();
-  const { id, number, beneficiaryName, status, recentlyMissed } = contract;
-  return (
-    <Card onPress={() => open('ContractDetail', { id })}>
-      <Row align="flex-start">
-        <Column fill gap={0}>
-          <Text variant="heading" numberOfLines={2}>
-            {beneficiaryName}
-          </Text>
-          <Text variant="caption" color="muted">
-            {number}
-          </Text>
-        </Column>
-        <ContractStatusPill status={status} />
-      </Row>
-      <Progress figures={contract} />
-      {recentlyMissed > 0 && (
-        <Row spread>
-          <Text color="muted">{t('contractFigures.recentlyMissed')}</Text>
-          <Text variant="label" tone="warning">
-            {format.number(recentlyMissed)}
-          </Text>
-        </Row>
-      )}
-    </Card>
-  );
-};
+import { CONTRACT_STATUS_LOOK } from '../config/looks';
+import { space } from '../config/theme';
+import ContractCard from './ContractCard';
 
 const ContractsScreen = () => {
   const { t } = useTranslation();
   const open = useOpen();
   const [q, setQ] = useState('');
   const [status, setStatus] = useState(null);
-  const { data, currentData, isFetching, error, refetch } =
-    useContractsOverviewQuery({ q, status });
+  const { countsByStatus, ...list } = useContractsOverview({ q, status });
+  const slices = CONTRACT_STATUSES.map(name => ({
+    label: t(`messages.contractStatus.${name}`),
+    value: countsByStatus?.[name] ?? 0,
+    tone: CONTRACT_STATUS_LOOK[name].tone,
+    selected: name === status,
+    onPress: () => setStatus(name === status ? null : name),
+  }));
   const add = () => open('ContractForm');
   return (
     <Screen
       title={t('common.screen.Contracts')}
       scroll={false}
       toolbar={
-        <>
-          <SearchField
-            placeholder={t('contractFigures.search')}
-            onSearch={setQ}
-          />
-          <ChipRow>
-            {CONTRACT_STATUSES.map(name => (
-              <Chip
-                key={name}
-                label={t(`messages.contractStatus.${name}`)}
-                count={data?.countsByStatus[name]}
-                selected={name === status}
-                onPress={() => setStatus(name === status ? null : name)}
-              />
-            ))}
-          </ChipRow>
-        </>
+        <SearchField
+          placeholder={t('contractFigures.search')}
+          onSearch={setQ}
+        />
       }
       floating={<AddButton label={t('contractFigures.add')} onPress={add} />}
     >
       <PagedList
-        list={{
-          items: currentData?.items ?? [],
-          isLoading: isFetching && !currentData,
-          isFetching,
-          error,
-          refetch,
-        }}
+        list={list}
+        header={
+          (status || slices.some(slice => slice.value > 0)) && (
+            <Card style={styles.donut}>
+              <DonutChart
+                label={t('contractFigures.byStatus')}
+                centerLabel={t('common.screen.Contracts')}
+                slices={slices}
+              />
+            </Card>
+          )
+        }
         renderItem={contract => <ContractCard contract={contract} />}
         empty={
           q || status
@@ -106,5 +70,7 @@ const ContractsScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ donut: { paddingVertical: space.xs } });
 
 export default ContractsScreen;

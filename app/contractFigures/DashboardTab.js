@@ -4,7 +4,6 @@ import { useContractDashboardQuery } from '../../services/api/contractFigures';
 import {
   Card,
   FigureRow,
-  ListRow,
   Loaded,
   ProgressBar,
   Row,
@@ -15,7 +14,9 @@ import {
   useOpen,
 } from '../components';
 import IncompleteTasks from './IncompleteTasks';
+import OverTime from './OverTime';
 import Progress from './Progress';
+import RecentMisses from './RecentMisses';
 
 const LISTS = {
   zones: 'Zones',
@@ -45,7 +46,6 @@ const Dashboard = ({ contractId, figures }) => {
       onPress: openTasks(label, { status }),
     };
   };
-  const missed = t('contractFigures.recentlyMissed');
   return (
     <>
       <Card>
@@ -59,20 +59,13 @@ const Dashboard = ({ contractId, figures }) => {
         />
       </Card>
       <Card flush>
-        <ListRow
-          icon="alarm-outline"
-          tone={figures.recentlyMissed > 0 ? 'warning' : 'neutral'}
-          title={missed}
-          chevron
-          trailing={
-            <Text variant="title">{format.number(figures.recentlyMissed)}</Text>
-          }
-          onPress={openTasks(missed, {
-            due: 'overdue',
-            contractDayFrom: figures.recentFrom,
-          })}
+        <RecentMisses
+          contractId={contractId}
+          count={figures.recentlyMissed}
+          today={figures.today}
         />
       </Card>
+      <OverTime points={figures.overTime} />
       <Section title={t('contractFigures.byService')}>
         {figures.byServiceType.length === 0 && (
           <Text color="muted">{t('contractFigures.nothingDue')}</Text>

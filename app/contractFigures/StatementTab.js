@@ -1,89 +1,64 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContractStatementQuery } from '../../services/api/contractFigures';
-import {
-  ListRow,
-  Loaded,
-  MonthStepper,
-  Section,
-  Text,
-  useFormat,
-  useOpen,
-} from '../components';
+import { MonthStepper, PagedList, Section, useFormat } from '../components';
+import StatementCard from './StatementCard';
+import StatementExports from './StatementExports';
+import { lineFilters } from './statementFigures';
 
-const OUTCOMES = [
-  'onTime',
-  'late',
-  'missed',
-  'pending',
-  'cancelledBefore',
-  'cancelledAfter',
-];
-const FIGURES = ['planned', ...OUTCOMES, 'scheduled', 'skipped', 'proven'];
-
-const Figures = ({ row, filters }) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const open = useOpen();
-  return (
-    <Section flush title={row.name}>
-      {FIGURES.filter(name => name === 'planned' || row[name] > 0).map(
-        outcome => {
-          const title = t(`messages.statement.${outcome}`);
-          const opens = filters && OUTCOMES.includes(outcome);
-          return (
-            <ListRow
-              key={outcome}
-              chevron
-              title={title}
-              trailing={
-                <Text variant="heading">{format.number(row[outcome])}</Text>
-              }
-              onPress={
-                opens
-                  ? () => open('TaskList', { title, outcome, ...filters })
-                  : undefined
-              }
-            />
-          );
-        },
-      )}
-    </Section>
-  );
-};
+const NO_LINES = [];
+const keyOf = line => line.serviceLineId ?? 'other';
 
 const StatementTab = ({ contract }) => {
+  const { t, i18n } = useTranslation();
   const [month, setMonth] = useState(useFormat().today().slice(0, 7));
-  const query = useContractStatementQuery({ id: contract.id, month });
-  const draw = ({ from, to, total, lines }) => {
-    const filters = {
-      contractId: contract.id,
-      contractDayFrom: from,
-      contractDayTo: to,
-    };
-    return (
-      <>
-        <Figures row={total} filters={filters} />
-        {lines.map(line => (
-          <Figures
-            key={line.serviceLineId ?? 'other'}
-            row={line}
-            filters={
-              line.serviceLineId && {
-                ...filters,
-                serviceLineId: line.serviceLineId,
-              }
-            }
-          />
-        ))}
-      </>
-    );
+  const {
+    currentData: statement,
+    isFetching,
+    error,
+    refetch,
+    // The server words the lines, so each language has its own copy.
+  } = useContractStatementQuery({
+    id: contract.id,
+    month,
+    language: i18n.language,
+  });
+  const items = statement?.lines ?? NO_LINES;
+  const scope = {
+    contractId: contract.id,
+    contractDayFrom: statement?.from,
+    contractDayTo: statement?.to,
   };
   return (
-    <>
-      <MonthStepper month={month} onChange={setMonth} />
-      <Loaded query={{ ...query, data: query.currentData }}>{draw}</Loaded>
-    </>
+    <PagedList
+      list={{ items, isLoading: isFetching && !statement, error, refetch }}
+      shape="block"
+      keyExtractor={keyOf}
+      header={
+        <>
+          <MonthStepper month={month} onChange={setMonth} />
+          {items.length > 0 && (
+            <>
+              <StatementExports
+                contract={contract}
+                month={month}
+                statement={statement}
+              />
+              <StatementCard prominent row={statement.total} scope={scope} />
+              <Section bare title={t('contractFigures.byLine')} />
+            </>
+          )}
+        </>
+      }
+      renderItem={line => (
+        <StatementCard row={line} scope={{ ...scope, ...lineFilters(line) }} />
+      )}
+      empty={{
+        icon: 'document-text-outline',
+        title: t('contractFigures.emptyMonth'),
+        hint: t('contractFigures.emptyMonthHint'),
+      }}
+    />
   );
 };
 

@@ -1,19 +1,19 @@
 import { api, derivedFrom } from './base';
 import { withoutBlanks } from './defineResource';
+import { shareDownload } from './send';
 
 const providesTags = derivedFrom('contract', 'task', 'beneficiary');
 
-export const {
-  useContractsOverviewQuery,
-  useContractDashboardQuery,
-  useContractStatementQuery,
-  useContractCalendarQuery,
-} = api.injectEndpoints({
+const figures = api.injectEndpoints({
   endpoints: build => ({
-    contractsOverview: build.query({
-      query: filters => ({
+    contractsOverview: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        getNextPageParam: page => page.nextCursor,
+      },
+      query: ({ queryArg, pageParam }) => ({
         url: '/contracts/overview',
-        params: withoutBlanks(filters),
+        params: withoutBlanks({ ...queryArg, cursor: pageParam }),
       }),
       providesTags,
     }),
@@ -43,3 +43,38 @@ export const {
     }),
   }),
 });
+
+export const {
+  useContractDashboardQuery,
+  useContractStatementQuery,
+  useContractCalendarQuery,
+} = figures;
+
+/** An endless list for `PagedList`, with `countsByStatus`. */
+export const useContractsOverview = filters => {
+  const query = figures.useContractsOverviewInfiniteQuery(filters);
+  const { data, currentData, isFetching, error, refetch } = query;
+  // Keyed, since a contract whose rank changed between two pages comes twice.
+  const contracts = new Map(
+    currentData?.pages.flatMap(page => page.items).map(each => [each.id, each]),
+  );
+  return {
+    items: [...contracts.values()],
+    countsByStatus: data?.pages[0].countsByStatus,
+    isLoading: isFetching && !currentData,
+    isFetching,
+    error,
+    refetch,
+    hasMore: query.hasNextPage,
+    loadMore: query.fetchNextPage,
+  };
+};
+
+/** Thunk: shares a month's statement as a CSV. */
+export const shareStatement = (id, month, fileName) =>
+  shareDownload({
+    url: `/contracts/${id}/statement`,
+    params: { month, format: 'csv' },
+    fileName,
+    mimeType: 'text/csv',
+  });

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { LineChart, Section, useFormat } from '../components';
+
+/** Running totals of planned and done tasks. A line needs two days. */
+const OverTime = ({ points = [] }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (points.length < 2) return null;
+  const title = t('contractFigures.overTime');
+  return (
+    <Section title={title} hint={t('contractFigures.overTimeHint')}>
+      <LineChart
+        label={title}
+        data={points}
+        xKey="day"
+        formatXLabel={day => format.shortDate(day)}
+        curve="linear"
+        series={[
+          { key: 'planned', label: t('contractFigures.planned'), dashed: true },
+          { key: 'done', label: t('contractFigures.done'), tone: 'success' },
+        ]}
+      />
+    </Section>
+  );
+};
+
+export default OverTime;
