@@ -45,7 +45,7 @@ test('from the table to a worker to the tasks behind a figure', async () => {
   const csv = await readFile(await (await download).path(), 'utf8');
   assert.match(csv.split('\r\n')[1], /^Amal Example,,6,67,10,1,/);
 
-  await button(page, /^Amal Example, Tasks completed: 6, On time: 67%/).click();
+  await button(page, /Amal Example.* Tasks completed: 6 On time: 67%/).click();
   await button(page, /^On time: 67%/).click();
   await page.getByText('Tasks done by their due time').waitFor();
   await button(page, /^Done late\s*2$/).click();

@@ -1,16 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasFewTasks } from '../../domain/workforce';
-import {
-  Avatar,
-  Icon,
-  IconTile,
-  Pill,
-  Row,
-  Tap,
-  Text,
-  useFormat,
-} from '../components';
+import { Avatar, Icon, IconTile, Pill, Row, Tap, Text } from '../components';
 import { radius, size, space, themedStyles } from '../config/theme';
 import { useFigureFormat } from './figures';
 
@@ -117,20 +108,18 @@ const Who = ({ row, withCrew, style }) => {
 export const TableRow = ({ row, columns, sort, wide, last, onPress }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const format = useFormat();
   const show = useFigureFormat();
   const cells = columns.map(column => ({
     column,
     text: show.figure(column, row),
     few: hasFewTasks(row, column),
   }));
-  const spoken = cells.map(
-    ({ column, text, few }) =>
-      `${t(`workforce.figure.${column}.name`)}: ${text}${few ? ` (${t('workforce.fewTasks')})` : ''}`,
-  );
+  const spoken = (column, text, few) =>
+    `${t(`workforce.figure.${column}.name`)}: ${text}${few ? ` (${t('workforce.fewTasks')})` : ''}`;
   const figures = cells.map(({ column, text, few }) => (
     <Text
       key={column}
+      aria-label={spoken(column, text, few)}
       weight={sort.replace('-', '') === column ? 'bold' : 'regular'}
       color={few || !row[column] ? 'muted' : 'text'}
       tone={column === 'missed' && row.missed > 0 ? 'danger' : undefined}
@@ -142,7 +131,6 @@ export const TableRow = ({ row, columns, sort, wide, last, onPress }) => {
   ));
   return (
     <Tap
-      label={format.list([row.name, ...spoken])}
       onPress={onPress}
       style={[styles.frame, styles.row, last && styles.last]}
     >

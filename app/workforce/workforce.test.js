@@ -18,6 +18,8 @@ test('a worker sees their own week in Profile, and how a figure is made', async 
 test('a worker with nothing done is listed with zeros and dashes', async () => {
   const { operator, worker } = await newOrganisation();
   await renderApp({ as: operator, path: '/workforce' });
-  const row = await screen.findByLabelText(new RegExp(`^${worker.user.name}`));
+  const row = await screen.findByRole('button', {
+    name: new RegExp(worker.user.name),
+  });
   expect(row).toHaveTextContent(/0—0—0 h$/);
 });
