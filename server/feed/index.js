@@ -51,6 +51,8 @@ const poll = async ({ query, scope, transact, services, reply }) => {
       if (answer.changes.length > 0 || answer.more || over) return answer;
       since = Number(answer.cursor);
       await waiting.woken;
+      // A shutdown does not wait for a poll whose phone has gone.
+      if (reply.raw.destroyed) return answer;
     }
   } finally {
     waiting?.stop();
