@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { progressOf, RECENT_DAYS } from '../../domain/contractProgress.js';
-import { addDays } from '../../domain/time.js';
+import { addDays, instantAt } from '../../domain/time.js';
 import { CONTRACT_STATUSES } from '../../domain/vocabulary.js';
 import { lookUp } from '../db/fragments.js';
 import { out } from '../http/wire.js';
@@ -21,8 +21,10 @@ export const headingShape = {
 
 export const recentFrom = tx => addDays(tx.today, 1 - RECENT_DAYS);
 
+// The bound on the due time lets the index of open tasks pass over an old backlog.
 export const isRecentMiss = tx =>
-  sql`${IS_OVERDUE} and r.contract_day between ${recentFrom(tx)} and ${tx.today}`;
+  sql`${IS_OVERDUE} and r.due_at >= ${instantAt(recentFrom(tx), '00:00', tx.org.timeZone)}
+    and r.contract_day between ${recentFrom(tx)} and ${tx.today}`;
 
 export const figuresOf = (
   contract,
