@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { LineChart, Section, useFormat } from '../components';
+import useDirectionMark from '../i18n/useDirectionMark';
 
 /** Running totals of planned and done tasks. A line needs two days. */
 const OverTime = ({ points = [] }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const mark = useDirectionMark();
   if (points.length < 2) return null;
   const title = t('contractFigures.overTime');
   return (
@@ -13,7 +15,7 @@ const OverTime = ({ points = [] }) => {
         label={title}
         data={points}
         xKey="day"
-        formatXLabel={day => format.shortDate(day)}
+        formatXLabel={day => mark + format.shortDate(day)}
         curve="linear"
         series={[
           { key: 'planned', label: t('contractFigures.planned'), dashed: true },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContractStatementQuery } from '../../services/api/contractFigures';
 import { MonthStepper, PagedList, Section, useFormat } from '../components';
-import StatementCard from './StatementCard';
+import OutcomesCard from './OutcomesCard';
 import StatementExports from './StatementExports';
 import { lineFilters } from './statementFigures';
 
@@ -44,14 +44,14 @@ const StatementTab = ({ contract }) => {
                 month={month}
                 statement={statement}
               />
-              <StatementCard prominent row={statement.total} scope={scope} />
+              <OutcomesCard prominent row={statement.total} scope={scope} />
               <Section bare title={t('contractFigures.byLine')} />
             </>
           )}
         </>
       }
       renderItem={line => (
-        <StatementCard row={line} scope={{ ...scope, ...lineFilters(line) }} />
+        <OutcomesCard row={line} scope={{ ...scope, ...lineFilters(line) }} />
       )}
       empty={{
         icon: 'document-text-outline',

@@ -20,7 +20,7 @@ th:first-child { width: 24%; text-align: start; }
 thead th { vertical-align: top; font-size: 7.5pt; background: ${tones.neutral.tint}; }
 thead bdi, dd bdi[lang] { display: table; }
 thead th + th bdi { margin: auto; }
-tbody th { font-weight: normal; }
+thead bdi + bdi, tbody th { font-weight: normal; }
 .total > * { font-weight: bold; border-top: 1.5pt solid; background: ${tones.neutral.tint}; }
 footer p { display: flex; gap: 8mm; margin: 0.6mm 0; font-size: 7.5pt; }
 footer p bdi { flex: 1; }`;

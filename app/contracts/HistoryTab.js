@@ -10,12 +10,14 @@ import {
   useFormat,
 } from '../components';
 import { space, themedStyles } from '../config/theme';
+import useDirectionMark from '../i18n/useDirectionMark';
 import { describeEntry } from './historyWords';
 import useWords from './useWords';
 
 const Entry = ({ entry }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const mark = useDirectionMark();
   const styles = useStyles();
   const { icon, tone, title, lines, formerly } = describeEntry(entry, {
     t,
@@ -31,11 +33,12 @@ const Entry = ({ entry }) => {
       <Column fill gap={0} style={styles.words}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="muted">
+          {mark}
           {entry.userName ?? t('contracts.history.automatic')} ·{' '}
-          {format.dateTime(entry.at)}
+          {mark + format.dateTime(entry.at)}
         </Text>
         {lines.map(line => (
-          <Text key={line}>{line}</Text>
+          <Text key={line}>{mark + line.replace(/ · /g, ` · ${mark}`)}</Text>
         ))}
         {formerly && formerly !== lines[0] && (
           <Text variant="caption" color="muted">

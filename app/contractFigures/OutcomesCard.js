@@ -36,7 +36,7 @@ const Shares = ({ row }) => {
 };
 
 /** One row of a statement. `scope` holds the filters that find all its tasks. */
-const StatementCard = ({ row, scope, prominent }) => {
+const OutcomesCard = ({ row, scope, prominent }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
@@ -108,4 +108,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default StatementCard;
+export default OutcomesCard;
