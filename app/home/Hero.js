@@ -51,14 +51,20 @@ const Hero = ({ summary }) => {
           {...tile('fullContainers')}
           icon="trash-outline"
           alarm={summary?.fullContainers > 0}
-          note={t('home.threshold', {
-            percent: format.percent(summary?.fullThresholdPct),
-          })}
+          note={
+            summary &&
+            t('home.threshold', {
+              percent: format.percent(summary.fullThresholdPct),
+            })
+          }
         />
         <HeroTile
           {...tile('onlineVehicles')}
           icon="bus-outline"
-          note={t('home.fleet', { total: format.number(summary?.vehicles) })}
+          note={
+            summary &&
+            t('home.fleet', { total: format.number(summary.vehicles) })
+          }
         />
       </Row>
     </>
