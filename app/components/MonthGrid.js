@@ -62,7 +62,8 @@ const MonthGrid = ({ month, selected, onSelect, renderDay, describeDay }) => {
 };
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-  grid: { gap: 2 },
+  // It reaches into its card's padding, so a day is 44 wide on a 360 px phone.
+  grid: { gap: 2, marginHorizontal: -space.sm },
   week: { flexDirection: 'row' },
   cell: { width: `${100 / 7}%` },
   day: {
