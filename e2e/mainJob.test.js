@@ -1,19 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DESK, PHONE, setUpJourneys } from './testing/journey.js';
-import { catchNotifications } from './testing/pages.js';
+import { button, catchNotifications, shown } from './testing/pages.js';
 import { textsIn } from './testing/texts.js';
 
 const journeys = setUpJourneys();
 const RED = '#DC2626';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const shown = (within, text) =>
-  within
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .first()
-    .waitFor();
 
 for (const [locale, viewport] of [
   ['en', DESK],

@@ -4,17 +4,9 @@ import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '../domain/schemas/fieldWork.js';
 import { CENTRE } from '../server/testing/fixtures.js';
 import { setUpJourneys } from './testing/journey.js';
-import { catchNotifications } from './testing/pages.js';
+import { button, catchNotifications, shown } from './testing/pages.js';
 
 const journeys = setUpJourneys();
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const shown = (page, text) =>
-  page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .first()
-    .waitFor();
 
 /** A worker with one task, on My Tasks. */
 const beginDay = async options => {

@@ -72,3 +72,14 @@ export const goTo = (page, path) =>
     history.pushState(null, '', address);
     dispatchEvent(new PopStateEvent('popstate'));
   }, `/app${path}`);
+
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Waits until this exact text is in view, on a page or within a locator. */
+export const shown = (within, text) =>
+  within
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .first()
+    .waitFor();
