@@ -10,11 +10,13 @@ const RecentMisses = ({ contractId, count, today }) => {
   const title = t('contractFigures.recentlyMissed');
   const openTasks = () => {
     const lastDay = today ?? format.today();
+    const firstDay = addDays(lastDay, 1 - RECENT_DAYS);
     open('TaskList', {
       title,
       contractId,
       outcome: 'missed',
-      contractDayFrom: addDays(lastDay, 1 - RECENT_DAYS),
+      dueFrom: firstDay,
+      contractDayFrom: firstDay,
       contractDayTo: lastDay,
     });
   };
