@@ -20,14 +20,14 @@ const trailOf = (truck, endMs) =>
 
 /** Plays the city's sensors, trackers and drivers through the public API. Gives a function that stops it. */
 export const startSimulator = async (
-  { admin, url, signInAs },
+  { admin, url, signInAs, say },
   { crews, containers },
 ) => {
   const keyFor = async (kind, name) =>
     apiAt(url, (await admin('POST', '/ingest-keys', { name, kind })).key);
   const [sensors, trackers] = [
-    await keyFor('readings', 'Demo sensors'),
-    await keyFor('positions', 'Demo trackers'),
+    await keyFor('readings', say(['Demo sensors', 'حساسات تجريبية'])),
+    await keyFor('positions', say(['Demo trackers', 'أجهزة تتبع تجريبية'])),
   ];
   const trucks = crews
     .flatMap(crew => crew.trucks)
