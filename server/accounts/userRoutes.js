@@ -24,7 +24,7 @@ const createUser = async ({ body, org, transact, services }) => {
       url: user.inviteUrl,
       organisation: org.name,
     });
-  return user;
+  return { ...user, inviteMailed: Boolean(user.inviteUrl && services.mailer) };
 };
 
 const updateProfile = async ({ tx, body }) => {
@@ -46,7 +46,12 @@ export const userRoutes = [
       summary: 'Create a user, or invite one by leaving out the password',
       ownTransactions: true,
       body: userInput.extend({ password: password.nullish() }),
-      response: users.record.extend({ inviteUrl: out.text.nullable() }),
+      response: users.record.extend({
+        inviteUrl: out.text.nullable(),
+        inviteMailed: out.flag.describe(
+          'The link was given to the mail server',
+        ),
+      }),
       handler: createUser,
     },
     remove: {
