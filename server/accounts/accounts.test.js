@@ -1,29 +1,17 @@
 import assert from 'node:assert/strict';
-import { EventEmitter, once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { after, afterEach, test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { apiClient, assertRefused, signIn } from '../testing/client.js';
 import { PASSWORD, unique } from '../testing/fixtures.js';
 import { startTestServer } from '../testing/harness.js';
+import { startMailServer } from '../testing/mailServer.js';
 import { createSetupLink } from './organisations.js';
 
-const inbox = new EventEmitter();
-const smtp = new SMTPServer({
-  authOptional: true,
-  disableReverseLookup: true,
-  disabledCommands: ['STARTTLS'],
-  onData: async (stream, _, done) => {
-    inbox.emit('mail', (await text(stream)).replaceAll('=\r\n', ''));
-    done();
-  },
-});
-await once(smtp.listen(0, '127.0.0.1'), 'listening');
-
+const smtp = await startMailServer();
+const { mailFrom } = smtp;
 const server = await startTestServer({
   env: {
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    SMTP_URL: smtp.url,
     PUBLIC_URL: 'https://ops.example.com',
   },
 });
@@ -36,8 +24,6 @@ const post = (path, body, headers) =>
 const tryLogin = (email, password) => post('/auth/login', { email, password });
 const tokenIn = link =>
   /https:\/\/ops\.example\.com\/app\/\w+#([\w-]+)/.exec(link)[1];
-const mailFrom = async action =>
-  (await Promise.all([once(inbox, 'mail'), action()]))[0][0];
 
 test('the set-up link works once, and set-up closes with the first organisation', async () => {
   const details = {

@@ -1,0 +1,24 @@
+import { EventEmitter, once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+/** A mail server on loopback. `mailFrom(action)` gives the message that `action` causes. */
+export const startMailServer = async () => {
+  const inbox = new EventEmitter();
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disableReverseLookup: true,
+    disabledCommands: ['STARTTLS'],
+    onData: async (stream, _, done) => {
+      inbox.emit('mail', (await text(stream)).replaceAll('=\r\n', ''));
+      done();
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  return {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    mailFrom: async action =>
+      (await Promise.all([once(inbox, 'mail'), action()]))[0][0],
+    close: () => smtp.close(),
+  };
+};
