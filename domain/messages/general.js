@@ -48,7 +48,7 @@ export default {
       taken: 'This is already in use',
       unknown_record: 'This record does not exist',
       unknown_time_zone: 'Choose a time zone such as Asia/Riyadh',
-      wrong_password: 'This is not your present password',
+      wrong_password: 'This is not your current password',
       range_reversed: 'The end must not be before the start',
       range_too_long: 'Choose a range of at most {{days}} days',
       outside_zone: 'Outside {{zone}}',
