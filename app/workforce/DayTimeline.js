@@ -3,146 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useTimeline } from '../../services/api/workforce';
 import { useSession } from '../../services/session';
 import {
-  Button,
   Card,
   EmptyState,
-  ListRow,
   Loaded,
-  Pill,
   Section,
-  ServiceTypeTile,
   useFormat,
   useOpen,
 } from '../components';
-import DayLanes, { OUTCOME_TONES, outcomeOf } from './DayLanes';
+import DayEntries from './DayEntries';
+import DayLanes from './DayLanes';
 import ShiftSheet from './ShiftSheet';
-import useOpenTasks from './useOpenTasks';
-
-/** Words for an entry's times; a time outside `day` names its own. */
-const useTimes = day => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const moment = instant =>
-    format.dayOf(instant) === day
-      ? format.time(instant)
-      : format.dateTime(instant);
-  return ({ startedAt, endedAt }) => {
-    if (!endedAt)
-      return t('workforce.onShiftSince', { time: moment(startedAt) });
-    const seconds = (Date.parse(endedAt) - Date.parse(startedAt)) / 1000;
-    return t('workforce.day.times', {
-      from: moment(startedAt),
-      to: moment(endedAt),
-      length: format.duration(seconds),
-    });
-  };
-};
-
-const ShiftRows = ({ shift, timesOf, onCorrect }) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <>
-      <ListRow
-        icon={shift.autoClosed ? 'warning-outline' : 'time-outline'}
-        tone={shift.autoClosed ? 'warning' : 'brand'}
-        title={t(`workforce.day.${shift.autoClosed ? 'forgotten' : 'shift'}`)}
-        subtitle={timesOf(shift)}
-        trailing={
-          onCorrect && (
-            <Button
-              writes
-              variant="plain"
-              title={t('workforce.correct.action')}
-              label={t('workforce.correct.title')}
-              onPress={onCorrect}
-            />
-          )
-        }
-      />
-      {shift.corrections.map((correction, index) => {
-        const { userName: name, wasStartedAt, wasEndedAt, reason } = correction;
-        const when = format.dateTime(correction.at);
-        const was =
-          wasStartedAt &&
-          t('workforce.correct.was', {
-            times: timesOf({ startedAt: wasStartedAt, endedAt: wasEndedAt }),
-          });
-        return (
-          <ListRow
-            key={index}
-            icon="pencil"
-            tone="neutral"
-            title={t(`workforce.correct.${was ? 'by' : 'addedBy'}`, {
-              name,
-              when,
-            })}
-            subtitle={[was, reason].filter(Boolean).join('\n')}
-          />
-        );
-      })}
-    </>
-  );
-};
-
-const StretchRow = ({ stretch, timesOf }) => {
-  const { t } = useTranslation();
-  const open = useOpen();
-  const outcome = outcomeOf(stretch);
-  return (
-    <ListRow
-      leading={<ServiceTypeTile serviceType={stretch.serviceType} size={40} />}
-      title={stretch.title}
-      subtitle={[timesOf(stretch), stretch.capped && t('workforce.day.capped')]
-        .filter(Boolean)
-        .join('\n')}
-      trailing={
-        <Pill
-          label={t(`workforce.day.outcome.${outcome}`)}
-          tone={OUTCOME_TONES[outcome]}
-        />
-      }
-      onPress={() => open('TaskDetail', { id: stretch.taskId })}
-    />
-  );
-};
-
-const Entries = ({ lane, day, crewTasks, onCorrect }) => {
-  const { t } = useTranslation();
-  const timesOf = useTimes(day);
-  const openTasks = useOpenTasks({ from: day, to: day, userId: lane.id });
-  const entries = [...lane.shifts, ...lane.stretches].sort(
-    (a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt),
-  );
-  return (
-    <Card flush>
-      {entries.map(entry =>
-        entry.taskId ? (
-          <StretchRow
-            key={entry.taskId + entry.startedAt}
-            stretch={entry}
-            timesOf={timesOf}
-          />
-        ) : (
-          <ShiftRows
-            key={entry.id}
-            shift={entry}
-            timesOf={timesOf}
-            onCorrect={onCorrect && (() => onCorrect(entry))}
-          />
-        ),
-      )}
-      {crewTasks > 0 && (
-        <ListRow
-          icon="people-outline"
-          title={t('workforce.set.crew')}
-          subtitle={t('workforce.tasks', { count: crewTasks })}
-          onPress={() => openTasks('crew')}
-        />
-      )}
-    </Card>
-  );
-};
 
 /** One day of a worker, entry by entry, or of a team, worker by worker. */
 const DayTimeline = ({ subject, day }) => {
@@ -178,7 +48,7 @@ const DayTimeline = ({ subject, day }) => {
           />
         </Card>
         {userId && (
-          <Entries
+          <DayEntries
             lane={lanes[0]}
             day={day}
             crewTasks={crewTasks}

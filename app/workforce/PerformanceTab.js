@@ -10,10 +10,10 @@ import {
   PagedList,
   Row,
   SearchField,
-  useCanOpen,
   useOpen,
 } from '../components';
 import { space } from '../config/theme';
+import { useRole } from '../navigation/useOpen';
 import ScopeBar, { TASK_FILTERS } from './ScopeBar';
 import { FewTasksFootnote, TableHead, TableRow } from './tableRows';
 import Totals from './Totals';
@@ -81,13 +81,13 @@ const TableControls = ({ table }) => {
 const useEmptyState = ({ by, q }) => {
   const { t } = useTranslation();
   const open = useOpen();
-  const canOpen = useCanOpen();
+  const isAdmin = useRole() === 'admin';
   if (q) return { icon: 'search-outline', hint: t('common.noResultsHint') };
   return {
     icon: 'people-outline',
     title: t(`workforce.empty.${by}`),
     hint: t('workforce.empty.hint'),
-    action: canOpen('Admin') && {
+    action: isAdmin && {
       title: t(`workforce.add.${by}`),
       onPress: () => open(FORMS[by]),
     },

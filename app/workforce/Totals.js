@@ -49,7 +49,7 @@ const useRemark = (figure, { totals, previous }) => {
   };
 };
 
-const Total = ({ figure, value, variant, summary, onPress }) => {
+const Total = ({ figure, value, variant, summary, paired, onPress }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { text, spoken = text, icon, tone } = useRemark(figure, summary);
@@ -58,7 +58,7 @@ const Total = ({ figure, value, variant, summary, onPress }) => {
     <Tap
       label={[`${name}: ${value}`, spoken].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.total}
+      style={[styles.total, paired && styles.paired]}
     >
       <Row gap={2}>
         <Text variant="caption" color="muted" style={styles.name}>
@@ -91,6 +91,8 @@ const Totals = ({ figures, summary, scope, withTrend, wide }) => {
   const values = figures.map(figure => show.figure(figure, summary.totals));
   const variant = useValueVariant(values);
   const { from, to } = summary.previous;
+  // The last four go two by two where one would stand alone.
+  const firstPaired = figures.length - (figures.length % 3 === 1 ? 4 : 0);
   return (
     <Card flush style={wide && styles.sideBySide}>
       <View style={wide && styles.half}>
@@ -102,6 +104,7 @@ const Totals = ({ figures, summary, scope, withTrend, wide }) => {
               value={values[index]}
               variant={variant}
               summary={summary}
+              paired={index >= firstPaired}
               onPress={() => setExplained(figure)}
             />
           ))}
@@ -144,6 +147,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderEndWidth: 1,
     borderColor: colors.border,
   },
+  paired: { flexBasis: '49%' },
   footnote: { paddingHorizontal: space.md, paddingVertical: 6 },
   sideBySide: { flexDirection: 'row' },
   name: { flex: 1 },

@@ -97,7 +97,7 @@ const Who = ({ row, withCrew, style }) => {
         <Pill
           tone="brand"
           icon="people-outline"
-          label={t('workforce.crewTasks', { count: row.crewTasks })}
+          label={t('workforce.withCrew', { tasks: row.crewTasks })}
         />
       )}
       {row.active === false && <Pill label={t('workforce.disabled')} />}

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { arrangeRows } from '../../domain/workforce';
 import { crew, crewTeams } from '../../services/api/crew';
 import {
   Avatar,
-  EmptyState,
   IconTile,
   Loaded,
   Section,
@@ -12,11 +9,9 @@ import {
   useOpen,
 } from '../components';
 import MeterRow from './MeterRow';
-import { FewTasksFootnote, TableHead, TableRow } from './tableRows';
-import useTable from './useTable';
 
 /** How the team's open tasks are spread over its members, and what is still shared. */
-export const OpenLoad = ({ teamId }) => {
+const OpenLoad = ({ teamId }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
@@ -72,43 +67,4 @@ export const OpenLoad = ({ teamId }) => {
   );
 };
 
-/** Each member's share of the team's figures, former members included. */
-export const MemberTable = ({ members, params }) => {
-  const { t } = useTranslation();
-  const open = useOpen();
-  const { sort, setSort, columns, more, setMore } = useTable({ narrow: true });
-  const rows = arrangeRows(members, { sort });
-  if (rows.length === 0) {
-    return (
-      <EmptyState
-        compact
-        icon="people-outline"
-        title={t('workforce.empty.members')}
-        hint={t('workforce.empty.hint')}
-      />
-    );
-  }
-  return (
-    <Section
-      bare
-      title={t('workforce.tab.members')}
-      action={{
-        title: t(`workforce.showColumns.${more ? 'main' : 'more'}`),
-        onPress: () => setMore(!more),
-      }}
-    >
-      <View>
-        <TableHead columns={columns} sort={sort} onSort={setSort} />
-        {rows.map((row, index) => (
-          <TableRow
-            key={row.id}
-            {...{ row, columns, sort }}
-            last={index === rows.length - 1}
-            onPress={() => open('WorkerFigures', { ...params, id: row.id })}
-          />
-        ))}
-      </View>
-      <FewTasksFootnote rows={rows} columns={columns} />
-    </Section>
-  );
-};
+export default OpenLoad;
