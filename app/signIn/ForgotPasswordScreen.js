@@ -15,23 +15,26 @@ import WaveLayout from './WaveLayout';
 const ForgotPasswordScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [sent, setSent] = useState(false);
+  const [reply, setReply] = useState(null);
   const form = useRecordForm({
     schema: resetRequestInput,
     defaults: { email: '' },
     guard: false,
-    onSubmit: async ({ email }) => {
-      await dispatch(requestReset(email));
-      setSent(true);
-    },
+    onSubmit: async ({ email }) =>
+      setReply(await dispatch(requestReset(email))),
   });
   return (
     <WaveLayout
       title={t('signIn.reset.title')}
       subtitle={t('signIn.reset.subtitle')}
     >
-      {sent ? (
-        <Notice tone="success" message={t('signIn.reset.sent')} />
+      {reply ? (
+        <Notice
+          tone={reply.mailConfigured ? 'success' : 'warning'}
+          message={t(
+            `signIn.reset.${reply.mailConfigured ? 'sent' : 'noMail'}`,
+          )}
+        />
       ) : (
         <>
           <EmailField

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { newPasswordInput } from '../../domain/schemas/accounts';
 import { completePassword } from '../../services/api/account';
+import { signIn, useSession } from '../../services/session';
 import {
   Button,
   FormFooter,
@@ -17,14 +18,18 @@ const SetPasswordScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const token = useLinkToken();
+  const { status } = useSession();
   const form = useRecordForm({
     schema: newPasswordInput,
     defaults: { token, password: '' },
     guard: false,
     onSubmit: async body => {
-      await dispatch(completePassword(body));
-      showToast(t('signIn.newPassword.saved'));
+      const { email } = await dispatch(completePassword(body));
+      showToast(t('signIn.newPassword.saved', { email }));
       navigation.goBack();
+      // The link is spent, so a failure here leaves the sign-in screen to try again.
+      if (status !== 'signedIn')
+        dispatch(signIn({ email, password: body.password })).catch(() => {});
     },
   });
   return (
