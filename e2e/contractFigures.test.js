@@ -123,7 +123,8 @@ test('the statement exports, prints names as text and opens its tasks', async ()
   );
   await paper.close();
 
-  await button(page, 'Planned: 1').last().click();
+  await button(page, /^Other tasks/).click();
+  await button(page.getByRole('dialog'), 'Planned: 1').click();
   await page.getByText('1 task', { exact: true }).waitFor();
   assert.match(page.url(), /scheduled=false/);
 });

@@ -166,7 +166,8 @@ test('Ramadan, a pause and a renewal each show at once and join the history', as
   await see(page, 'A draft generates no tasks.');
   await see(page, 'Paused');
 
-  await page.goto(new URL(`/app${path}?tab=history`, page.url()).href);
+  await page.goto(new URL(`/app${path}`, page.url()).href);
+  await press(page, 'History');
   for (const entry of [
     'Service line paused',
     'Exception added',

@@ -60,7 +60,12 @@ const Month = ({ contractId, month, days }) => {
       contractId,
       outcome,
       contractDayFrom: shown[0].day,
-      contractDayTo: shown[shown.length - 1].day,
+      contractDayTo: shown.at(-1).day,
+    });
+  const hijriDate = ({ hijri }) =>
+    t('contractFigures.hijri.date', {
+      ...hijri,
+      month: t(`contractFigures.hijri.month.${hijri.month}`),
     });
   const wholeMonth = t('contractFigures.wholeMonth');
   return (
@@ -79,11 +84,17 @@ const Month = ({ contractId, month, days }) => {
             )
           }
         />
+        <Text variant="caption" color="muted" align="center">
+          {t('contractFigures.hijri.note', {
+            from: hijriDate(days[0]),
+            to: hijriDate(days.at(-1)),
+          })}
+        </Text>
       </Card>
       <Section
         flush
         title={chosen ? format.date(selected) : wholeMonth}
-        hint={chosen && t('contractFigures.hijriDate', chosen.hijri)}
+        hint={chosen && hijriDate(chosen)}
         action={
           chosen && { title: wholeMonth, onPress: () => setSelected(null) }
         }

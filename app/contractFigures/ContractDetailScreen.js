@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import contracts from '../../services/api/contracts';
-import { Loaded, Screen, UnderlinedTabs } from '../components';
+import { Loaded, Screen, UnderlinedTabs, useOpen } from '../components';
 import ContractActions from '../contracts/ContractActions';
-import HistoryTab from '../contracts/HistoryTab';
 import ScheduleTab from '../contracts/ScheduleTab';
 import CalendarTab from './CalendarTab';
 import DashboardTab from './DashboardTab';
@@ -13,12 +12,12 @@ const TABS = {
   schedule: ScheduleTab,
   calendar: CalendarTab,
   statement: StatementTab,
-  history: HistoryTab,
 };
 const NAMES = Object.keys(TABS);
 
 const ContractDetailScreen = ({ route: { params }, navigation }) => {
   const { t } = useTranslation();
+  const open = useOpen();
   const query = contracts.useOne(params.id);
   const contract = query.record;
   const tab = NAMES.includes(params.tab) ? params.tab : 'dashboard';
@@ -29,7 +28,14 @@ const ContractDetailScreen = ({ route: { params }, navigation }) => {
       subtitle={contract?.beneficiaryName}
       scroll={!contract || ['dashboard', 'calendar'].includes(tab)}
       actions={
-        contract && [<ContractActions key="actions" contract={contract} />]
+        contract && [
+          {
+            icon: 'time-outline',
+            label: t('contracts.history.title'),
+            onPress: () => open('ContractHistory', { id: contract.id }),
+          },
+          <ContractActions key="actions" contract={contract} />,
+        ]
       }
       tabs={
         contract && (

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useContractDashboardQuery } from '../../services/api/contractFigures';
 import {
   Card,
+  ContractStatusPill,
+  Fact,
   FigureRow,
   Loaded,
   ProgressBar,
@@ -13,6 +15,7 @@ import {
   useFormat,
   useOpen,
 } from '../components';
+import { size } from '../config/theme';
 import IncompleteTasks from './IncompleteTasks';
 import OverTime from './OverTime';
 import Progress from './Progress';
@@ -26,7 +29,28 @@ const LISTS = {
 };
 const PLANNED = 'open,done';
 
-const Dashboard = ({ contractId, figures }) => {
+const Agreement = ({ contract }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Section title={t('contracts.agreement')}>
+      <Fact label={t('contracts.field.status')}>
+        <ContractStatusPill status={contract.status} />
+      </Fact>
+      <Fact
+        label={t('contracts.term')}
+        value={format.range(contract.startDate, contract.endDate)}
+      />
+      <Fact
+        label={t('contracts.field.valueHalalas')}
+        value={format.money(contract.valueHalalas)}
+      />
+    </Section>
+  );
+};
+
+const Dashboard = ({ contract, figures }) => {
+  const contractId = contract.id;
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
@@ -101,6 +125,7 @@ const Dashboard = ({ contractId, figures }) => {
           }))}
         />
       </Section>
+      <Agreement contract={contract} />
       <IncompleteTasks
         filters={{ contractId, contractDayTo: figures.today, status: 'open' }}
       />
@@ -110,10 +135,10 @@ const Dashboard = ({ contractId, figures }) => {
 
 const DashboardTab = ({ contract }) => (
   <Loaded query={useContractDashboardQuery(contract.id)}>
-    {figures => <Dashboard contractId={contract.id} figures={figures} />}
+    {figures => <Dashboard contract={contract} figures={figures} />}
   </Loaded>
 );
 
-const styles = StyleSheet.create({ bar: { minHeight: 44, gap: 6 } });
+const styles = StyleSheet.create({ bar: { minHeight: size.target, gap: 6 } });
 
 export default DashboardTab;

@@ -15,6 +15,8 @@ export const PARTS = [
   { name: 'skipped', tone: 'accent' },
 ];
 
+export const partsOf = row => PARTS.filter(({ name }) => row[name] > 0);
+
 /** Done work that carries evidence. */
 export const EVIDENCE = [
   { name: 'withPhoto', filters: { evidence: 'photo' } },
@@ -28,4 +30,4 @@ export const lineFilters = ({ serviceLineId }) =>
 
 /** Whether some of a row's planned work has no task behind it. */
 export const hasWorkWithoutTasks = row =>
-  PARTS.some(({ name, filters }) => !filters && row[name] > 0);
+  partsOf(row).some(({ filters }) => !filters);

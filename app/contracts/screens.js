@@ -8,6 +8,12 @@ export default [
     load: () => import('./ContractFormScreen'),
   },
   {
+    name: 'ContractHistory',
+    path: 'contracts/:id/history',
+    roles: STAFF,
+    load: () => import('./HistoryScreen'),
+  },
+  {
     name: 'ServiceLineForm',
     path: 'contracts/:contractId/lines/edit/:id?',
     roles: STAFF,

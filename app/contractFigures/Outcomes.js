@@ -1,45 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Card,
   Column,
   Divider,
   Dot,
   Icon,
-  Row,
   Tap,
   Text,
   useFormat,
-  useOpen,
 } from '../components';
-import { radius, size, space, useTheme } from '../config/theme';
-import { EVIDENCE, hasWorkWithoutTasks, PARTS } from './statementFigures';
+import { size, space } from '../config/theme';
+import Shares from './Shares';
+import { EVIDENCE, hasWorkWithoutTasks, partsOf } from './statementFigures';
 
 const CHEVRON = 16;
 
-const Shares = ({ row }) => {
-  const { tones } = useTheme();
-  return (
-    <Row aria-hidden gap={2} align="stretch" style={styles.shares}>
-      {PARTS.filter(({ name }) => row[name] > 0).map(({ name, tone }) => (
-        <View
-          key={name}
-          style={{
-            flex: row[name],
-            backgroundColor:
-              tones[tone][name === 'scheduled' ? 'tint' : 'fill'],
-          }}
-        />
-      ))}
-    </Row>
-  );
-};
-
-/** One row of a statement. `scope` holds the filters that find all its tasks. */
-const OutcomesCard = ({ row, scope, prominent }) => {
+/** The figures of one row of a statement. `onOpen` gets the `TaskList` params of one, within the row. */
+const Outcomes = ({ row, onOpen }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const open = useOpen();
 
   const drawFigure = ({ name, tone, filters, variant = 'body' }) => {
     const title = t(`messages.statement.${name}`);
@@ -50,9 +29,7 @@ const OutcomesCard = ({ row, scope, prominent }) => {
         key={name}
         label={`${title}: ${value}`}
         style={styles.figure}
-        onPress={
-          opens && (() => open('TaskList', { title, ...scope, ...filters }))
-        }
+        onPress={opens && (() => onOpen({ title, ...filters }))}
       >
         {tone && <Dot tone={tone} />}
         <Column fill>
@@ -69,10 +46,7 @@ const OutcomesCard = ({ row, scope, prominent }) => {
   };
 
   return (
-    <Card style={styles.card}>
-      <Text variant={prominent ? 'title' : 'label'} weight="bold">
-        {row.name}
-      </Text>
+    <View>
       {drawFigure({
         name: 'planned',
         variant: 'label',
@@ -80,19 +54,18 @@ const OutcomesCard = ({ row, scope, prominent }) => {
         filters: hasWorkWithoutTasks(row) ? undefined : { inPlan: 'true' },
       })}
       <Shares row={row} />
-      {PARTS.filter(({ name }) => row[name] > 0).map(drawFigure)}
+      {partsOf(row).map(drawFigure)}
       {row.onTime + row.late > 0 && (
         <>
           <Divider />
-          {(prominent ? EVIDENCE : EVIDENCE.slice(-1)).map(drawFigure)}
+          {EVIDENCE.map(drawFigure)}
         </>
       )}
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: space.xs },
   figure: {
     minHeight: size.target,
     flexDirection: 'row',
@@ -100,12 +73,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   chevron: { width: CHEVRON },
-  shares: {
-    height: 8,
-    marginBottom: space.xs,
-    borderRadius: radius.pill,
-    overflow: 'hidden',
-  },
 });
 
-export default OutcomesCard;
+export default Outcomes;
