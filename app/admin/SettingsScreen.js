@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { settingsInput } from '../../domain/schemas/accounts';
-import { LOCALES } from '../../domain/vocabulary';
 import { updateSettings } from '../../services/api/account';
 import { useSession } from '../../services/session';
 import {
@@ -17,6 +16,7 @@ import {
   TextField,
   useRecordForm,
 } from '../components';
+import languageOptions from '../records/languageOptions';
 import TimeZoneField from './TimeZoneField';
 
 const SettingsScreen = () => {
@@ -77,10 +77,7 @@ const SettingsScreen = () => {
         <TimeZoneField control={control} disabled={readOnly} />
         <ChoiceField
           {...chosen('locale', 'language')}
-          options={LOCALES.map(value => ({
-            value,
-            label: t(`common.language.${value}`),
-          }))}
+          options={languageOptions(t)}
         />
       </Section>
     </Screen>

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import beneficiaries from '../../services/api/beneficiaries';
 import { PickerField, Section, useOpen } from '../components';
-import { NumberAndValueFields } from './TermFields';
+import NumberAndValueFields from './NumberAndValueFields';
 
 /** A button that opens the beneficiary form; the one saved there is then chosen. */
 const useNewBeneficiary = setValue => {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { CONTRACT_MOVES } from '../../domain/schemas/contracts';
 import contracts from '../../services/api/contracts';
 import { ActionMenu, IconButton, useOpen } from '../components';
+import useRemoval from '../records/useRemoval';
 import RenewSheet from './RenewSheet';
-import useRemoval from './useRemoval';
 import useStatusMove, { moveName } from './useStatusMove';
 
 const MOVE_ICONS = {
@@ -33,8 +33,7 @@ const ContractActions = ({ contract }) => {
   });
 
   const deleteDraft = async () => {
-    const title = t('records.deleteQuestion', { name: number });
-    if (await remove(id, { title, message: t('contracts.deleteWarning') }))
+    if (await remove(contract, { message: t('contracts.deleteWarning') }))
       navigation.goBack();
   };
 

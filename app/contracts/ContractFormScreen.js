@@ -20,12 +20,13 @@ import {
   useRecordForm,
 } from '../components';
 import { CONTRACT_STATUS_LOOK } from '../config/looks';
+import { editedFields } from '../records/edits';
+import WhenLoaded from '../records/WhenLoaded';
 import AgreementFields from './AgreementFields';
-import { editedFields } from './edits';
 import LinkField from './LinkField';
-import { TermFields, withHalalas } from './TermFields';
+import { withHalalas } from './NumberAndValueFields';
+import TermFields from './TermFields';
 import useStatusMove from './useStatusMove';
-import WhenLoaded from './WhenLoaded';
 
 const blankContract = today => ({
   number: '',

@@ -22,11 +22,11 @@ import {
   useFormat,
   useRecordForm,
 } from '../components';
+import { editedFields } from '../records/edits';
+import useRemoval from '../records/useRemoval';
+import WhenLoaded from '../records/WhenLoaded';
 import DayRangeFields from './DayRangeFields';
-import { editedFields } from './edits';
 import { EXCEPTION_LOOK } from './exceptionWords';
-import useRemoval from './useRemoval';
-import WhenLoaded from './WhenLoaded';
 import WindowFields from './WindowFields';
 
 const AFTER_IFTAR = { windowStart: '21:00', windowEnd: '03:00' };
@@ -65,14 +65,11 @@ const ExceptionForm = ({ contract, exception, season, navigation }) => {
   const action = useWatch({ control, name: 'action' });
 
   const deleteException = async () => {
-    const title = t('records.deleteQuestion', { name: opened.label });
-    if (
-      !(await remove(opened.id, {
-        title,
-        message: t('contracts.exception.deleteWarning'),
-      }))
-    )
-      return;
+    const removed = await remove(opened, {
+      title: t('records.deleteQuestion', { name: opened.label }),
+      message: t('contracts.exception.deleteWarning'),
+    });
+    if (!removed) return;
     form.allowLeaving();
     navigation.goBack();
   };

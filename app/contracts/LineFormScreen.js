@@ -28,12 +28,12 @@ import {
 } from '../components';
 import ChosenLabel from '../components/pickers/ChosenLabel';
 import { SERVICE_TYPE_LOOK } from '../config/looks';
-import { editedFields } from './edits';
+import { editedFields } from '../records/edits';
+import WhenLoaded from '../records/WhenLoaded';
 import LineTargetFields, { obviousTargets } from './LineTargetFields';
 import LineTimingFields from './LineTimingFields';
 import { TARGETS } from './targets';
 import useWords from './useWords';
-import WhenLoaded from './WhenLoaded';
 
 const blankLine = contract => {
   const targetType =

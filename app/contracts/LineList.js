@@ -11,8 +11,8 @@ import {
   useAction,
   useOpen,
 } from '../components';
+import useRemoval from '../records/useRemoval';
 import LineCard from './LineCard';
-import useRemoval from './useRemoval';
 import useWords from './useWords';
 
 const LINES_WITHOUT_SEARCH = 8;
@@ -48,7 +48,7 @@ const LineMenu = ({ line, editable, onClose }) => {
       icon: 'trash-outline',
       danger: true,
       onPress: () =>
-        remove(id, {
+        remove(line, {
           title: t('contracts.line.deleteQuestion'),
           message: t('contracts.line.deleteWarning'),
         }),

@@ -11,7 +11,8 @@ import {
   useOpen,
   useRecordForm,
 } from '../components';
-import { NumberAndValueFields, TermFields, withHalalas } from './TermFields';
+import NumberAndValueFields, { withHalalas } from './NumberAndValueFields';
+import TermFields from './TermFields';
 
 const RenewSheet = ({ contract, onClose }) => {
   const { t } = useTranslation();

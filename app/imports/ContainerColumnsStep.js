@@ -6,6 +6,7 @@ import {
   ChoiceField,
   PickerField,
   Section,
+  termOptions,
   useRecordForm,
 } from '../components';
 import ColumnField from './ColumnField';
@@ -35,10 +36,7 @@ const ContainerColumnsStep = ({ upload, onConfirm, onRestart }) => {
         control={control}
         name="defaultType"
         label={t('imports.field.defaultType')}
-        options={CONTAINER_TYPES.map(value => ({
-          value,
-          label: t(`messages.containerType.${value}`),
-        }))}
+        options={termOptions(t, 'containerType', CONTAINER_TYPES)}
       />
       <PickerField
         optional

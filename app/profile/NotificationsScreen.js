@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import notifications, { markRead } from '../../services/api/notifications';
 import {
@@ -62,7 +63,7 @@ const NotificationsScreen = () => {
               subtitle={item.body}
               onPress={() => read(item)}
               trailing={
-                <Column gap={space.xs} style={{ alignItems: 'flex-end' }}>
+                <Column gap={space.xs} style={styles.when}>
                   <Text variant="caption" color="muted">
                     {format.relative(
                       item.createdAt,
@@ -81,5 +82,7 @@ const NotificationsScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ when: { alignItems: 'flex-end' } });
 
 export default NotificationsScreen;

@@ -1,44 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { shareText } from '../../services/device/share';
-import {
-  Button,
-  Card,
-  Direction,
-  Sheet,
-  showToast,
-  Text,
-  useAction,
-} from '../components';
+import { Button, Card, Direction, Notice, Sheet, Text } from '../components';
+import useHandOver from './useHandOver';
 
-// A browser has no share sheet to count on, so there the link is copied.
-const HAND_OVER = Platform.select({
-  web: { icon: 'copy-outline', text: 'records.users.copyLink' },
-  default: { icon: 'share-social-outline', text: 'records.users.shareLink' },
-});
-
-/** `kind` is invite or reset. */
-const PasswordLinkSheet = ({ kind, name, url, onClose }) => {
+/** `kind` is invite or reset. `mailed` is whether the server also sends the link to `user`. */
+const PasswordLinkSheet = ({
+  kind,
+  user: { name, email },
+  url,
+  mailed,
+  onClose,
+}) => {
   const { t } = useTranslation();
-  const { run } = useAction();
   const title = t(`records.users.${kind}Title`);
-  const handOver = async () => {
-    if ((await shareText(url, { title })) === 'copied')
-      showToast(t('records.users.linkCopied'));
-  };
+  const { verb, ...button } = useHandOver(url, title);
   return (
     <Sheet
       title={title}
       onClose={onClose}
-      footer={
-        <Button
-          icon={HAND_OVER.icon}
-          title={t(HAND_OVER.text)}
-          onPress={() => run(handOver)}
-        />
-      }
+      footer={<Button title={t(`records.users.${verb}Link`)} {...button} />}
     >
-      <Text color="muted">{t(`records.users.${kind}Message`, { name })}</Text>
+      <Notice
+        tone={mailed ? 'success' : 'warning'}
+        icon={mailed ? 'mail-outline' : 'hand-right-outline'}
+        title={t(`records.users.${mailed ? 'mailed' : 'notMailed'}`, { email })}
+        message={t(`records.users.${mailed ? 'mailed' : 'notMailed'}Hint`, {
+          name,
+        })}
+      />
       <Card>
         <Direction ltr style={null}>
           <Text selectable color="brand">
@@ -46,6 +34,9 @@ const PasswordLinkSheet = ({ kind, name, url, onClose }) => {
           </Text>
         </Direction>
       </Card>
+      <Text variant="caption" color="muted">
+        {t(`records.users.${kind}Lasts`)}
+      </Text>
     </Sheet>
   );
 };

@@ -1,27 +1,22 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { userInput } from '../../domain/schemas/accounts';
-import { LOCALES } from '../../domain/vocabulary';
-import { createResetLink } from '../../services/api/account';
 import teams from '../../services/api/teams';
 import users from '../../services/api/users';
 import {
   Avatar,
   ChoiceField,
   EmailField,
-  ListRow,
-  MenuGroup,
   PickerField,
   Pill,
   Section,
   SwitchField,
   termOptions,
   TextField,
-  useAction,
 } from '../components';
 import defineRecord from './defineRecord';
+import languageOptions from './languageOptions';
 import PasswordLinkSheet from './PasswordLinkSheet';
+import ResetLink from './ResetLink';
 
 const ROLE_LOOK = {
   worker: { icon: 'construct-outline' },
@@ -31,43 +26,9 @@ const ROLE_LOOK = {
 const roleOptions = t =>
   termOptions(t, 'role', Object.keys(ROLE_LOOK), ROLE_LOOK);
 
-const ResetLink = ({ user }) => {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const { run, busy } = useAction();
-  const [link, setLink] = useState(null);
-  return (
-    <>
-      <MenuGroup>
-        <ListRow
-          writes
-          icon="key-outline"
-          title={t('records.users.resetLink')}
-          subtitle={t('records.users.resetLinkHint')}
-          disabled={busy}
-          onPress={() =>
-            run(async () => setLink(await dispatch(createResetLink(user.id))))
-          }
-        />
-      </MenuGroup>
-      {link && (
-        <PasswordLinkSheet
-          kind="reset"
-          name={user.name}
-          url={link.url}
-          onClose={() => setLink(null)}
-        />
-      )}
-    </>
-  );
-};
-
 const Fields = ({ form: { control, watch }, record }) => {
   const { t } = useTranslation();
-  const languages = LOCALES.map(value => ({
-    value,
-    label: t(`common.language.${value}`),
-  }));
+
   return (
     <>
       <Section>
@@ -92,12 +53,13 @@ const Fields = ({ form: { control, watch }, record }) => {
           name="teamId"
           label={t('records.users.team')}
           resource={teams}
+          emptyHint={t('records.users.noTeamsHint')}
         />
         <ChoiceField
           control={control}
           name="locale"
           label={t('profile.language')}
-          options={languages}
+          options={languageOptions(t)}
         />
         {record && (
           <SwitchField
@@ -116,8 +78,9 @@ const Fields = ({ form: { control, watch }, record }) => {
 const Created = ({ record, onClose }) => (
   <PasswordLinkSheet
     kind="invite"
-    name={record.name}
+    user={record}
     url={record.inviteUrl}
+    mailed={record.inviteMailed}
     onClose={onClose}
   />
 );

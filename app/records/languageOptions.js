@@ -1,0 +1,6 @@
+import { LOCALES } from '../../domain/vocabulary';
+
+const languageOptions = t =>
+  LOCALES.map(value => ({ value, label: t(`common.language.${value}`) }));
+
+export default languageOptions;
