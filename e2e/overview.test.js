@@ -29,6 +29,54 @@ test('Home follows a full container, and its alert is acknowledged', async () =>
   await page.getByText(`Acknowledged by ${operator.user.name}`).waitFor();
 });
 
+test('alerts open their items, and are acknowledged by choice and then all', async () => {
+  const { add, operator, worker } = await newOrganisation();
+  const task = await add.task({
+    title: 'Clear the lane',
+    assigneeUserId: worker.user.id,
+  });
+  await worker.post(`/tasks/${task.id}/events`, {
+    toStatus: 'blocked',
+    note: 'Gate locked',
+  });
+  for (const code of ['BIN-1', 'BIN-2', 'BIN-3']) {
+    const { sensorId } = await add.container({ code });
+    await operator.post('/sensor-readings', {
+      sensorId,
+      fillPct: 90,
+      at: new Date(),
+    });
+  }
+  const pending = async () =>
+    (await operator.get('/alerts?pending=true')).items.map(
+      ({ message }) => message,
+    );
+  const page = await openApp({ as: operator, path: '/alerts' });
+
+  await button(page, /^Task blocked/).click();
+  await page.waitForURL(`**/tasks/${task.id}`);
+  await button(page, 'Back').click();
+
+  await button(page, 'Select alerts').click();
+  await page.getByRole('checkbox', { name: /BIN-1/ }).click();
+  await page.getByRole('checkbox', { name: /Clear the lane/ }).click();
+  await button(page, 'Acknowledge (2)').click();
+  await page.getByRole('tab', { name: /^Pending\s*2$/ }).waitFor();
+  assert.deepEqual(await pending(), [
+    'Container BIN-3 is 90% full',
+    'Container BIN-2 is 90% full',
+  ]);
+
+  await button(page, 'Acknowledge all').click();
+  await button(page.getByRole('dialog'), 'Acknowledge').click();
+  await page.getByText('Nothing needs your attention').waitFor();
+  assert.deepEqual(await pending(), []);
+
+  await page.getByRole('tab', { name: 'All' }).click();
+  await button(page, /^Container full.*BIN-3/).click();
+  await page.getByRole('dialog', { name: /BIN-3/ }).waitFor();
+});
+
 test('an exported report has a header row and one row per task', async () => {
   const { add, operator } = await newOrganisation();
   const titles = ['Empty the bins', 'Sweep the market', 'Wash the square'];

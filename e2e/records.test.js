@@ -89,6 +89,21 @@ test('an operator filters, searches and reads, but cannot write', async () => {
   assert.equal(await button(page, /Save|Delete/).count(), 0);
 });
 
+test('with no mail server, an admin is told to hand links over', async () => {
+  const { admin } = await journeys.newOrganisation();
+  const page = await journeys.openApp({ as: admin, path: '/users' });
+  await button(page, 'Invite user').click();
+  await field(page, 'Name').fill('Dana Example');
+  await field(page, 'E-mail').fill('dana@example.com');
+  await button(page, 'Save').click();
+  await page.getByText('No e-mail was sent').waitFor();
+  await button(page, 'Close').click();
+
+  await button(page, /Dana Example/).click();
+  await button(page, 'Create a password link').click();
+  await page.getByText('within 7 days').waitFor();
+});
+
 test('offline, writes are disabled until the connection returns', async () => {
   const { admin } = await journeys.newOrganisation();
   const page = await journeys.openApp({ as: admin, path: '/settings' });
