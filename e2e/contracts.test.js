@@ -122,7 +122,7 @@ test('an operator writes a contract with a night line and activates it', async (
   await press(page, 'Activate');
   await see(page, 'The next day with work is 1 Mar 2099.');
   await answer(page, 'Activate RYD-1?', 'Activate');
-  await see(page, 'Each day’s tasks are made automatically.');
+  await see(page, 'Each day’s tasks are made automatically');
   const [saved] = (await operator.get('/contracts')).items;
   assert.deepEqual(
     [
