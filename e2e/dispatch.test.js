@@ -229,10 +229,10 @@ test('offline, the saved list stays with its time, and nothing can be written', 
   assert.ok(await button('New task').isEnabled());
 });
 
-test('a list covered by a task mounts no more rows', async t => {
+test('a list covered by a task or another tab mounts no more rows, and keeps its place', async () => {
   const { operator, add } = await journeys.newOrganisation();
   await Promise.all(Array.from({ length: 45 }, () => add.task()));
-  const { page, cards, button, shows } = await openTasks(operator);
+  const { page, cards, button, tab, shows } = await openTasks(operator);
   const mounted = page.getByTestId('task-card');
   await cards.first().hover();
   await page.mouse.wheel(0, 3000);
@@ -250,9 +250,13 @@ test('a list covered by a task mounts no more rows', async t => {
   await shows('Use the back gate');
   assert.ok((await mounted.count()) < 20);
   await button('Back').click();
-  const todo = 'A browser sometimes loses the scroll position';
-  await t.test('and keeps its place', { todo }, async () => {
-    await card.waitFor();
-    assert.deepEqual(await card.boundingBox(), place);
-  });
+  await card.waitFor();
+  assert.deepEqual(await card.boundingBox(), place);
+
+  await tab('More').click();
+  await shows('Workforce');
+  assert.equal(await cards.count(), 0);
+  await tab('Tasks').click();
+  await card.waitFor();
+  assert.deepEqual(await card.boundingBox(), place);
 });

@@ -1,11 +1,7 @@
 import './noEval';
 import { AppRegistry } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import App from '../App';
 import i18next from '../app/i18n';
-
-// Hides the tabs that are not in front from the keyboard and screen readers.
-enableScreens();
 
 i18next.on('languageChanged', language => {
   document.documentElement.lang = language;

@@ -4,12 +4,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, useTheme } from '../config/theme';
 import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
-import ListCell from './ListCell';
 import Skeleton from './Skeleton';
 import useBottomSpace from './useBottomSpace';
 import usePullToRefresh from './usePullToRefresh';
 
 const ADD_BUTTON_ROOM = 90;
+const UNANCHORED = { disabled: true };
 
 const Gap = () => <View style={styles.gap} />;
 const idOf = item => item.id;
@@ -17,7 +17,8 @@ const idOf = item => item.id;
 /**
  * An endless list over what `useList` returns, for a `Screen` with `scroll={false}`.
  * `renderItem` takes the item, its index and FlashList's `target`;
- * `empty` is the props of an `EmptyState`.
+ * `empty` is the props of an `EmptyState`. Unless it is `anchored`, a row that
+ * joins at the top comes into view and pushes the others down.
  */
 const PagedList = ({
   list,
@@ -25,6 +26,7 @@ const PagedList = ({
   header,
   empty,
   shape = 'row',
+  anchored = true,
   ...props
 }) => {
   const { t } = useTranslation();
@@ -58,7 +60,7 @@ const PagedList = ({
       data={items}
       keyExtractor={idOf}
       renderItem={({ item, index, target }) => renderItem(item, index, target)}
-      CellRendererComponent={ListCell}
+
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null
@@ -67,6 +69,7 @@ const PagedList = ({
       ListFooterComponent={footer()}
       onEndReached={() => hasMore && !error && loadMore()}
       onEndReachedThreshold={1}
+      maintainVisibleContentPosition={anchored ? undefined : UNANCHORED}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{

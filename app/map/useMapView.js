@@ -46,7 +46,7 @@ const useMapView = (home, padding = EVEN_PADDING) => {
       if (byUser) followsHome.current = false;
       setCamera(next);
     },
-    // A screen that is not in front measures nothing.
+    // A phone may report no size for a screen that is not in front.
     onLayout: ({ nativeEvent: { layout } }) => {
       const { width, height } = layout;
       if (width === 0 || height === 0) return;

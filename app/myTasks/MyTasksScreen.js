@@ -23,8 +23,6 @@ const EMPTY_LOOK = {
   finished: { icon: 'checkmark-circle-outline' },
   upcoming: { icon: 'calendar-outline' },
 };
-// An urgent task joins at the top, where it must be seen.
-const NO_ANCHORING = { disabled: true };
 
 const Day = ({ list }) => {
   const { t } = useTranslation();
@@ -66,7 +64,8 @@ const Day = ({ list }) => {
         key={part}
         shape="card"
         list={{ ...list, items: day[part], error: !known && list.error }}
-        maintainVisibleContentPosition={NO_ANCHORING}
+        // An urgent task joins at the top, where it must be seen.
+        anchored={false}
         header={
           part === 'open' && (
             <>

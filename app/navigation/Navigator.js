@@ -10,6 +10,7 @@ import lazyPart from '../components/lazyPart';
 import { useTheme } from '../config/theme';
 import useIsRtl from '../i18n/useIsRtl';
 import useResumeDraft from '../taskDetail/useResumeDraft';
+import { HiddenWhenCovered, STACK_COVERING } from './covering';
 import { linkingFor, stateFromUrl } from './linking';
 import { partsFor, SCREENS, stackScreensFor, tabsFor } from './registry';
 import { GUEST } from './roles';
@@ -26,13 +27,16 @@ const PREFETCH_DELAY_MS = 1000;
 const components = new Map(
   SCREENS.map(screen => [screen.name, lazyPart(screen.load)]),
 );
-const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+const guarded = ({ children }) => (
+  <HiddenWhenCovered>
+    <ScreenBoundary>{children}</ScreenBoundary>
+  </HiddenWhenCovered>
+);
 
 const Tabs = () => {
   const tabs = tabsFor(useRole());
   return (
     <Tab.Navigator
-      detachInactiveScreens
       screenOptions={HEADERLESS}
       screenLayout={guarded}
       tabBar={props => <TabPill tabs={tabs} {...props} />}
@@ -102,7 +106,11 @@ const Navigator = ({ role, startUrl }) => {
     >
       <Stack.Navigator
         initialRouteName={linking.config.initialRouteName}
-        screenOptions={HEADERLESS}
+        screenOptions={{
+          ...HEADERLESS,
+          ...STACK_COVERING,
+          contentStyle: { backgroundColor: colors.page },
+        }}
         screenLayout={guarded}
       >
         {role !== GUEST && <Stack.Screen name="Tabs" component={Tabs} />}

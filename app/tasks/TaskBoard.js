@@ -12,8 +12,6 @@ import useDispatching from './useDispatching';
 import useSelection from './useSelection';
 
 const TOP_SLACK = 40;
-// The rows are held still instead, and at the top a new task should come into view.
-const UNANCHORED = { disabled: true };
 
 /**
  * A screen of the tasks that match `filters`, `total` in number. It is live at the top,
@@ -101,7 +99,8 @@ const TaskBoard = ({
         list={list}
         empty={empty}
         header={header}
-        maintainVisibleContentPosition={UNANCHORED}
+        // The rows are held still instead, and at the top a new task should come into view.
+        anchored={false}
         onScroll={({ nativeEvent }) =>
           setScrolledIn(
             nativeEvent.contentOffset.y > TOP_SLACK ? listKey : null,

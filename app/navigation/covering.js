@@ -1,0 +1,3 @@
+// A phone's navigators hide a covered screen and keep its layout.
+export { Fragment as HiddenWhenCovered } from 'react';
+export const STACK_COVERING = {};
