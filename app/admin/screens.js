@@ -1,5 +1,8 @@
 import { STAFF } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/admin.json';
+export { default as en } from '../locales/en/admin.json';
+
 export default [
   {
     name: 'Admin',

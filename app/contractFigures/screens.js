@@ -1,5 +1,8 @@
 import { STAFF } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/contractFigures.json';
+export { default as en } from '../locales/en/contractFigures.json';
+
 export default [
   {
     name: 'Contracts',

@@ -1,5 +1,8 @@
 import { STAFF } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/contracts.json';
+export { default as en } from '../locales/en/contracts.json';
+
 export default [
   {
     name: 'ContractForm',

@@ -1,5 +1,8 @@
 import { ADMINS } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/devices.json';
+export { default as en } from '../locales/en/devices.json';
+
 export default [
   {
     name: 'Devices',

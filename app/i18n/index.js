@@ -2,19 +2,14 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { messages } from '../../domain/messages';
-import ar from '../locales/ar';
-import en from '../locales/en';
+import texts from '../locales';
 
 i18next.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false },
-  resources: {
-    en: { translation: { ...en, messages: messages.en } },
-    ar: { translation: { ...ar, messages: messages.ar } },
-  },
+  resources: { en: { translation: texts.en }, ar: { translation: texts.ar } },
 });
 
 export default i18next;

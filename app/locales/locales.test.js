@@ -1,8 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { messages } from '../../domain/messages';
-import ar from './ar';
-import en from './en';
+import locales from './index';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const FORMS = {
@@ -34,10 +32,7 @@ const byKey = tree => {
   return keys;
 };
 
-const texts = {
-  en: byKey({ ...en, messages: messages.en }),
-  ar: byKey({ ...ar, messages: messages.ar }),
-};
+const texts = { en: byKey(locales.en), ar: byKey(locales.ar) };
 
 const placeholders = forms =>
   [

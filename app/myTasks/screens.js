@@ -3,6 +3,9 @@ import { useOutboxCounts } from '../../services/outbox';
 import { useShift } from '../../services/shift';
 import { EVERYONE, WORKERS } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/myTasks.json';
+export { default as en } from '../locales/en/myTasks.json';
+
 export default [
   {
     name: 'MyTasks',

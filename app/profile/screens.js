@@ -1,5 +1,8 @@
 import { EVERYONE } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/profile.json';
+export { default as en } from '../locales/en/profile.json';
+
 export default [
   {
     name: 'Profile',

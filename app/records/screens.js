@@ -1,5 +1,8 @@
 import recordScreens from './recordScreens';
 
+export { default as ar } from '../locales/ar/records.json';
+export { default as en } from '../locales/en/records.json';
+
 export default [
   ...recordScreens('Users', 'UserForm', 'users', () => import('./users')),
   ...recordScreens('Teams', 'TeamForm', 'teams', () => import('./teams')),

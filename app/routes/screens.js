@@ -1,5 +1,8 @@
 import { STAFF } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/routes.json';
+export { default as en } from '../locales/en/routes.json';
+
 export default [
   {
     name: 'Routes',

@@ -1,5 +1,8 @@
 import { EVERYONE, GUEST } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/signIn.json';
+export { default as en } from '../locales/en/signIn.json';
+
 export default [
   {
     name: 'SignIn',

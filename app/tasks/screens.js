@@ -1,5 +1,8 @@
 import { EVERYONE, STAFF } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/tasks.json';
+export { default as en } from '../locales/en/tasks.json';
+
 export default [
   {
     name: 'Tasks',

@@ -1,5 +1,8 @@
 import { EVERYONE, STAFF, WORKERS } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/workforce.json';
+export { default as en } from '../locales/en/workforce.json';
+
 export default [
   {
     name: 'Workforce',

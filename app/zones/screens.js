@@ -1,5 +1,8 @@
 import { STAFF } from '../navigation/roles';
 
+export { default as ar } from '../locales/ar/zones.json';
+export { default as en } from '../locales/en/zones.json';
+
 export default [
   {
     name: 'Zones',
