@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -9,27 +9,53 @@ import {
   View,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../config/theme';
 import Column from './Column';
 import DialogHost from './DialogHost';
 import Direction from './Direction';
+import Grip from './Grip';
 import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
+import useSheetExit, { SLIDE } from './useSheetExit';
 
 const TALL = ['92%'];
-const SLIDE = { duration: 220 };
 
 const Backing = ({ style }) => <View style={[style, useStyles().backing]} />;
 
+const Scrim = ({ leaving, onPress }) => {
+  const styles = useStyles();
+  const opacity = useSharedValue(0);
+  useEffect(() => {
+    opacity.value = withTiming(leaving ? 0 : 1, SLIDE);
+  }, [leaving, opacity]);
+  const fade = useAnimatedStyle(() => ({ opacity: opacity.value }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onPress}
+        style={styles.fill}
+      />
+    </Animated.View>
+  );
+};
+
 const OpenSheet = ({
+  ref,
   title,
   subtitle,
   onClose,
+  unsaved,
   tall,
   flush,
-  dim = true,
   footer,
   children,
 }) => {
@@ -38,11 +64,11 @@ const OpenSheet = ({
   const insets = useSafeAreaInsets();
   const paddingBottom = insets.bottom + space.gutter;
 
-  // An `onClose` that gives false keeps the sheet, so one dragged away comes back.
-  const sheet = useRef(null);
-  const closeOrReturn = async () => {
-    if ((await onClose()) === false) sheet.current?.snapToIndex(0);
-  };
+  const { sheet, leaving, dismiss, dragged } = useSheetExit({
+    onClose,
+    unsaved,
+  });
+  useImperativeHandle(ref, () => ({ dismiss }));
 
   const heading = (
     <Row style={styles.heading}>
@@ -56,7 +82,7 @@ const OpenSheet = ({
         icon="close"
         color="muted"
         label={t('common.close')}
-        onPress={() => onClose()}
+        onPress={dismiss}
       />
     </Row>
   );
@@ -68,17 +94,12 @@ const OpenSheet = ({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={() => onClose()}
+      onRequestClose={dismiss}
     >
-      <GestureHandlerRootView style={[styles.fill, dim && styles.scrim]}>
+      <GestureHandlerRootView style={styles.fill}>
         <Direction>
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={() => onClose()}
-              style={StyleSheet.absoluteFill}
-            />
+            <Scrim leaving={leaving} onPress={dismiss} />
             <View style={styles.column}>
               <BottomSheet
                 ref={sheet}
@@ -95,7 +116,7 @@ const OpenSheet = ({
                 topInset={insets.top + space.xl}
                 backgroundComponent={Backing}
                 handleComponent={Grip}
-                onClose={closeOrReturn}
+                onClose={dragged}
               >
                 {tall ? (
                   <View style={[styles.fill, { paddingBottom }]}>
@@ -114,6 +135,8 @@ const OpenSheet = ({
                 )}
               </BottomSheet>
             </View>
+            {/* A second tap must not reach a sheet on its way out. */}
+            {leaving && <View style={StyleSheet.absoluteFill} />}
           </KeyboardAvoidingView>
           <DialogHost />
         </Direction>
@@ -122,11 +145,10 @@ const OpenSheet = ({
   );
 };
 
-const Grip = () => <View style={useStyles().grip} />;
-
 /**
  * A bottom sheet as high as its content, which is mounted only while `visible`.
- * A `tall` one has a fixed height, and its children do their own scrolling.
+ * A `tall` one has a fixed height, and its children do their own scrolling. While it holds
+ * something `unsaved`, leaving asks first. `ref.dismiss()` slides it away, then calls `onClose`.
  */
 const Sheet = ({ visible = true, ...props }) =>
   visible ? <OpenSheet {...props} /> : null;
@@ -146,14 +168,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  grip: {
-    width: 46,
-    height: 5,
-    marginVertical: 10,
-    alignSelf: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.outline,
-  },
+
   heading: {
     paddingStart: space.gutter,
     paddingEnd: space.xs,

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { blockedInput } from '../../domain/schemas/fieldWork';
 import { MAX_NOTE_LENGTH } from '../../domain/schemas/tasks';
 import {
-  askToDiscard,
   Button,
   Icon,
   Notice,
@@ -63,16 +62,15 @@ const OpenBlockedSheet = ({ steps }) => {
     label: t(`myTasks.blocked.reason.${name}`),
   }));
 
-  const leave = async () => {
-    const typed = note.trim() && !reasons.some(({ label }) => label === note);
-    if (!typed || (await askToDiscard())) close();
-  };
+  const typed =
+    note.trim() !== '' && !reasons.some(({ label }) => label === note);
 
   return (
     <Sheet
       title={t('myTasks.blocked.title')}
       subtitle={steps.blocking.title}
-      onClose={leave}
+      unsaved={typed}
+      onClose={close}
       footer={
         <Button
           large

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { MAX_STOPS } from '../../domain/tour';
 import {
   Button,
+  ChoiceMark,
   EmptyState,
-  Icon,
   ListRow,
   MenuGroup,
   Section,
@@ -43,13 +43,7 @@ const Candidates = ({ candidates, tickedIds, onChange }) => {
         aria-checked={ticked}
         title={code}
         subtitle={t(`messages.containerType.${type}`)}
-        leading={
-          <Icon
-            name={ticked ? 'checkbox' : 'square-outline'}
-            size={24}
-            color={ticked ? 'brand' : 'muted'}
-          />
-        }
+        leading={<ChoiceMark multiple selected={ticked} />}
         trailing={<FillPill fillPct={fillPct} />}
         onPress={() =>
           onChange(

@@ -24,10 +24,12 @@ const CancelSheet = ({ ids, onClose, onDone }) => {
     onSubmit: async body => onDone(await dispatch(cancelTasks(body))),
   });
   const note = form.watch('note');
+  const reasons = REASONS.map(reason => t(`tasks.cancel.reasons.${reason}`));
   return (
     <Sheet
       title={t('tasks.cancel.title', { count })}
       subtitle={t('tasks.cancel.hint')}
+      unsaved={note.trim() !== '' && !reasons.includes(note)}
       onClose={onClose}
       footer={
         <FormFooter
@@ -38,16 +40,14 @@ const CancelSheet = ({ ids, onClose, onDone }) => {
       }
     >
       <ChipRow wrap>
-        {REASONS.map(reason => t(`tasks.cancel.reasons.${reason}`)).map(
-          reason => (
-            <Chip
-              key={reason}
-              label={reason}
-              selected={note === reason}
-              onPress={() => form.setValue('note', reason)}
-            />
-          ),
-        )}
+        {reasons.map(reason => (
+          <Chip
+            key={reason}
+            label={reason}
+            selected={note === reason}
+            onPress={() => form.setValue('note', reason)}
+          />
+        ))}
       </ChipRow>
       <TextField
         multiline

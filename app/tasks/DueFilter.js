@@ -1,8 +1,15 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '../../domain/time';
 import DateTimePicker from '../../services/device/DateTimePicker';
-import { Chip, Icon, ListRow, Sheet, useFormat } from '../components';
+import {
+  Chip,
+  ChoiceMark,
+  Icon,
+  ListRow,
+  Sheet,
+  useFormat,
+} from '../components';
 
 // First and last day, counted from today.
 const PRESETS = {
@@ -24,22 +31,17 @@ const DueFilter = ({ value, onChange }) => {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState(false);
+  const sheet = useRef(null);
   const label = t('tasks.filter.due');
   const day = /^\d{4}-\d\d-\d\d$/.test(value) ? value : null;
   const chosen = day
     ? format.day(day)
     : PRESETS[value] && t(`tasks.due.${value}`);
   const pick = due => {
-    setOpen(false);
+    sheet.current.dismiss();
     onChange(due);
   };
-  const tick = selected => (
-    <Icon
-      name={selected ? 'checkmark-circle' : 'ellipse-outline'}
-      size={24}
-      color={selected ? 'brand' : 'outline'}
-    />
-  );
+
   return (
     <>
       <Chip
@@ -50,14 +52,20 @@ const DueFilter = ({ value, onChange }) => {
         selected={Boolean(chosen)}
         onPress={() => setOpen(true)}
       />
-      <Sheet flush visible={open} title={label} onClose={() => setOpen(false)}>
+      <Sheet
+        ref={sheet}
+        flush
+        visible={open}
+        title={label}
+        onClose={() => setOpen(false)}
+      >
         {[undefined, ...Object.keys(PRESETS)].map(preset => (
           <ListRow
             key={preset ?? 'all'}
             role="radio"
             aria-checked={preset === value}
             title={preset ? t(`tasks.due.${preset}`) : t('common.all')}
-            trailing={tick(preset === value)}
+            trailing={<ChoiceMark selected={preset === value} />}
             onPress={() => pick(preset)}
           />
         ))}
@@ -73,7 +81,7 @@ const DueFilter = ({ value, onChange }) => {
             subtitle={day && format.date(day)}
             trailing={
               day ? (
-                tick(true)
+                <ChoiceMark selected />
               ) : (
                 <Icon name="calendar-outline" size={24} color="muted" />
               )

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { isOverdue } from '../../domain/taskMoves';
 import {
   Card,
+  ChoiceMark,
   Column,
   Divider,
   Icon,
@@ -116,13 +117,7 @@ const TaskCard = ({ task, onPress, onLongPress, selected }) => {
       style={styles.card}
     >
       <Row gap={6}>
-        {choosing && (
-          <Icon
-            name={selected ? 'checkbox' : 'square-outline'}
-            size={22}
-            color={selected ? 'brand' : 'muted'}
-          />
-        )}
+        {choosing && <ChoiceMark multiple selected={selected} size={22} />}
         <Text
           variant="caption"
           weight="bold"

@@ -3,7 +3,6 @@ import { useDispatch } from 'react-redux';
 import { shiftCorrectionInput } from '../../domain/schemas/shifts';
 import shifts from '../../services/api/shifts';
 import {
-  askToDiscard,
   DateTimeField,
   FormFooter,
   Sheet,
@@ -43,13 +42,13 @@ const ShiftSheet = ({ shift, day, onClose }) => {
     control,
     formState: { isDirty },
   } = form;
-  const leave = async () => (!isDirty || (await askToDiscard())) && onClose();
 
   return (
     <Sheet
       title={t(`workforce.correct.${id ? 'title' : 'add'}`)}
       subtitle={t('workforce.correct.recorded')}
-      onClose={leave}
+      unsaved={isDirty}
+      onClose={onClose}
       footer={<FormFooter form={form} />}
     >
       {['startedAt', 'endedAt'].map(name => (

@@ -1,12 +1,12 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { foldForSearch } from '../../../domain/text';
 import { space } from '../../config/theme';
 import Button from '../Button';
+import ChoiceMark from '../ChoiceMark';
 import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
-import Icon from '../Icon';
 import ListRow from '../ListRow';
 import SearchField from '../SearchField';
 import Sheet from '../Sheet';
@@ -15,13 +15,14 @@ import { nameOf } from './ChosenLabel';
 
 const SHORT_LIST = 8;
 
-const useSelection = ({ value, multiple, onChange, onClose, clearLabel }) => {
+const useSelection = ({ value, multiple, onChange, clearLabel }) => {
   const { t } = useTranslation();
+  const sheet = useRef(null);
   const chosen = multiple ? (value ?? []) : [value ?? null];
 
   const pick = option => {
     if (!multiple) {
-      onClose();
+      sheet.current.dismiss();
       return onChange(option.value, option.record);
     }
     const others = chosen.filter(other => other !== option.value);
@@ -31,9 +32,7 @@ const useSelection = ({ value, multiple, onChange, onClose, clearLabel }) => {
 
   const renderOption = option => {
     const selected = chosen.includes(option.value);
-    const marks = multiple
-      ? ['square-outline', 'checkbox']
-      : ['ellipse-outline', 'checkmark-circle'];
+
     return (
       <ListRow
         key={String(option.value)}
@@ -48,11 +47,7 @@ const useSelection = ({ value, multiple, onChange, onClose, clearLabel }) => {
         trailing={
           <>
             {option.trailing}
-            <Icon
-              name={marks[Number(selected)]}
-              size={24}
-              color={selected ? 'brand' : 'outline'}
-            />
+            <ChoiceMark multiple={multiple} selected={selected} />
           </>
         }
       />
@@ -60,6 +55,7 @@ const useSelection = ({ value, multiple, onChange, onClose, clearLabel }) => {
   };
 
   return {
+    sheet,
     renderOption,
     clearRow:
       clearLabel && !multiple
@@ -68,7 +64,7 @@ const useSelection = ({ value, multiple, onChange, onClose, clearLabel }) => {
     footer: multiple && (
       <Button
         title={t('common.doneChoosing', { chosen: chosen.length })}
-        onPress={() => onClose()}
+        onPress={() => sheet.current.dismiss()}
       />
     ),
   };
@@ -84,7 +80,7 @@ const SearchableSheet = ({
   ...props
 }) => {
   const { t } = useTranslation();
-  const { renderOption, clearRow, footer } = useSelection(props);
+  const { sheet, renderOption, clearRow, footer } = useSelection(props);
 
   const placeholder = () => {
     if (list.error)
@@ -113,7 +109,13 @@ const SearchableSheet = ({
   };
 
   return (
-    <Sheet tall title={props.title} onClose={props.onClose} footer={footer}>
+    <Sheet
+      ref={sheet}
+      tall
+      title={props.title}
+      onClose={props.onClose}
+      footer={footer}
+    >
       <View style={styles.top}>
         <SearchField onSearch={onSearch} />
         {header}
@@ -174,9 +176,15 @@ const LongOptionSheet = ({ options, ...props }) => {
 };
 
 const ShortOptionSheet = ({ options, ...props }) => {
-  const { renderOption, clearRow, footer } = useSelection(props);
+  const { sheet, renderOption, clearRow, footer } = useSelection(props);
   return (
-    <Sheet flush title={props.title} onClose={props.onClose} footer={footer}>
+    <Sheet
+      ref={sheet}
+      flush
+      title={props.title}
+      onClose={props.onClose}
+      footer={footer}
+    >
       {clearRow}
       {options.map(renderOption)}
     </Sheet>

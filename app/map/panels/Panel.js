@@ -8,7 +8,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { Column, IconButton, Row, Text } from '../../components';
+import { Column, Grip, IconButton, Row, Text } from '../../components';
 import { radius, space, themedStyles } from '../../config/theme';
 import { SIDE_WIDTH } from '../useMapLayout';
 
@@ -78,7 +78,7 @@ const Panel = ({ frame, title, subtitle, badge, footer, children }) => {
     >
       <GestureDetector gesture={drag}>
         <View collapsable={false}>
-          {!wide && <View style={styles.grip} />}
+          {!wide && <Grip margin={6} />}
           <Row style={styles.heading}>
             <Column fill gap={0}>
               <Text
@@ -137,15 +137,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  grip: {
-    width: 46,
-    height: 5,
-    marginTop: space.sm,
-    marginBottom: space.xs,
-    alignSelf: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.outline,
-  },
+
   heading: { paddingStart: space.gutter, paddingEnd: space.xs },
   scroller: { flexGrow: 0, flexShrink: 1 },
   content: {
