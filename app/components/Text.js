@@ -1,5 +1,6 @@
 import { Text as NativeText, Platform } from 'react-native';
 import { fonts, typeScale, useTheme } from '../config/theme';
+import keepCodesWhole from './keepCodesWhole';
 
 // Phones mirror `left` and `right` under a right-to-left parent; browsers do not.
 const ALIGN = Platform.select({
@@ -15,6 +16,7 @@ const Text = ({
   weight,
   align = 'start',
   style,
+  children,
   ...props
 }) => {
   const { colors, tones } = useTheme();
@@ -31,7 +33,9 @@ const Text = ({
         style,
       ]}
       {...props}
-    />
+    >
+      {keepCodesWhole(children)}
+    </NativeText>
   );
 };
 

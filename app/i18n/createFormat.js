@@ -20,7 +20,7 @@ const number = (value, decimals = 0) => {
 };
 
 /** Every value a screen shows, in one language and time zone, with Western digits. */
-const createFormat = (t, timeZone) => {
+const createFormat = (t, timeZone, directionMark = '') => {
   const toDay = value =>
     DAY_PATTERN.test(value) ? value : dayOf(value, timeZone);
   const today = (now = Date.now()) => dayOf(now, timeZone);
@@ -113,6 +113,12 @@ const createFormat = (t, timeZone) => {
     money: orDash(money),
     percent: orDash(value => `${number(value)}%`),
     list: items => items.join(t('common.format.listSeparator')),
+    /** Short facts on one line, without the absent ones. A Latin code among them turns nothing round. */
+    line: (...parts) =>
+      parts
+        .filter(Boolean)
+        .map(part => directionMark + part)
+        .join(`${directionMark} · `),
   };
 };
 

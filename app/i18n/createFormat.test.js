@@ -67,6 +67,14 @@ test('an absent value is a dash, and zero is not', () => {
   ]);
 });
 
+test('a line of facts skips the absent, and in Arabic reads from the right', () => {
+  expect(en.line('RUH 4410', null, false, '3 km')).toBe('RUH 4410 · 3 km');
+  const marked = createFormat(i18next.getFixedT('ar'), 'UTC', '\u200F');
+  expect(marked.line('RUH 4410', '3 كم')).toBe(
+    '\u200FRUH 4410\u200F · \u200F3 كم',
+  );
+});
+
 test('ranges include both ends and cross a year', () => {
   expect(RANGE_PRESETS.last7('2027-01-03')).toEqual({
     from: '2026-12-28',

@@ -2,11 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../services/session';
 import createFormat from './createFormat';
+import useDirectionMark from './useDirectionMark';
 
 const useFormat = () => {
   const { t } = useTranslation();
   const timeZone = useSession().settings?.timeZone ?? 'Asia/Riyadh';
-  return useMemo(() => createFormat(t, timeZone), [t, timeZone]);
+  const mark = useDirectionMark();
+  return useMemo(() => createFormat(t, timeZone, mark), [t, timeZone, mark]);
 };
 
 export default useFormat;

@@ -5,11 +5,6 @@ import { SERVICE_TYPE_LOOK } from '../config/looks';
 import { CONDITION_LOOK, CREW_TONE } from './conditions';
 import { KIND_ICON, nameOfRecord } from './kinds';
 
-export const joined = (...parts) => parts.filter(Boolean).join(' · ');
-
-// Keeps an Arabic figure and its unit in order beside a Latin plate.
-const isolated = text => `\u2068${text}\u2069`;
-
 export const ConditionPill = ({ container, city }) => {
   const { t } = useTranslation();
   const condition = city.conditionOf(container);
@@ -37,15 +32,15 @@ export const CrewPill = ({ state }) => (
 );
 
 const DETAILS = {
-  container: (container, { t, city }) => ({
-    subtitle: joined(
+  container: (container, { t, format, city }) => ({
+    subtitle: format.line(
       t(`messages.containerType.${container.type}`),
       container.zoneName,
     ),
     trailing: <ConditionPill container={container} city={city} />,
   }),
   vehicle: (vehicle, { format, city }) => ({
-    subtitle: joined(
+    subtitle: format.line(
       vehicle.driverName,
       vehicle.lastSeen && format.relative(vehicle.lastSeen),
     ),
@@ -53,21 +48,18 @@ const DETAILS = {
   }),
   task: (task, { format }) => ({
     ...SERVICE_TYPE_LOOK[task.serviceType],
-    subtitle: joined(task.assigneeName, format.dateTime(task.dueAt)),
+    subtitle: format.line(task.assigneeName, format.dateTime(task.dueAt)),
     trailing: <TaskStatusPill status={task.status} />,
   }),
   worker: worker => ({
     subtitle: worker.teamName,
     trailing: <CrewPill state={worker.state} />,
   }),
-  facility: facility => ({
-    subtitle: joined(facility.kind, facility.zoneName),
+  facility: (facility, { format }) => ({
+    subtitle: format.line(facility.kind, facility.zoneName),
   }),
   route: (route, { format }) => ({
-    subtitle: joined(
-      route.vehiclePlate,
-      isolated(format.distance(route.distanceM)),
-    ),
+    subtitle: format.line(route.vehiclePlate, format.distance(route.distanceM)),
   }),
   zone: () => ({}),
 };

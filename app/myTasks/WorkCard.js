@@ -58,7 +58,7 @@ const WorkCard = ({ task, now, isNext, steps }) => {
   const format = useFormat();
   const styles = useStyles();
   const open = useOpen();
-  const place = [task.site?.name, task.zoneName].filter(Boolean).join(' · ');
+  const place = format.line(task.site?.name, task.zoneName);
   const time = task.completedAt
     ? t('myTasks.doneAt', { time: format.time(task.completedAt) })
     : t('myTasks.dueAt', { time: format.dateTime(task.dueAt, now) });

@@ -23,7 +23,7 @@ import RouteFigures from './RouteFigures';
 import usePlanningData from './usePlanningData';
 
 const RouteCard = ({ route, onPress }) => {
-  const { shortDate } = useFormat();
+  const { line, shortDate } = useFormat();
   return (
     <Card onPress={onPress}>
       <Row gap={space.md}>
@@ -33,9 +33,11 @@ const RouteCard = ({ route, onPress }) => {
             {route.name}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {[route.zoneName, route.vehiclePlate, shortDate(route.createdAt)]
-              .map(part => `\u2068${part}\u2069`)
-              .join(' · ')}
+            {line(
+              route.zoneName,
+              route.vehiclePlate,
+              shortDate(route.createdAt),
+            )}
           </Text>
         </Column>
       </Row>
@@ -74,7 +76,7 @@ const RoutesScreen = ({ route: { params } }) => {
   return (
     <Screen
       title={t('common.screen.Routes')}
-      subtitle={contractId && t('routes.ofContract')}
+      subtitle={contractId && t('records.ofContract')}
       scroll={false}
       toolbar={
         <>

@@ -48,10 +48,10 @@ const Facts = ({ task }) => {
       name: 'siteCheck',
       icon: 'locate-outline',
       tone: SITE_CHECK_TONES[siteCheck],
-      value:
-        siteDistanceM === null
-          ? verdict
-          : `${verdict} · ${format.distance(siteDistanceM)}`,
+      value: format.line(
+        verdict,
+        siteDistanceM !== null && format.distance(siteDistanceM),
+      ),
     },
     {
       name: task.assigneeTeamId ? 'team' : 'assignee',

@@ -79,7 +79,7 @@ const PhotoViewer = ({ photos, shownId, onShow }) => {
                 {title}
               </Text>
               <Text variant="caption" color="onHeaderMuted">
-                {photo.userName} · {format.dateTime(photo.at)}
+                {format.line(photo.userName, format.dateTime(photo.at))}
               </Text>
             </Column>
             <IconButton

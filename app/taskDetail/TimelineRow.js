@@ -102,7 +102,7 @@ const TimelineRow = ({ event, isLast, onViewPhoto }) => {
               : nameAction(t, kind, { ...details, ...event })}
           </Text>
           <Text variant="caption" color="muted">
-            {byline.filter(Boolean).join(' · ')}
+            {format.line(...byline)}
           </Text>
         </Column>
         {explanation && <Text color="muted">{explanation}</Text>}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Button, ListRow, Notice, Sheet } from '../components';
+import { Button, ListRow, Notice, Sheet, useFormat } from '../components';
 import { space } from '../config/theme';
 
 const LOOKS = {
@@ -14,6 +14,7 @@ const ORDER = Object.keys(LOOKS);
 /** What became of each task of a bulk `action`, with the exceptions on top. */
 const ResultSheet = ({ action, results, onClose }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const changed = results.filter(({ outcome }) => outcome === 'changed').length;
   const rows = [...results].sort(
     (a, b) => ORDER.indexOf(a.outcome) - ORDER.indexOf(b.outcome),
@@ -41,9 +42,7 @@ const ResultSheet = ({ action, results, onClose }) => {
         renderItem={({ item }) => (
           <ListRow
             title={item.task?.title ?? item.id}
-            subtitle={[item.task?.reference, wordsOf(item)]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={format.line(item.task?.reference, wordsOf(item))}
             {...LOOKS[item.outcome]}
           />
         )}

@@ -11,6 +11,7 @@ import {
   PickerField,
   useFormat,
 } from '../components';
+import { coordinatesText } from '../zones/words';
 import { SITE_KINDS } from './drafts';
 
 export const SITES = {
@@ -52,12 +53,10 @@ const SiteFields = ({ form, editing, onSite }) => {
   };
   const rowOf = site => ({
     icon: SITES[kind].icon,
-    subtitle: [
+    subtitle: format.line(
       site.zoneName,
       site.fillPct != null && format.percent(site.fillPct),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
     trailing: site.status && site.status !== 'ok' && (
       <ContainerStatusPill status={site.status} />
     ),
@@ -109,7 +108,7 @@ const SiteFields = ({ form, editing, onSite }) => {
           icon="location-outline"
           tone={outside ? 'warning' : 'brand'}
           title={t(outside ? 'tasks.form.pointOutside' : 'tasks.form.point')}
-          message={`${format.number(lat, 5)}, ${format.number(lng, 5)}`}
+          message={coordinatesText({ lat, lng })}
           action={{ title: t('tasks.form.removePoint'), onPress: dropPoint }}
         />
       )}

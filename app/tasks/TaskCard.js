@@ -98,6 +98,7 @@ const placeOf = ({ site, stops, title, zoneName }, t) => {
  */
 const TaskCard = ({ task, onPress, onLongPress, selected }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const open = useOpen();
   const choosing = selected !== undefined;
   const about = [
@@ -139,7 +140,7 @@ const TaskCard = ({ task, onPress, onLongPress, selected }) => {
             {task.title}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {about.filter(Boolean).join(' · ')}
+            {format.line(...about)}
           </Text>
         </Column>
       </Row>

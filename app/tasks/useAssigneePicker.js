@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, Pill } from '../components';
+import { Chip, ChipRow, Pill, useFormat } from '../components';
 import { assignees } from './assignees';
 import HolderMark from './HolderMark';
 
@@ -34,6 +34,7 @@ const describe = (assignee, t) => {
 /** The props that make any picker choose a person or a team, by load and attendance. */
 const useAssigneePicker = zoneId => {
   const { t } = useTranslation();
+  const format = useFormat();
   const [show, setShow] = useState('all');
   return {
     resource: assignees,
@@ -45,7 +46,7 @@ const useAssigneePicker = zoneId => {
     ),
     rowOf: assignee => ({
       ...holderRow(assignee, t),
-      subtitle: describe(assignee, t).filter(Boolean).join(' · '),
+      subtitle: format.line(...describe(assignee, t)),
     }),
     header: (
       <ChipRow role="radiogroup" aria-label={t('tasks.assignee.show')}>

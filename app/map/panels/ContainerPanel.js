@@ -18,7 +18,6 @@ import {
 } from '../../components';
 import { space } from '../../config/theme';
 import { CONDITION_LOOK } from '../conditions';
-import { joined } from '../RecordRow';
 import FillHistory from './FillHistory';
 import Panel from './Panel';
 import { CreateTaskHere, OpenTasks } from './parts';
@@ -63,7 +62,7 @@ const ContainerPanel = ({ record: container, city, frame }) => {
     <Panel
       frame={frame}
       title={container.code}
-      subtitle={joined(
+      subtitle={format.line(
         t(`messages.containerType.${container.type}`),
         container.zoneName,
       )}

@@ -11,19 +11,19 @@ import {
 } from '../../components';
 import { areaText, coordinatesText } from '../../zones/words';
 import { CONDITION_LOOK } from '../conditions';
-import { joined } from '../RecordRow';
 import Panel from './Panel';
 import { CreateTaskHere, OpenTasks, Related } from './parts';
 
 export const FacilityPanel = ({ record: facility, city, frame }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const open = useOpen();
   const { id, zoneId } = facility;
   return (
     <Panel
       frame={frame}
       title={facility.name}
-      subtitle={joined(facility.kind, facility.zoneName)}
+      subtitle={format.line(facility.kind, facility.zoneName)}
       footer={
         <CreateTaskHere
           city={city}

@@ -8,7 +8,7 @@ import {
   useFormat,
   useOpen,
 } from '../../components';
-import { CrewPill, joined } from '../RecordRow';
+import { CrewPill } from '../RecordRow';
 import Panel from './Panel';
 import { CreateTaskHere, OpenTasks } from './parts';
 
@@ -20,7 +20,7 @@ export const TaskPanel = ({ record: task, frame }) => {
     <Panel
       frame={frame}
       title={task.title}
-      subtitle={joined(
+      subtitle={format.line(
         t(`messages.serviceType.${task.serviceType}`),
         task.site?.name,
         task.zoneName,
