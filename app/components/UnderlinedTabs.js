@@ -1,10 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
-import { radius, space, themedStyles } from '../config/theme';
+import { radius, size, space, themedStyles } from '../config/theme';
 import useFormat from '../i18n/useFormat';
 import useIsRtl from '../i18n/useIsRtl';
 import Tap from './Tap';
 import Text from './Text';
+
+// So many tabs give up their padding to fit across a small phone.
+const FIT_ACROSS = 5;
 
 /** Scrolls the active tab toward the middle, which also shows what lies beyond it. */
 const useCentring = value => {
@@ -56,7 +59,7 @@ const UnderlinedTabs = ({ tabs, value, onChange }) => {
             aria-selected={active}
             onPress={() => onChange(tab.value)}
             onLayout={place(tab.value)}
-            style={styles.tab}
+            style={[styles.tab, tabs.length <= FIT_ACROSS && styles.snug]}
           >
             <Text variant="label" color={active ? 'brand' : 'muted'}>
               {tab.label}
@@ -92,6 +95,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     gap: 6,
     paddingHorizontal: space.md,
   },
+  snug: { minWidth: size.target, paddingHorizontal: space.xs },
   count: {
     paddingHorizontal: 6,
     borderRadius: radius.pill,

@@ -9,7 +9,7 @@ import { containerFace } from './faces/containers';
 import FaceView from './faces/FaceView';
 
 /** The three bands with their counts: a legend, and a filter at one tap. */
-const BandStrip = ({ filters, bottom, loading, onSheet }) => {
+const BandStrip = ({ filters, bottom, counted, onSheet }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
@@ -18,7 +18,7 @@ const BandStrip = ({ filters, bottom, loading, onSheet }) => {
 
   const band = name => {
     const chosen = conditions.includes(name);
-    const count = format.number(loading ? null : counts.conditions[name]);
+    const count = format.number(counted ? counts.conditions[name] : null);
     const label = t(`map.condition.${name}`);
     const { tint } = theme.tones[CONDITION_LOOK[name].tone];
     const others = conditions.filter(other => other !== name);

@@ -39,7 +39,7 @@ const LayersSheet = ({ city, switches, onChange, onClose }) => {
         <SwitchRow
           key={kind}
           icon={KIND_ICON[kind]}
-          title={`${t(`map.kind.${kind}`)} (${format.number(city.records[kind].length)})`}
+          title={`${t(`map.kind.${kind}`)} (${format.number(city.knows(kind) ? city.records[kind].length : null)})`}
           value={switches[kind]}
           onChange={on => onChange({ ...switches, [kind]: on })}
           style={styles.layer}

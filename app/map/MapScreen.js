@@ -1,43 +1,30 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { distanceM } from '../../domain/geometry';
-import {
-  cameraFor,
-  clampZoom,
-  gapToLine,
-  MAX_ZOOM,
-} from '../../domain/viewport';
 import { IconButton, Screen } from '../components';
 import BandStrip from './BandStrip';
 import FinderSheet from './FinderSheet';
-import { KINDS } from './kinds';
 import LayersSheet from './LayersSheet';
 import MapButtons from './MapButtons';
 import MapFrame from './MapFrame';
 import MapNotice from './MapNotice';
 import SelectionPanel from './panels/SelectionPanel';
-import { tourOf } from './scene/routeShapes';
+import { pressHandlers } from './presses';
 import useCity from './scene/useCity';
 import useFilters from './scene/useFilters';
 import useScene from './scene/useScene';
-import { boundsOfPoints, boundsOfZones, roundPoint } from './shapes';
+import useSwitches from './scene/useSwitches';
+import { boundsOfZones } from './shapes';
 import TopBar from './TopBar';
 import useMapLayout from './useMapLayout';
 import useMapView from './useMapView';
 import useSelection from './useSelection';
 
-const ALL_ON = Object.fromEntries(KINDS.map(kind => [kind, true]));
-const LINE_REACH = 12;
-// No zoom parts containers that stand this close, so their group opens as a list.
-const SAME_SPOT_M = 8;
-
-const CityMap = ({ params }) => {
+const CityMap = ({ city, filters, params }) => {
   const { t } = useTranslation();
   const layout = useMapLayout();
-  const city = useCity();
-  const filters = useFilters(city);
-  const [switches, setSwitches] = useState(ALL_ON);
+
+  const [switches, setSwitches] = useSwitches();
   const [sheet, setSheet] = useState(null);
 
   const zones = city.records.zone;
@@ -54,42 +41,14 @@ const CityMap = ({ params }) => {
     view,
   });
 
-  const openGroup = ({ kind, listMembers }) => {
-    const group = { kind, members: listMembers() };
-    const bounds = boundsOfPoints(group.members);
-    const { west, south, east, north } = bounds;
-    const spread = distanceM(
-      { lat: south, lng: west },
-      { lat: north, lng: east },
-    );
-    if (spread < SAME_SPOT_M || view.camera.zoom >= MAX_ZOOM)
-      return setSheet({ group });
-    const { zoom } = view.camera;
-    const camera = cameraFor(bounds, view.size, layout.open, zoom + 3);
-    chosen.clear();
-    view.moveTo({
-      ...camera,
-      zoom: clampZoom(Math.max(camera.zoom, zoom + 1)),
-    });
-  };
-
-  const pressMarker = id => {
-    const marker = drawn.markers.find(each => each.id === id);
-    if (marker?.group) openGroup(marker.group);
-    else if (['zone', 'route'].includes(marker?.target?.kind))
-      chosen.show(marker.target);
-    else if (marker?.target) chosen.select(marker.target, marker);
-  };
-
-  const pressGround = point => {
-    if (selection) return chosen.clear();
-    const near = routes.find(
-      route =>
-        gapToLine(point, tourOf(route).points, view.camera.zoom) <= LINE_REACH,
-    );
-    if (near) chosen.show({ kind: 'route', id: near.id });
-    else chosen.select({ kind: 'point', ...roundPoint(point) }, point);
-  };
+  const presses = pressHandlers({
+    view,
+    padding: layout.open,
+    chosen,
+    markers: drawn.markers,
+    routes,
+    onGroup: group => setSheet({ group }),
+  });
 
   // In a ref, so that the bar is not drawn again at each pan.
   const onZone = useRef(null);
@@ -100,6 +59,7 @@ const CityMap = ({ params }) => {
     else view.goHome();
   };
 
+  const counted = city.knows('container');
   const covered = Boolean(selection) && !layout.wide;
   const bottom = layout.wide ? layout.foot : layout.aboveStrip;
   return (
@@ -108,8 +68,7 @@ const CityMap = ({ params }) => {
         view={view}
         label={t('common.screen.Map')}
         bottom={bottom}
-        onPress={pressGround}
-        onMarkerPress={pressMarker}
+        {...presses}
         {...drawn}
       >
         <View style={styles.top}>
@@ -118,6 +77,7 @@ const CityMap = ({ params }) => {
             withFilters={!covered}
             zones={zones}
             filters={filters}
+            counted={counted}
             onZone={onZone}
             onSheet={setSheet}
           />
@@ -137,7 +97,7 @@ const CityMap = ({ params }) => {
           <BandStrip
             filters={filters}
             bottom={layout.foot}
-            loading={city.lists.container.isLoading}
+            counted={counted}
             onSheet={setSheet}
           />
         )}
@@ -175,12 +135,17 @@ const CityMap = ({ params }) => {
   );
 };
 
-// The frame stays outside, so that a pan does not draw the header again.
+// The data and the header stay outside, so that a pan draws neither again.
+const LiveMap = ({ params }) => {
+  const city = useCity();
+  return <CityMap city={city} filters={useFilters(city)} params={params} />;
+};
+
 const MapScreen = ({ route }) => {
   const { t } = useTranslation();
   return (
     <Screen wide scroll={false} title={t('common.screen.Map')}>
-      <CityMap params={route.params} />
+      <LiveMap params={route.params} />
     </Screen>
   );
 };

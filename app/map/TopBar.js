@@ -20,14 +20,15 @@ import { containerFace } from './faces/containers';
 import FaceView from './faces/FaceView';
 import { SIDE_WIDTH } from './useMapLayout';
 
-const Filters = ({ zones, filters, onZone }) => {
+const Filters = ({ zones, filters, counted, onZone }) => {
   const { t } = useTranslation();
   const theme = useTheme();
   const format = useFormat();
   const { counts } = filters;
-  const counted = (option, count = 0) => ({
+  const number = count => format.number(counted ? count : null);
+  const withCount = (option, count = 0) => ({
     ...option,
-    trailing: <Text color="muted">{format.number(count)}</Text>,
+    trailing: <Text color="muted">{number(count)}</Text>,
   });
   return (
     <ChipRow>
@@ -37,7 +38,7 @@ const Filters = ({ zones, filters, onZone }) => {
       <FilterChip
         label={t('map.filter.zone')}
         options={zones.map(({ id, name }) =>
-          counted({ value: id, label: name }, counts.zones.get(id)),
+          withCount({ value: id, label: name }, counts.zones.get(id)),
         )}
         value={filters.zoneId}
         onChange={zoneId => onZone.current(zoneId)}
@@ -46,7 +47,7 @@ const Filters = ({ zones, filters, onZone }) => {
         multiple
         label={t('map.filter.type')}
         options={termOptions(t, 'containerType', CONTAINER_TYPES).map(option =>
-          counted(option, counts.types[option.value]),
+          withCount(option, counts.types[option.value]),
         )}
         value={filters.types}
         onChange={types => filters.set({ types })}
@@ -55,7 +56,7 @@ const Filters = ({ zones, filters, onZone }) => {
         multiple
         label={t('map.filter.fill')}
         options={CONDITIONS.map(value =>
-          counted(
+          withCount(
             {
               value,
               label: t(`map.condition.${value}`),
@@ -70,7 +71,7 @@ const Filters = ({ zones, filters, onZone }) => {
       <Chip
         icon="trending-up"
         label={t('map.filter.soon', { hours: SOON_HOURS })}
-        count={format.number(counts.soon)}
+        count={number(counts.soon)}
         selected={filters.soon}
         onPress={() => filters.set({ soon: !filters.soon })}
       />

@@ -7,7 +7,6 @@ import {
   PagedList,
   Screen,
   SearchField,
-  useCanOpen,
   useOpen,
 } from '../components';
 import ZoneCard from './ZoneCard';
@@ -15,30 +14,47 @@ import ZoneCard from './ZoneCard';
 const ZonesScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const open = useOpen();
-  const canOpen = useCanOpen();
+
   const [q, setQ] = useState('');
   const list = zones.useList({ ...params, q });
   const allTeams = teams.useAll().items;
   const draw = () => open('ZoneEditor');
-  const narrowed = Boolean(q || params?.contractId || params?.teamId);
+
+  const empty = () => {
+    if (q || params?.teamId)
+      return { icon: 'search-outline', hint: t('common.noResultsHint') };
+    if (params?.contractId)
+      return {
+        icon: 'shapes-outline',
+        title: t('zones.noneLinked'),
+        hint: t('zones.noneLinkedHint'),
+      };
+    return {
+      icon: 'shapes-outline',
+      title: t('zones.empty'),
+      hint: t('zones.emptyHint'),
+      action: { title: t('zones.draw'), writes: true, onPress: draw },
+    };
+  };
 
   return (
     <Screen
       title={t('common.screen.Zones')}
+      subtitle={params?.contractId && t('records.ofContract')}
       scroll={false}
-      actions={
-        canOpen('Import')
-          ? [
-              {
-                icon: 'cloud-upload-outline',
-                label: t('common.screen.Import'),
-                onPress: () => open('Import', { kind: 'zones' }),
-              },
-            ]
-          : undefined
-      }
+      actions={[
+        {
+          icon: 'cloud-upload-outline',
+          label: t('common.screen.Import'),
+          onPress: () => open('Import', { kind: 'zones' }),
+        },
+      ]}
       toolbar={<SearchField onSearch={setQ} />}
-      floating={<AddButton label={t('zones.draw')} onPress={draw} />}
+      floating={
+        !params?.contractId && (
+          <AddButton label={t('zones.draw')} onPress={draw} />
+        )
+      }
     >
       <PagedList
         list={list}
@@ -46,16 +62,7 @@ const ZonesScreen = ({ route: { params } }) => {
         renderItem={zone => (
           <ZoneCard key={zone.id} zone={zone} teams={allTeams} />
         )}
-        empty={
-          narrowed
-            ? { icon: 'search-outline', hint: t('common.noResultsHint') }
-            : {
-                icon: 'shapes-outline',
-                title: t('zones.empty'),
-                hint: t('zones.emptyHint'),
-                action: { title: t('zones.draw'), writes: true, onPress: draw },
-              }
-        }
+        empty={empty()}
       />
     </Screen>
   );

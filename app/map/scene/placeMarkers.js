@@ -1,5 +1,10 @@
 import { polygonContains } from '../../../domain/geometry';
-import { project, shifted, visibleBounds } from '../../../domain/viewport';
+import {
+  project,
+  shifted,
+  unproject,
+  visibleBounds,
+} from '../../../domain/viewport';
 import { haloFace, pinFace } from '../faces/places';
 import { LAYER } from '../shapes';
 import { zoneNames } from '../zoneBackdrop';
@@ -15,6 +20,7 @@ const DISTRICT_ZOOM = 14;
 const CAPTION_ZOOM = { container: 17.5, vehicle: 14, other: 16 };
 const FEW = { container: 150, vehicle: 6, groups: 5 };
 const CLEARANCE = 34;
+const RIM = 26;
 const STEPS = [0, -14, 14, -28, 28, -42, 42, -60, 60];
 const NAME_STEPS = STEPS.flatMap(right =>
   STEPS.map(down => [right, down]),
@@ -37,6 +43,23 @@ const dodge = (name, taken, zoom) => {
   if (!step) return [];
   taken.push({ x: x + step[0], y: y + step[1] });
   return [{ ...name, ...shifted(name, zoom, ...step) }];
+};
+
+/** Moves a vehicle that would cover a group's count out to the group's rim. */
+const besideGroups = (vehicle, groups, zoom) => {
+  const { x, y } = project(vehicle, zoom);
+  // A fleet's marker is a pill, wider than it is high.
+  const across = vehicle.group ? RIM + 12 : RIM;
+  const gapTo = group =>
+    Math.hypot((x - group.x) / across, (y - group.y) / RIM);
+  const under = groups.find(group => gapTo(group) < 1);
+  if (!under) return vehicle;
+  const angle = Math.atan2((y - under.y) / RIM, (x - under.x) / across);
+  const rim = {
+    x: under.x + across * Math.cos(angle),
+    y: under.y + RIM * Math.sin(angle),
+  };
+  return { ...vehicle, ...unproject(rim, zoom), glides: false };
 };
 
 const selectionMarkers = ({ theme, layers, selection, selected }) => {
@@ -116,5 +139,6 @@ export const placeMarkers = scene => {
       label: t('map.marker.zone', { name: name.zone.name }),
       target: { kind: 'zone', id: name.zone.id },
     }));
-  return [...chosen, ...vehicles, ...standing, ...named];
+  const moving = vehicles.map(vehicle => besideGroups(vehicle, blocked, zoom));
+  return [...chosen, ...moving, ...standing, ...named];
 };

@@ -66,6 +66,8 @@ const useCity = () => {
     ...rules,
     isStale,
     lists,
+    /** Whether a kind has loaded, so that its count means something. */
+    knows: kind => !lists[kind].isLoading && !failed.includes(lists[kind]),
     error: failed[0]?.error,
     retry: () => failed.forEach(list => list.refetch()),
     records: {
