@@ -4,25 +4,27 @@ import { depotFace, dotFace, pinFace, stopFace } from './faces/places';
 import MapFrame from './MapFrame';
 import {
   boundsOfPoints,
-  boundsOfZones,
   isPoint,
   LAYER,
   tourPoints,
   zonePolygon,
 } from './shapes';
+import useHasTiles from './useHasTiles';
 import useMapView from './useMapView';
 
 const MAX_STOP_MARKERS = 150;
+const AROUND_ZONE = { top: 28, right: 16, bottom: 10, left: 16 };
 
 /**
  * A small still map, fitted to what it shows; it loads nothing, so workers can see it.
  * `site` is a pin, `points` are `{lat, lng, label, tone}`, and `stops` are
  * `{lat, lng, order, doneAt?}`, joined by a line from `depot`. `zone` is drawn behind
- * them, and is what the map shows when there is nothing else.
+ * them. A pin alone on bare ground says nothing, so there the whole zone is shown.
  */
-const SiteMap = ({ site, points = [], stops = [], depot, zone, height }) => {
+const SiteMap = ({ site, points = [], stops = [], depot, zone }) => {
   const { t } = useTranslation();
   const theme = useTheme();
+  const hasTiles = useHasTiles();
   const marker = (id, { lat, lng }, face, layer) => ({
     id,
     lat,
@@ -55,8 +57,13 @@ const SiteMap = ({ site, points = [], stops = [], depot, zone, height }) => {
   ].filter(isPoint);
 
   const zones = zone ? [zone] : [];
-  const home = boundsOfPoints([...markers, ...stops]) ?? boundsOfZones(zones);
-  const view = useMapView(home);
+  const isTour = stops.length > 0;
+  const showsZone = zone && !hasTiles && !isTour && markers.length === 1;
+  const corners = showsZone
+    ? zone.polygon.coordinates[0].map(([lng, lat]) => ({ lat, lng }))
+    : [];
+  const home = boundsOfPoints([...markers, ...stops, ...corners]);
+  const view = useMapView(home, showsZone ? AROUND_ZONE : undefined);
   const tour = {
     id: 'tour',
     points: tourPoints(stops, depot),
@@ -68,12 +75,12 @@ const SiteMap = ({ site, points = [], stops = [], depot, zone, height }) => {
   return (
     <MapFrame
       view={view}
-      label={t(stops.length > 0 ? 'map.ofRoute' : 'map.ofSite')}
-      height={height ?? (stops.length > 0 ? 280 : 180)}
+      label={t(isTour ? 'map.ofRoute' : 'map.ofSite')}
+      height={isTour ? 280 : 140}
       gestures="none"
       markers={markers}
       polygons={zones.map(each => zonePolygon(theme, each))}
-      lines={stops.length > 0 ? [tour] : undefined}
+      lines={isTour ? [tour] : undefined}
     />
   );
 };
