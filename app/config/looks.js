@@ -17,6 +17,9 @@ export const PRIORITY_LOOK = {
   urgent: look('flame', 'danger'),
 };
 
+/** The priorities that a card spells out. */
+export const PRESSING_PRIORITIES = ['high', 'urgent'];
+
 export const SERVICE_TYPE_LOOK = {
   collection: look('trash-outline', 'brand'),
   cleaning: look('water-outline', 'success'),

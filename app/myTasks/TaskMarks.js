@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isOverdue } from '../../domain/taskMoves';
 import { Pill, PriorityPill, Row, TaskStatusPill } from '../components';
+import { PRESSING_PRIORITIES } from '../config/looks';
 import { ENTRY_STATE_LOOK } from './entryLooks';
 
 /** A task's status, and whatever else about it should catch the eye. */
@@ -9,7 +10,7 @@ const TaskMarks = ({ task, now }) => {
   return (
     <Row wrap gap={6}>
       <TaskStatusPill status={task.status} />
-      {['high', 'urgent'].includes(task.priority) && (
+      {PRESSING_PRIORITIES.includes(task.priority) && (
         <PriorityPill priority={task.priority} />
       )}
       {isOverdue(task, now) && (

@@ -4,6 +4,7 @@ import {
   Card,
   Column,
   Icon,
+  IconLine,
   ProgressBar,
   Row,
   ServiceTypeTile,
@@ -16,16 +17,7 @@ import { space, themedStyles } from '../config/theme';
 import StepButtons from './StepButtons';
 import TaskMarks from './TaskMarks';
 
-const Line = ({ icon, tone, children }) => (
-  <Row gap={6}>
-    <Icon name={icon} size={15} color="muted" tone={tone} />
-    <Column fill>
-      <Text color="muted" tone={tone} numberOfLines={2}>
-        {children}
-      </Text>
-    </Column>
-  </Row>
-);
+const Line = props => <IconLine variant="body" lines={2} {...props} />;
 
 const StopProgress = ({ stops }) => {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import {
   ListRow,
   MenuGroup,
   Section,
+  useFormat,
 } from '../components';
-import useFormat from '../i18n/useFormat';
 import FillPill from './FillPill';
 
 const SHOWN_AT_ONCE = 40;

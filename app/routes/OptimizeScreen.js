@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, Screen } from '../components';
-import { useCanOpen, useOpen } from '../navigation/useOpen';
+import { EmptyState, Loaded, Screen, useCanOpen, useOpen } from '../components';
 import PlanStep from './PlanStep';
 import ResultStep from './ResultStep';
 import usePlanningData from './usePlanningData';

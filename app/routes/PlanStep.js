@@ -116,14 +116,10 @@ const PlanStep = ({ zones, vehicles, containers, start, onTour }) => {
         >
           <PointPicker
             zone={zones.find(({ id }) => id === zoneId)}
-            value={
-              depotLat === null || depotLng === null
-                ? null
-                : { lat: depotLat, lng: depotLng }
-            }
+            value={{ lat: depotLat, lng: depotLng }}
             onChange={point => {
-              setValue('depotLat', point?.lat ?? null);
-              setValue('depotLng', point?.lng ?? null);
+              setValue('depotLat', point.lat);
+              setValue('depotLng', point.lng);
             }}
           />
         </Field>

@@ -9,9 +9,9 @@ import {
   Screen,
   Section,
   useAction,
+  useFormat,
+  useOpen,
 } from '../components';
-import useFormat from '../i18n/useFormat';
-import { useOpen } from '../navigation/useOpen';
 import TourView from './TourView';
 
 const RouteDetailScreen = ({ navigation, route: { params } }) => {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FigureRow } from '../components';
-import useFormat from '../i18n/useFormat';
+import { FigureRow, useFormat } from '../components';
 
 const RouteFigures = ({ tour }) => {
   const { t } = useTranslation();

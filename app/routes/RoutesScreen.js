@@ -15,10 +15,10 @@ import {
   Screen,
   SearchField,
   Text,
+  useFormat,
+  useOpen,
 } from '../components';
 import { space } from '../config/theme';
-import useFormat from '../i18n/useFormat';
-import { useOpen } from '../navigation/useOpen';
 import RouteFigures from './RouteFigures';
 import usePlanningData from './usePlanningData';
 

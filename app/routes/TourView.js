@@ -1,22 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { legDistancesM } from '../../domain/routeEstimate';
 import containers from '../../services/api/containers';
-import { Card, ListRow, MenuGroup, Text } from '../components';
-import { radius, themedStyles } from '../config/theme';
-import useFormat from '../i18n/useFormat';
+import { Card, ListRow, MenuGroup, StopNumber, useFormat } from '../components';
 import SiteMap from '../map/SiteMap';
 import FillPill from './FillPill';
 import RouteFigures from './RouteFigures';
-
-const StopNumber = ({ order }) => (
-  <View style={useStyles().number}>
-    <Text variant="heading" tone="brand" align="center">
-      {order}
-    </Text>
-  </View>
-);
 
 /** A route's map and figures, then `children`, then its stops with their present fill. */
 const TourView = ({ tour, children }) => {
@@ -69,15 +58,5 @@ const TourView = ({ tour, children }) => {
     </>
   );
 };
-
-const useStyles = themedStyles(({ tones }) => ({
-  number: {
-    minWidth: 40,
-    minHeight: 40,
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: tones.brand.tint,
-  },
-}));
 
 export default TourView;

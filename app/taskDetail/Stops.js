@@ -1,6 +1,6 @@
 import { Fragment, memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual, useDispatch } from 'react-redux';
 import { tickStop } from '../../services/outbox';
 import {
@@ -8,11 +8,10 @@ import {
   Icon,
   ListRow,
   Section,
-  Text,
+  StopNumber,
   useAction,
   useFormat,
 } from '../components';
-import { radius, themedStyles } from '../config/theme';
 
 const isSameRow = (a, b) =>
   a.onToggle === b.onToggle && shallowEqual(a.stop, b.stop);
@@ -21,7 +20,7 @@ const isSameRow = (a, b) =>
 const StopRow = memo(function StopRow({ stop, onToggle }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
+
   const { order, code, doneAt } = stop;
   const checkbox = onToggle && {
     role: 'checkbox',
@@ -34,13 +33,7 @@ const StopRow = memo(function StopRow({ stop, onToggle }) {
       title={code}
       subtitle={doneAt && t('myTasks.doneAt', { time: format.time(doneAt) })}
       chevron={false}
-      leading={
-        <View style={styles.order}>
-          <Text variant="label" tone="neutral" align="center">
-            {order}
-          </Text>
-        </View>
-      }
+      leading={<StopNumber order={order} />}
       trailing={
         (onToggle || doneAt) && (
           <Icon
@@ -86,15 +79,6 @@ const Stops = ({ task, ticks }) => {
   );
 };
 
-const useStyles = themedStyles(({ tones }) => ({
-  stop: { minHeight: 62 },
-  order: {
-    minWidth: 32,
-    minHeight: 32,
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: tones.neutral.tint,
-  },
-}));
+const styles = StyleSheet.create({ stop: { minHeight: 62 } });
 
 export default Stops;

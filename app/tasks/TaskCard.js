@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isOverdue } from '../../domain/taskMoves';
 import {
   Card,
   ChoiceMark,
   Column,
   Divider,
-  Icon,
+  IconLine,
   PriorityPill,
   Row,
   ServiceTypeTile,
@@ -17,23 +17,8 @@ import {
   useNow,
   useOpen,
 } from '../components';
+import { PRESSING_PRIORITIES } from '../config/looks';
 import { space } from '../config/theme';
-
-const Detail = ({ icon, tone, children, style }) => (
-  <Row gap={6} style={style}>
-    <Icon name={icon} size={15} color="muted" tone={tone} />
-    <Text
-      variant="caption"
-      color="muted"
-      tone={tone}
-      weight={tone && 'medium'}
-      numberOfLines={1}
-      style={styles.shrink}
-    >
-      {children}
-    </Text>
-  </Row>
-);
 
 const Timing = ({ task }) => {
   const { t } = useTranslation();
@@ -43,18 +28,18 @@ const Timing = ({ task }) => {
     const late = new Date(task.completedAt) > new Date(task.dueAt);
     const time = format.dateTime(task.completedAt, now);
     return (
-      <Detail icon="checkmark-done" tone={late ? 'warning' : undefined}>
+      <IconLine icon="checkmark-done" tone={late ? 'warning' : undefined}>
         {t(late ? 'tasks.card.doneLate' : 'tasks.card.doneAt', { time })}
-      </Detail>
+      </IconLine>
     );
   }
   const time = format.dateTime(task.dueAt, now);
   return isOverdue(task, now) ? (
-    <Detail icon="alarm" tone="danger">
+    <IconLine icon="alarm" tone="danger">
       {t('tasks.card.overdue', { time })}
-    </Detail>
+    </IconLine>
   ) : (
-    <Detail icon="time-outline">{time}</Detail>
+    <IconLine icon="time-outline">{time}</IconLine>
   );
 };
 
@@ -62,22 +47,20 @@ const Holder = ({ task }) => {
   const { t } = useTranslation();
   if (task.assigneeName) {
     return (
-      <Detail
+      <IconLine
         icon={task.assigneeTeamId ? 'people-outline' : 'person-outline'}
-        style={styles.holder}
       >
         {task.assigneeName}
-      </Detail>
+      </IconLine>
     );
   }
   return (
-    <Detail
+    <IconLine
       icon="person-add-outline"
       tone={task.status === 'new' ? 'warning' : undefined}
-      style={styles.holder}
     >
       {t('tasks.unassigned')}
-    </Detail>
+    </IconLine>
   );
 };
 
@@ -128,7 +111,7 @@ const TaskCard = ({ task, onPress, onLongPress, selected }) => {
         >
           {task.reference}
         </Text>
-        {['high', 'urgent'].includes(task.priority) && (
+        {PRESSING_PRIORITIES.includes(task.priority) && (
           <PriorityPill priority={task.priority} />
         )}
         <TaskStatusPill status={task.status} />
@@ -145,18 +128,20 @@ const TaskCard = ({ task, onPress, onLongPress, selected }) => {
         </Column>
       </Row>
       {Boolean(task.blockedReason) && (
-        <Detail icon="hand-left-outline" tone="warning">
+        <IconLine icon="hand-left-outline" tone="warning">
           {task.blockedReason}
-        </Detail>
+        </IconLine>
       )}
       {task.siteCheck === 'off_site' && (
-        <Detail icon="location-outline" tone="warning">
+        <IconLine icon="location-outline" tone="warning">
           {t('messages.siteCheck.off_site')}
-        </Detail>
+        </IconLine>
       )}
       <Divider />
       <Row spread gap={space.md}>
-        <Timing task={task} />
+        <View>
+          <Timing task={task} />
+        </View>
         <Holder task={task} />
       </Row>
     </Card>
@@ -166,8 +151,6 @@ const TaskCard = ({ task, onPress, onLongPress, selected }) => {
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingHorizontal: 14, paddingVertical: space.md },
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  holder: { flexShrink: 1 },
 });
 
 export default memo(TaskCard);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { polygonContains } from '../../domain/geometry';
+import { zoneAt } from '../../domain/zoneShapes';
 import containers from '../../services/api/containers';
 import facilities from '../../services/api/facilities';
 import routes from '../../services/api/routes';
@@ -61,9 +61,7 @@ const TaskFormScreen = ({ route }) => {
         draft={redoDraft({ original: record, ...context })}
       />
     );
-  const zoneId =
-    draft.zoneId ??
-    zoneList.items.find(zone => polygonContains(zone.polygon, draft))?.id;
+  const zoneId = draft.zoneId ?? zoneAt(zoneList.items, draft)?.id;
   return <TaskForm title={title} draft={{ ...draft, zoneId }} />;
 };
 

@@ -2,8 +2,6 @@ import { crew, crewTeams } from '../../services/api/crew';
 import teams from '../../services/api/teams';
 import users from '../../services/api/users';
 
-const servesZone = zoneId => team => team.zoneIds.includes(zoneId);
-
 /** Teams, those of `zoneId` first, and then workers. `show` is `teams`, `people` or `onShift`. */
 const useList = ({ q, show, zoneId }) => {
   const teamList = crewTeams.useAll({ q }, { skip: show === 'people' });
@@ -11,7 +9,11 @@ const useList = ({ q, show, zoneId }) => {
   const people = crew.useList({ q, onShift }, { skip: show === 'teams' });
   const offered = teamList.items
     .filter(team => !onShift || team.onShiftCount > 0)
-    .map(team => ({ ...team, kind: 'team', inZone: servesZone(zoneId)(team) }))
+    .map(team => ({
+      ...team,
+      kind: 'team',
+      inZone: team.zoneIds.includes(zoneId),
+    }))
     .sort((a, b) => b.inZone - a.inZone);
   const isLoading = teamList.isLoading || people.isLoading;
   return {

@@ -1,8 +1,8 @@
 import { addDays, HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { END_OF_WORKDAY } from '../components';
 
 const TITLE_LENGTH = 120;
 const STEP_MS = 15 * MINUTE_MS;
-const END_OF_WORKDAY = '17:00';
 
 const roundedUp = ms =>
   new Date(Math.ceil(ms / STEP_MS) * STEP_MS).toISOString();

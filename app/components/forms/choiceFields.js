@@ -1,13 +1,8 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { radius, space, themedStyles } from '../../config/theme';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import Icon from '../Icon';
-import { InputBox } from '../Input';
-import ChosenLabel from '../pickers/ChosenLabel';
-import PickerSheet from '../pickers/PickerSheet';
 import Row from '../Row';
 import SwitchRow from '../SwitchRow';
 import Tap from '../Tap';
@@ -107,87 +102,6 @@ export const ChoiceField = ({
   );
 };
 
-/** How a field that opens something looks. */
-export const ValueBox = ({
-  text,
-  placeholder,
-  icon,
-  invalid,
-  endIcon = 'chevron-down',
-}) => (
-  <InputBox
-    icon={icon}
-    invalid={invalid}
-    trailing={endIcon && <Icon name={endIcon} size={18} color="muted" />}
-  >
-    <Text
-      color={text ? 'text' : 'muted'}
-      numberOfLines={2}
-      style={useStyles().value}
-    >
-      {text ?? placeholder}
-    </Text>
-  </InputBox>
-);
-
-/** Opens a `PickerSheet`, whose props it takes. `onPick(value, record)` follows each choice. */
-export const PickerField = ({
-  control,
-  name,
-  label,
-  hint,
-  optional,
-  fill,
-  icon,
-  placeholder,
-  disabled,
-  onPick,
-  ...picker
-}) => {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
-  const [open, setOpen] = useState(false);
-  const prompt = placeholder ?? t('common.choose');
-  return (
-    <Field
-      label={label}
-      hint={hint}
-      optional={optional}
-      fill={fill}
-      error={fieldState.error}
-    >
-      <ChosenLabel value={field.value} {...picker}>
-        {chosen => (
-          <Tap
-            label={`${label}: ${chosen ?? prompt}`}
-            disabled={disabled}
-            onPress={() => setOpen(true)}
-          >
-            <ValueBox
-              text={chosen}
-              placeholder={prompt}
-              icon={icon}
-              invalid={fieldState.invalid}
-            />
-          </Tap>
-        )}
-      </ChosenLabel>
-      <PickerSheet
-        visible={open}
-        title={label}
-        value={field.value}
-        clearLabel={optional && t('common.none')}
-        onChange={(value, record) => {
-          field.onChange(value);
-          onPick?.(value, record);
-        }}
-        onClose={() => setOpen(false)}
-        {...picker}
-      />
-    </Field>
-  );
-};
-
 const useStyles = themedStyles(({ colors, tones }) => ({
   switch: { minHeight: 44, paddingHorizontal: 0, paddingVertical: 0 },
   tile: {
@@ -204,5 +118,4 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.brand, backgroundColor: tones.brand.tint },
-  value: { flex: 1, fontSize: 16, lineHeight: 25, paddingVertical: space.xs },
 }));

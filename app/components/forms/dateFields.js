@@ -5,10 +5,10 @@ import DateTimePicker from '../../../services/device/DateTimePicker';
 import useFormat from '../../i18n/useFormat';
 import Column from '../Column';
 import Row from '../Row';
-import { ValueBox } from './choiceFields';
 import Field from './Field';
+import ValueBox from './ValueBox';
 
-const END_OF_WORKDAY = '17:00';
+export const END_OF_WORKDAY = '17:00';
 // Below this, half a row holds an Arabic date only without its icon.
 const NARROW_WINDOW = 400;
 

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Fact,
-  FigureRow,
   PriorityPill,
   TaskStatusPill,
   useFormat,
   useOpen,
 } from '../../components';
+import RouteFigures from '../../routes/RouteFigures';
 import { CrewPill } from '../RecordRow';
 import Panel from './Panel';
 import { CreateTaskHere, OpenTasks } from './parts';
@@ -101,7 +101,6 @@ export const WorkerPanel = ({ record: worker, city, frame }) => {
 
 export const RoutePanel = ({ record: route, city, frame, onShow }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const open = useOpen();
   const { id, zoneId } = route;
   return (
@@ -116,22 +115,10 @@ export const RoutePanel = ({ record: route, city, frame, onShow }) => {
         />
       }
     >
-      <FigureRow
-        figures={[
-          { label: t('map.route.stops'), value: route.stops.length },
-          {
-            label: t('map.route.distance'),
-            value: format.distance(route.distanceM),
-          },
-          {
-            label: t('map.route.time'),
-            value: format.duration(route.durationS),
-          },
-        ]}
-      />
+      <RouteFigures tour={route} />
       <Fact
         icon="bus-outline"
-        label={t('map.route.vehicle')}
+        label={t('routes.vehicle')}
         value={route.vehiclePlate}
         onPress={() => onShow({ kind: 'vehicle', id: route.vehicleId })}
       />
