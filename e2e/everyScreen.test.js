@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import axe from 'axe-core';
 import { contractFixtures } from '../server/testing/contractFixtures.js';
 import { CENTRE } from '../server/testing/fixtures.js';
+import { accessCheckFor } from './testing/access.js';
 import { setUpJourneys } from './testing/journey.js';
-import { goTo } from './testing/pages.js';
+import { button, goTo } from './testing/pages.js';
 import { textsIn } from './testing/texts.js';
 
 const journeys = setUpJourneys();
@@ -52,21 +52,35 @@ const furnish = async org => {
       at: new Date().toISOString(),
     }),
   ]);
-  return { zone, team, contract, task, route, worker: worker.user };
+  return {
+    container: containers[0],
+    vehicle,
+    zone,
+    team,
+    contract,
+    task,
+    route,
+    worker: worker.user,
+  };
 };
 
-const seriousFaults = page =>
-  page.evaluate(async () => {
-    const { violations } = await window.axe.run({
-      resultTypes: ['violations'],
-    });
-    return violations
-      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-      .map(
-        ({ id, nodes }) =>
-          `${id} ${nodes[0].html.replace(/ class=".*?"/g, '').slice(0, 200)}`,
-      );
-  });
+// The main sheets, each by the text of the button that opens it.
+const SHEETS = {
+  admin: {
+    Map: ['map.layers', 'map.inView', 'map.filter.fill'],
+    Tasks: ['tasks.filter.due', 'tasks.filter.zoneId', 'tasks.handover.title'],
+    TaskDetail: ['tasks.actions.reassign', 'tasks.actions.cancel'],
+    ContractDetail: ['common.more'],
+    Workforce: ['workforce.definitions'],
+    Reports: ['common.range.custom'],
+  },
+  worker: {
+    TaskDetail: ['myTasks.step.blocked'],
+    Profile: ['profile.changePassword'],
+  },
+};
+// The map's panels, which open by address.
+const PANELS = ['container', 'vehicle', 'route', 'zone'];
 
 // One pass, for time's sake: staff in English by day, the others in Arabic by night.
 for (const [role, locale, colorScheme] of [
@@ -74,7 +88,7 @@ for (const [role, locale, colorScheme] of [
   ['worker', 'ar', 'dark'],
   ['guest', 'ar', 'dark'],
 ]) {
-  test(`each screen of the ${role} opens, and axe finds no serious fault`, async () => {
+  test(`each screen, tab and main sheet of the ${role} opens, with no serious fault or small target`, async () => {
     const t = textsIn(locale);
     const org = await journeys.newOrganisation();
     const records = org[role] && (await furnish(org));
@@ -84,26 +98,49 @@ for (const [role, locale, colorScheme] of [
       colorScheme,
       viewport: SMALL_PHONE,
     });
-    await page.evaluate(axe.source);
+    const findFaults = await accessCheckFor(page);
     const faults = [];
-    for (const [name, address] of Object.entries(TOUR[role])) {
-      const path = address.replace(/:(\w+)/, (_, kind) => records[kind].id);
-      await goTo(page, path);
+    const check = async where => {
       await page.getByRole('heading').first().waitFor();
       await page
         .getByLabel(t('common.loading'))
         .filter({ visible: true })
         .first()
         .waitFor({ state: 'detached' });
-      assert.equal(new URL(page.url()).pathname, `/app${path}`);
       assert.equal(
         await page.getByText(t('common.loadFailed')).count(),
         0,
-        name,
+        where,
       );
-      faults.push(
-        ...(await seriousFaults(page)).map(fault => `${name}: ${fault}`),
-      );
+      faults.push(...(await findFaults()).map(fault => `${where}: ${fault}`));
+    };
+
+    for (const [name, address] of Object.entries(TOUR[role])) {
+      const path = address.replace(/:(\w+)/, (_, kind) => records[kind].id);
+      await goTo(page, path);
+      await check(name);
+      assert.equal(new URL(page.url()).pathname, `/app${path}`);
+
+      for (const key of SHEETS[role]?.[name] ?? []) {
+        await button(page, t(key)).click();
+        await page.getByRole('dialog').waitFor();
+        await check(`${name}, ${key}`);
+        await page.keyboard.press('Escape');
+        await page.getByRole('dialog').waitFor({ state: 'detached' });
+      }
+
+      const tabs = page.getByTestId('screen-tabs').getByRole('tab');
+      for (const tab of (await tabs.all()).slice(1)) {
+        await tab.click();
+        await check(`${name}, ${await tab.textContent()}`);
+      }
+    }
+
+    for (const kind of role === 'admin' ? PANELS : []) {
+      await goTo(page, `/map?${kind}Id=${records[kind].id}`);
+      const { code, plate, name } = records[kind];
+      await page.getByRole('region', { name: code ?? plate ?? name }).waitFor();
+      await check(`Map, ${kind}`);
     }
     assert.deepEqual(faults, []);
   });

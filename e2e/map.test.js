@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../domain/time.js';
 import { DESK, setUpJourneys } from './testing/journey.js';
+import { button } from './testing/pages.js';
 
 const journeys = setUpJourneys();
 const RED = '#DC2626';
@@ -9,7 +10,6 @@ const AMBER = '#F59E0B';
 const GREY = '#8A93A2';
 const BLUE = '#0169B2';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const painted = (marker, fill) =>
   marker.locator(`path[fill="${fill}"]`).first().waitFor();
 const minutesAgo = minutes =>
@@ -217,6 +217,25 @@ test('a container found by its code gets a task for the nearest worker', async (
   const params = new URL(page.url()).searchParams;
   assert.equal(params.get('containerId'), container.id);
   assert.equal(params.get('assigneeUserId'), workers[1].id);
+});
+
+test('a layer stays off after a restart, and a count that failed to load is a dash', async () => {
+  const { operator, add } = await journeys.newOrganisation();
+  await add.facility({ name: 'Park' });
+  const page = await journeys.openApp({ as: operator });
+  await page.route('**/containers?*', route => route.fulfill({ status: 500 }));
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await button(page, 'Retry').first().waitFor();
+  await page.getByRole('checkbox', { name: /— 80–100%/ }).waitFor();
+
+  const facilities = checked =>
+    page.getByRole('switch', { name: 'Facilities', checked });
+  await button(page, 'Layers and legend').click();
+  await facilities(true).click();
+  await button(page, 'Facility Park').waitFor({ state: 'detached' });
+  await page.reload();
+  await button(page, 'Layers and legend').click();
+  await facilities(false).waitFor();
 });
 
 test("distributing a zone's tasks shows each team's share", async () => {

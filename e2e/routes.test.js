@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setUpJourneys } from './testing/journey.js';
+import { button } from './testing/pages.js';
 
 const journeys = setUpJourneys();
 
@@ -33,7 +34,6 @@ const zoneWithFullContainers = async () => {
   return { ...organisation, zone };
 };
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const pickDepot = page => page.getByTestId('map-frame').click();
 const stopsShown = async page =>
   (await page.getByTestId('route-stop').allInnerTexts()).map(

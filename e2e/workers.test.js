@@ -76,7 +76,7 @@ test('Start and Done made offline sync in order, and the operator sees done', as
 });
 
 test('Blocked with the reason "no" is refused, and asks for 5 characters', async () => {
-  const { page, events } = await beginDay();
+  const { page, events } = await beginDay({ reducedMotion: 'no-preference' });
   await button(page, 'Start').click();
   await shown(page, 'In progress');
   await button(page, 'Blocked').click();
@@ -85,6 +85,8 @@ test('Blocked with the reason "no" is refused, and asks for 5 characters', async
   await shown(page, 'Give a reason of at least 5 characters');
 
   await page.getByLabel('Reason', { exact: true }).fill('no access');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Mark as blocked').click();
   await button(page, 'Resume').waitFor();
   await shown(page, 'All sent');

@@ -46,6 +46,7 @@ const UnderlinedTabs = ({ tabs, value, onChange }) => {
       {...bar}
       horizontal
       role="tablist"
+      testID="screen-tabs"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
       contentContainerStyle={styles.line}

@@ -15,7 +15,6 @@ export { default as EmptyState } from './EmptyState';
 export { default as ErrorState } from './ErrorState';
 export { default as Fact } from './Fact';
 export { default as FigureRow } from './FigureRow';
-export { default as FigureTile } from './FigureTile';
 export { default as Grip } from './Grip';
 export { default as HeroTile } from './HeroTile';
 export { default as Icon } from './Icon';

@@ -5,7 +5,7 @@ import { SERVICE_TYPE_LOOK } from '../config/looks';
 import { CONDITION_LOOK, CREW_TONE } from './conditions';
 import { KIND_ICON, nameOfRecord } from './kinds';
 
-export const ConditionPill = ({ container, city }) => {
+const ConditionPill = ({ container, city }) => {
   const { t } = useTranslation();
   const condition = city.conditionOf(container);
   const label = FILL_BANDS.includes(condition)

@@ -26,7 +26,7 @@ export const SwitchField = ({ control, name, label, hint, disabled }) => {
   );
 };
 
-export const ChoiceTile = ({
+const ChoiceTile = ({
   label,
   icon,
   selected,
