@@ -16,6 +16,7 @@ const MonthGrid = ({ month, selected, onSelect, renderDay, describeDay }) => {
   const cell = day => (
     <Tap
       key={day}
+      testID="month-day"
       label={format.list(
         [format.date(day), describeDay?.(day)].filter(Boolean),
       )}
