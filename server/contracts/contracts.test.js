@@ -146,12 +146,14 @@ test('unlinking a target that a line uses names that line', async () => {
 });
 
 test('one request adds a line for many targets, or for none; a renewal copies them', async () => {
-  const containers = await Promise.all([1, 2, 3, 4].map(() => add.container()));
+  const containers = await Promise.all(
+    [1, 2, 3, 4].map(number => add.container({ code: `BATCH-${number}` })),
+  );
   const [unlinked, ...containerIds] = containers.map(({ id }) => id);
   const contract = await make.contract({ containerIds });
   const body = make.lineBody(contract, {
     targetType: 'container',
-    targetIds: containerIds,
+    targetIds: containerIds.toReversed(),
   });
   assert.ok(
     (

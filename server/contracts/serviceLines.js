@@ -117,9 +117,14 @@ const addLines = async (tx, { targetIds, ...line }) => {
   await checkLinked(tx, line, targetIds, 'targetIds');
   await checkRoom(tx, line.contractId, targetIds.length, 'targetIds');
   const ids = neighbouringIds(targetIds.length);
+  // Lists and statements show lines as they were made, so these are made by name.
+  const byName = await tx.column(sql`
+    select target_id from (
+      select ${line.targetType}::text as target_type, unnest(${targetIds}::uuid[]) as target_id) r
+    order by ${TARGET_NAME}, target_id`);
   await tx.run(sql`
     insert into service_lines (${sql.join(Object.keys(line).map(columnRef))}, id, target_id)
-    select ${sql.join(Object.values(line))}, unnest(${ids}::uuid[]), unnest(${targetIds}::uuid[])`);
+    select ${sql.join(Object.values(line))}, unnest(${ids}::uuid[]), unnest(${byName}::uuid[])`);
   ids.forEach(id => serviceLines.changed(tx, id));
   await recordHistory(tx, line.contractId, 'line_added', {
     after: await serviceLines.read(tx, ids[0]),
