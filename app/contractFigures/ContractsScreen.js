@@ -29,6 +29,8 @@ const ContractsScreen = () => {
     selected: name === status,
     onPress: () => setStatus(name === status ? null : name),
   }));
+  const narrowed = Boolean(q || status);
+  const offersFirst = !narrowed && list.items.length === 0 && !list.error;
   const add = () => open('ContractForm');
   return (
     <Screen
@@ -40,7 +42,11 @@ const ContractsScreen = () => {
           onSearch={setQ}
         />
       }
-      floating={<AddButton label={t('contractFigures.add')} onPress={add} />}
+      floating={
+        !offersFirst && (
+          <AddButton label={t('contractFigures.add')} onPress={add} />
+        )
+      }
     >
       <PagedList
         list={list}
@@ -49,7 +55,7 @@ const ContractsScreen = () => {
             <Card style={styles.donut}>
               <DonutChart
                 label={t('contractFigures.byStatus')}
-                centerLabel={t('common.screen.Contracts')}
+                centerLabel={t('messages.statement.total')}
                 slices={slices}
               />
             </Card>
@@ -57,13 +63,19 @@ const ContractsScreen = () => {
         }
         renderItem={contract => <ContractCard contract={contract} />}
         empty={
-          q || status
+          narrowed
             ? { icon: 'search-outline', hint: t('common.noResultsHint') }
             : {
                 icon: 'document-text-outline',
+                tone: 'brand',
                 title: t('contractFigures.empty'),
                 hint: t('contractFigures.emptyHint'),
-                action: { title: t('contractFigures.add'), onPress: add },
+                action: {
+                  title: t('contractFigures.add'),
+                  icon: 'add',
+                  writes: true,
+                  onPress: add,
+                },
               }
         }
       />

@@ -15,13 +15,13 @@ dd { margin: 0; font-size: 11pt; font-weight: bold; }
 dd, tbody th { overflow-wrap: anywhere; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 tr, footer { break-inside: avoid; }
-th, td { padding: 1.3mm; text-align: center; border-bottom: 0.5pt solid ${colors.outline}; }
-th:first-child { width: 24%; text-align: start; }
-thead th { vertical-align: top; font-size: 7.5pt; background: ${tones.neutral.tint}; }
+th, td { padding: 0.8mm 1mm; font-size: 8pt; text-align: center; border-bottom: 0.5pt solid ${colors.outline}; }
+th:first-child { width: 27%; text-align: start; }
+thead th { vertical-align: top; font-size: 7pt; background: ${tones.neutral.tint}; }
 thead bdi, dd bdi[lang] { display: table; }
 thead th + th bdi { margin: auto; }
 thead bdi + bdi, tbody th { font-weight: normal; }
-.total > * { font-weight: bold; border-top: 1.5pt solid; background: ${tones.neutral.tint}; }
+.total > * { font-weight: bold; border-block: 1.5pt solid; background: ${tones.neutral.tint}; }
 footer p { display: flex; gap: 8mm; margin: 0.6mm 0; font-size: 7.5pt; }
 footer p bdi { flex: 1; }`;
 
@@ -40,7 +40,8 @@ const escaped = text =>
 const isolated = text => `<bdi>${escaped(text)}</bdi>`;
 
 /**
- * A month's statement as a whole HTML page for A4, headed in both languages.
+ * A month's statement as a whole HTML page for A4, headed in both languages. Its total
+ * comes first, since hundreds of lines run to many sheets.
  * `languages` is `[{code, dir, t, format}]`; the first sets the page's direction.
  */
 const statementPage = ({
@@ -93,8 +94,8 @@ ${fact(
     .map(name => `<th scope="col">${say(`messages.statement.${name}`)}</th>`)
     .join('')}</tr></thead>
 <tbody>
-${lines.map(line => `<tr>${cells(line)}</tr>`).join('\n')}
 <tr class="total">${cells(total)}</tr>
+${lines.map(line => `<tr>${cells(line)}</tr>`).join('\n')}
 </tbody>
 </table>
 <footer>

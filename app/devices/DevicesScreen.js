@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { INGEST_KINDS } from '../../domain/schemas/telemetry';
+import ingestKeys from '../../services/api/ingestKeys';
 import { discards } from '../../services/api/telemetry';
 import {
   AddButton,
@@ -17,6 +18,7 @@ const DevicesScreen = () => {
   const { t } = useTranslation();
   const open = useOpen();
   const [tab, setTab] = useState('keys');
+  const keys = ingestKeys.useList();
   const discarded = discards.useList();
   const addKey = () => open('IngestKeyForm');
   const tabs = [
@@ -31,12 +33,13 @@ const DevicesScreen = () => {
       scroll={tab === 'addresses'}
       tabs={<UnderlinedTabs tabs={tabs} value={tab} onChange={setTab} />}
       floating={
-        tab === 'keys' && (
+        tab === 'keys' &&
+        keys.items.length > 0 && (
           <AddButton label={t('devices.keys.add')} onPress={addKey} />
         )
       }
     >
-      {tab === 'keys' && <KeyList onAdd={addKey} />}
+      {tab === 'keys' && <KeyList list={keys} onAdd={addKey} />}
       {tab === 'addresses' && (
         <>
           <Notice message={t('devices.placeholderHint')} />

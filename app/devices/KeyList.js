@@ -60,18 +60,20 @@ const KeyCard = ({ ingestKey: { id, name, kind, deviceId, lastUsedAt } }) => {
   );
 };
 
-const KeyList = ({ onAdd }) => {
+const KeyList = ({ list, onAdd }) => {
   const { t } = useTranslation();
   return (
     <PagedList
-      list={ingestKeys.useList()}
+      list={list}
       renderItem={ingestKey => <KeyCard ingestKey={ingestKey} />}
       empty={{
         icon: 'key-outline',
+        tone: 'brand',
         title: t('devices.keys.empty'),
         hint: t('devices.keys.emptyHint'),
         action: {
           title: t('devices.keys.addFirst'),
+          icon: 'add',
           writes: true,
           onPress: onAdd,
         },
