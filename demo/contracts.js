@@ -44,7 +44,7 @@ const facilityCare = kind => crew =>
 export const addContracts = async ({ admin, say, today, firstDay }, crews) => {
   const clients = await Promise.all(
     CLIENTS.map(({ type, name }) =>
-      admin('POST', '/beneficiaries', {
+      admin.post('/beneficiaries', {
         type,
         name: say(name),
         contactLabel: say(CONTACT),
@@ -68,7 +68,7 @@ export const addContracts = async ({ admin, say, today, firstDay }, crews) => {
       lines
         .filter(each => each.targetType === type)
         .flatMap(each => each.targetIds);
-    const contract = await admin('POST', '/contracts', {
+    const contract = await admin.post('/contracts', {
       number: `WO-${number}`,
       beneficiaryId: clients[client].id,
       valueHalalas: valueSar * 100,
@@ -82,7 +82,7 @@ export const addContracts = async ({ admin, say, today, firstDay }, crews) => {
       ...fields,
     });
     for (const each of lines)
-      await admin('POST', '/service-lines/batch', {
+      await admin.post('/service-lines/batch', {
         ...each,
         contractId: contract.id,
       });
@@ -110,7 +110,7 @@ export const addContracts = async ({ admin, say, today, firstDay }, crews) => {
     status: 'draft',
     startDate: addDays(today, 30),
   });
-  await admin('POST', '/schedule-exceptions', {
+  await admin.post('/schedule-exceptions', {
     contractId: main.id,
     label: say(HOLIDAY),
     action: 'skip',

@@ -61,7 +61,7 @@ export const addHistory = async (demo, crews, contracts) => {
   for (const day of eachDay(firstDay, today)) {
     clock.set(instantAt(day, '00:00', timeZone));
     if (day === addDays(today, -SUSPENDED_DAYS_AGO))
-      await admin('PATCH', `/contracts/${contracts.suspended.id}`, {
+      await admin.patch(`/contracts/${contracts.suspended.id}`, {
         status: 'suspended',
       });
     const [failure] = await runJobs(

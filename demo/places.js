@@ -62,11 +62,11 @@ const CREWS = [
 ];
 
 const addCrew = async ({ admin, say, password }, index) => {
-  const zone = await admin('POST', '/zones', {
+  const zone = await admin.post('/zones', {
     name: say(ZONES[index]),
     polygon: zonePolygon(index),
   });
-  const team = await admin('POST', '/teams', {
+  const team = await admin.post('/teams', {
     name: say(TEAMS[index]),
     zoneIds: [zone.id],
   });
@@ -76,7 +76,7 @@ const addCrew = async ({ admin, say, password }, index) => {
   );
   const members = await Promise.all(
     numbers.map(number =>
-      admin('POST', '/users', {
+      admin.post('/users', {
         name: say(workerName(number)),
         email: `worker${number || ''}@example.com`,
         role: 'worker',
@@ -88,7 +88,7 @@ const addCrew = async ({ admin, say, password }, index) => {
   );
   const facilities = await Promise.all(
     FACILITY_KINDS.map(kind =>
-      admin('POST', '/facilities', {
+      admin.post('/facilities', {
         name: say([`${zone.name} ${kind[0]}`, `${kind[1]} ${zone.name}`]),
         kind: say(kind),
         zoneId: zone.id,
@@ -117,13 +117,8 @@ const addContainers = async ({ admin }, crews) => {
     header: true,
     columns: ['code', 'type', 'sensorId', 'lat', 'lng'],
   });
-  await admin('POST', '/imports/containers', file, 'text/csv');
-  const first = await admin('GET', '/containers?limit=1000');
-  const second = await admin(
-    'GET',
-    `/containers?limit=1000&cursor=${first.nextCursor}`,
-  );
-  return [...first.items, ...second.items].map((record, index) => ({
+  await admin.post('/imports/containers', file, { 'content-type': 'text/csv' });
+  return (await admin.list('/containers')).map((record, index) => ({
     ...drafts[index],
     ...record,
   }));
@@ -131,7 +126,7 @@ const addContainers = async ({ admin }, crews) => {
 
 const addTruck = async ({ admin, say }, crew, seat) => {
   const number = crew.index * 2 + seat + 1;
-  const vehicle = await admin('POST', '/vehicles', {
+  const vehicle = await admin.post('/vehicles', {
     plate: `${4100 + number * 37} ${say(['RYD', 'ر ي د'])}`,
     trackerId: `TRK${number}`,
     capacityKg: 8000,
@@ -151,7 +146,7 @@ const addTruck = async ({ admin, say }, crew, seat) => {
         each.sensorId && Math.floor((each.spot.y - depot.y) / 950) === seat,
     )
     .slice(0, STOPS_PER_ROUTE);
-  const { stops } = await admin('POST', '/routes/optimize', {
+  const { stops } = await admin.post('/routes/optimize', {
     ...trip,
     containerIds: served.map(each => each.id),
   });
@@ -159,7 +154,7 @@ const addTruck = async ({ admin, say }, crew, seat) => {
     `${crew.zone.name} ${ROUND[0]} ${seat + 1}`,
     `${ROUND[1]} ${crew.zone.name} ${seat + 1}`,
   ]);
-  const route = await admin('POST', '/routes', { ...trip, name, stops });
+  const route = await admin.post('/routes', { ...trip, name, stops });
   return {
     vehicle,
     route,

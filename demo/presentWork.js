@@ -19,7 +19,7 @@ export const addPresentWork = async (demo, crews) => {
   const { admin, say, signInAs, clock } = demo;
   const supervisor = await signInAs(demo.operator);
   const send = (crew, fields, container) =>
-    supervisor('POST', '/tasks', {
+    supervisor.post('/tasks', {
       ...errand(demo, crew, container),
       dueAt: dueIn(between(1, 4) * HOUR_MS),
       ...fields,
@@ -29,13 +29,13 @@ export const addPresentWork = async (demo, crews) => {
   for (const crew of crews) {
     const driver = await signInAs(crew.members[1]);
     clock.set(Date.now() - 50 * MINUTE_MS);
-    await driver('POST', '/shifts/start');
+    await driver.post('/shifts/start');
     const [finished, running] = [
       await send(crew, { assigneeUserId: crew.members[1].id }),
       await send(crew, { assigneeUserId: crew.members[1].id }),
     ];
     const move = (task, toStatus, note) =>
-      driver('POST', `/tasks/${task.id}/events`, {
+      driver.post(`/tasks/${task.id}/events`, {
         toStatus,
         note,
         lat: task.site.lat + 0.0001,
@@ -43,7 +43,9 @@ export const addPresentWork = async (demo, crews) => {
       });
     await move(finished, 'in_progress');
     clock.set(Date.now() - 25 * MINUTE_MS);
-    await driver('POST', `/tasks/${finished.id}/photos`, photo, 'image/jpeg');
+    await driver.post(`/tasks/${finished.id}/photos`, photo, {
+      'content-type': 'image/jpeg',
+    });
     await move(finished, 'done', say(DONE_NOTE));
     await move(running, 'in_progress');
     clock.release();
@@ -51,7 +53,7 @@ export const addPresentWork = async (demo, crews) => {
       await move(running, 'blocked', say(oneOf(BLOCK_REASONS)));
     await send(crew);
     await send(crew);
-    await admin('PATCH', `/containers/${oneOf(crew.containers).id}`, {
+    await admin.patch(`/containers/${oneOf(crew.containers).id}`, {
       damaged: true,
     });
   }

@@ -1,4 +1,4 @@
-// Seeded, so that every demo tells the same story.
+// Seeded, so that each start lays out the same city. Its history varies with the date.
 let state = 20270106;
 
 export const random = () => {

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE_MS } from '../domain/time.js';
-import { apiAt } from './api.js';
+import { apiClient } from '../server/apiClient.js';
 import { fillAt, isSilent } from './fills.js';
 import { between, oneOf } from './random.js';
 import { Truck } from './Truck.js';
@@ -24,7 +24,7 @@ export const startSimulator = async (
   { crews, containers },
 ) => {
   const keyFor = async (kind, name) =>
-    apiAt(url, (await admin('POST', '/ingest-keys', { name, kind })).key);
+    apiClient(url, (await admin.post('/ingest-keys', { name, kind })).key);
   const [sensors, trackers] = [
     await keyFor('readings', say(['Demo sensors', 'حساسات تجريبية'])),
     await keyFor('positions', say(['Demo trackers', 'أجهزة تتبع تجريبية'])),
@@ -33,7 +33,7 @@ export const startSimulator = async (
     .flatMap(crew => crew.trucks)
     .map(truck => new Truck(truck));
   const brokenDown = trucks.pop();
-  await trackers('POST', '/vehicle-positions', [
+  await trackers.post('/vehicle-positions', [
     ...trailOf(brokenDown, Date.now() - 35 * MINUTE_MS),
     ...trucks.flatMap(truck => trailOf(truck, Date.now())),
   ]);
@@ -62,8 +62,7 @@ export const startSimulator = async (
       (_, turn) => others[(tick * READINGS_PER_TICK + turn) % others.length],
     );
     const at = new Date().toISOString();
-    return sensors(
-      'POST',
+    return sensors.post(
       '/sensor-readings',
       [...new Set([...emptied, used, ...due])].map(container => ({
         sensorId: container.sensorId,
@@ -76,14 +75,12 @@ export const startSimulator = async (
   const reportDriver = async truck => {
     if (!(drivers.get(truck)?.until > Date.now())) {
       drivers.set(truck, {
-        call: await signInAs(truck.driver),
+        client: await signInAs(truck.driver),
         until: Date.now() + SIGN_IN_LASTS_MS,
       });
     }
     const { lat, lng, at } = truck.fix(Date.now());
-    await drivers
-      .get(truck)
-      .call('POST', '/worker-positions', { lat, lng, at });
+    await drivers.get(truck).client.post('/worker-positions', { lat, lng, at });
   };
 
   let stopped = false;
@@ -92,8 +89,7 @@ export const startSimulator = async (
       // A visitor may revoke a key or disable a driver; the rest of the city goes on.
       await Promise.allSettled([
         reportFills(tick),
-        trackers(
-          'POST',
+        trackers.post(
           '/vehicle-positions',
           trucks.map(truck => truck.fix(Date.now())),
         ),

@@ -1,7 +1,7 @@
 // Makes the README's pictures from the demo, in both languages.
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
-import { signIn } from '../demo/api.js';
+import { signIn } from '../server/apiClient.js';
 import { DEMO_EMAILS, startDemo } from '../demo/startDemo.js';
 import { launchChromium } from '../e2e/testing/chromium.js';
 import { openPage, PHONE } from '../e2e/testing/pages.js';
@@ -57,7 +57,7 @@ for (const locale of ['en', 'ar']) {
       DEMO_EMAILS.operator,
       demo.password,
     );
-    const [contract] = (await operator('GET', '/contracts?q=1041')).items;
+    const [contract] = (await operator.get('/contracts?q=1041')).items;
     const screens = [
       ['operator', '/'],
       ['operator', '/map'],

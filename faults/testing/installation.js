@@ -51,16 +51,3 @@ export const until = async (check, limitMs = 60_000) => {
     await pause(20);
   }
 };
-
-export const readAll = async (client, path) => {
-  const all = [];
-  let cursor = '';
-  do {
-    const page = await client.get(
-      `${path}?limit=1000&cursor=${encodeURIComponent(cursor)}`,
-    );
-    all.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return all;
-};

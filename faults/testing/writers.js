@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { setTimeout as pause } from 'node:timers/promises';
 import { unique } from '../../server/testing/fixtures.js';
-import { readAll, until } from './installation.js';
+import { until } from './installation.js';
 
 const NO_ANSWER = { status: 0, body: { code: 'no_answer' } };
 
@@ -66,7 +66,7 @@ export const assignedWork = async ({ add }) => ({
 
 /** Every acknowledged write is there, and the counts kept beside the tasks agree with them. */
 export const assertNothingLost = async (admin, acknowledged) => {
-  const tasks = await readAll(admin, '/tasks');
+  const tasks = await admin.list('/tasks');
   const stored = new Map(tasks.map(task => [task.id, task.version]));
   assert.ok(acknowledged.size > 0);
   assert.deepEqual(
