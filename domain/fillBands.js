@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from './time.js';
 
 // The bands are fixed, whatever an organisation's alert threshold.
-export const MEDIUM_FROM_PCT = 50;
-export const HIGH_FROM_PCT = 80;
+const MEDIUM_FROM_PCT = 50;
+const HIGH_FROM_PCT = 80;
 export const SOON_HOURS = 12;
 
 export const FILL_BANDS = ['high', 'medium', 'low'];

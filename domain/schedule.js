@@ -21,7 +21,7 @@ const matches = ({ frequency, weekdays, dayOfMonth }, facts) => {
 };
 
 /** A skip outranks a changed window; of two alike, the later in the list wins. */
-export const exceptionOn = (exceptions, day) => {
+const exceptionOn = (exceptions, day) => {
   const covering = exceptions.filter(
     ({ from, to }) => from <= day && day <= to,
   );

@@ -21,7 +21,7 @@ export const project = ({ lat, lng }, zoom) => {
   };
 };
 
-export const unproject = ({ x, y }, zoom) => {
+const unproject = ({ x, y }, zoom) => {
   const world = TILE * 2 ** zoom;
   return {
     lat: Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / world))) / RADIAN,

@@ -11,10 +11,6 @@ const NEXT_STATUS = {
 /** The move that carries a task forward, if it has one. */
 export const nextStatusOf = task => NEXT_STATUS[task.status];
 
-export const holdsTask = (user, task) =>
-  task.assigneeUserId === user.id ||
-  (Boolean(user.teamId) && task.assigneeTeamId === user.teamId);
-
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 const byDue = (a, b) =>
   compareText(a.dueAt, b.dueAt) || compareText(a.id, b.id);

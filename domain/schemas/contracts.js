@@ -39,8 +39,8 @@ export const CONTRACT_MOVES = {
   ended: [],
 };
 
-export const MAX_GENERATED_DAYS = 92;
-export const MAX_LINKS = 20_000;
+const MAX_GENERATED_DAYS = 92;
+const MAX_LINKS = 20_000;
 
 export const beneficiaryInput = z.object({
   name: text(2, 150),

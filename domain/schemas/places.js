@@ -13,7 +13,7 @@ import {
   wholeNumber,
 } from './fields.js';
 
-export const MAX_POLYGON_POINTS = 2000;
+const MAX_POLYGON_POINTS = 2000;
 
 const closeRing = ring => {
   const [first, last] = [ring[0], ring.at(-1)];

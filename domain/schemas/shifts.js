@@ -15,7 +15,7 @@ import { queuedFields } from './tasks.js';
 export const FORGOTTEN_SHIFT_HOURS = 12;
 /** Neither a late End nor a correction makes a shift longer than this. */
 export const LONGEST_SHIFT_HOURS = 24;
-export const MAX_POSITIONS = 1000;
+const MAX_POSITIONS = 1000;
 
 export const shiftActionInput = z.object(queuedFields);
 

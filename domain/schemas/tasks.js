@@ -22,15 +22,12 @@ const checkPoint = ({ lat, lng }, context) => {
     flag(context, lat === null ? 'lat' : 'lng', 'both_coordinates');
 };
 
-export const assigneeFields = {
+const assigneeFields = {
   assigneeUserId: optional(id),
   assigneeTeamId: optional(id),
 };
 
-export const checkOneAssignee = (
-  { assigneeUserId, assigneeTeamId },
-  context,
-) => {
+const checkOneAssignee = ({ assigneeUserId, assigneeTeamId }, context) => {
   if (assigneeUserId && assigneeTeamId)
     flag(context, 'assigneeTeamId', 'one_assignee');
 };
