@@ -111,6 +111,19 @@ test('only failures count toward the limit, and they lock out no one else at tha
   assert.equal((await tryLogin(worker.email, PASSWORD)).status, 200);
 });
 
+test('someone who is locked out gets in as soon as they have reset their password', async () => {
+  const { admin, worker } = await server.newOrganisation();
+  for (let guess = 0; guess < 10; guess += 1)
+    await tryLogin(worker.email, 'wrong');
+  assert.equal((await tryLogin(worker.email, PASSWORD)).status, 429);
+  const { url } = await admin.post(`/users/${worker.user.id}/reset-link`);
+  await anonymous.post('/auth/password', {
+    token: tokenIn(url),
+    password: 'a new password',
+  });
+  assert.equal((await tryLogin(worker.email, 'a new password')).status, 200);
+});
+
 test('a refresh token survives a lost reply, and its reuse after a successor ends the sign-in', async () => {
   const { worker } = await server.newOrganisation();
   const refresh = ({ refreshToken }) =>

@@ -8,10 +8,13 @@ export const attemptLimit = (max, ...subject) => ({
   key: hashToken(JSON.stringify(subject)),
 });
 
-/** Failures are counted by account first, so that a depot on one address is not locked out. */
-export const signInLimits = (email, address) => [
-  attemptLimit(10, 'sign-in', email, address),
-  attemptLimit(100, 'sign-in', email),
+/**
+ * Failures are counted by account first, so that a depot on one address is not locked
+ * out. They count against one password, so choosing a new one lets its owner back in.
+ */
+export const signInLimits = (email, passwordHash, address) => [
+  attemptLimit(10, 'sign-in', email, passwordHash, address),
+  attemptLimit(100, 'sign-in', email, passwordHash),
   attemptLimit(1000, 'sign-in from', address),
 ];
 

@@ -32,9 +32,9 @@ const signIn = async call => {
     request,
     services: { db },
   } = call;
-  const limits = signInLimits(body.email, request.ip);
-  await db.transaction({}, tx => refuseOverLimit(tx, limits));
   const account = await findAccount(db, body.email);
+  const limits = signInLimits(body.email, account?.passwordHash, request.ip);
+  await db.transaction({}, tx => refuseOverLimit(tx, limits));
   const matches = await passwordMatches(account?.passwordHash, body.password);
   const session = await db.transaction({ orgId: account?.orgId }, async tx => {
     // Checked again, or guesses sent all at once would each get an answer.
