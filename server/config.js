@@ -4,6 +4,25 @@ import { StartupError } from './StartupError.js';
 
 const webUrl = z.url({ protocol: /^https?$/ });
 
+const proxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+const trustedProxies = z.union(
+  [
+    z.stringbool({ truthy: ['true'], falsy: ['false'] }),
+    z
+      .string()
+      .transform(list => list.split(/\s*,\s*/))
+      .pipe(z.array(proxyAddress)),
+  ],
+  "Expected the proxies' IP addresses or ranges with commas between, or true",
+);
+
 const settings = z
   .object({
     PORT: z.coerce.number().int().min(0).max(65535).default(8080),
@@ -16,7 +35,7 @@ const settings = z
     PUBLIC_URL: webUrl.optional(),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: trustedProxies.default(false),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().optional(),
     MAP_TILE_URL: z
@@ -30,12 +49,6 @@ const settings = z
     given => !given.TLS_CERT === !given.TLS_KEY,
     'Set TLS_CERT and TLS_KEY together',
   );
-
-/** `true`, a number of hops, or a list of the proxies' addresses. */
-const readTrustProxy = (value = 'false') => {
-  if (value === 'true' || value === 'false') return value === 'true';
-  return /^\d+$/.test(value) ? Number(value) : value;
-};
 
 export const readConfig = environment => {
   const nonEmpty = Object.fromEntries(
@@ -51,7 +64,7 @@ export const readConfig = environment => {
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     tls: data.TLS_CERT && { cert: data.TLS_CERT, key: data.TLS_KEY },
-    trustProxy: readTrustProxy(data.TRUST_PROXY),
+    trustProxy: data.TRUST_PROXY,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     mapTileUrl: data.MAP_TILE_URL ?? null,
