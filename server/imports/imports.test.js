@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sql } from 'kysely';
 import { assertRefused } from '../testing/client.js';
 import { SQUARE } from '../testing/fixtures.js';
 import { startTestServer } from '../testing/harness.js';
@@ -63,6 +64,17 @@ test('a known code is updated, and keeps what its row leaves out', async () => {
   assert.deepEqual(await containersLike('K-1'), [
     { ...before, lat: 24.71, lng: 46.61 },
   ]);
+});
+
+test('a sensor that one row gives up is free for a later row', async () => {
+  await load('code,lat,lng,sensor\nMV-1,24.75,46.65,old', 'type=skip');
+  const moved =
+    'code,lat,lng,sensor\nMV-1,24.75,46.65,new\nMV-2,24.75,46.65,OLD';
+  assert.deepEqual(counts(await load(moved, 'type=skip')), [1, 1, 0]);
+  assert.deepEqual(
+    (await containersLike('MV-')).map(each => each.sensorId),
+    ['new', 'OLD'],
+  );
 });
 
 test('with no code column a second import doubles nothing, in any order or format', async () => {
@@ -216,4 +228,14 @@ test('progress rises batch by batch, and is gone at the end', async () => {
     { done: 0, total: 0 },
   ]);
   assert.equal((await containersLike('batch')).length, 5);
+});
+
+test('an import that was cut short leaves no progress for the next to show', async () => {
+  await transact(tx =>
+    tx.run(
+      sql`insert into import_progress (user_id, done, total) values (${admin.user.id}, 2, 5)`,
+    ),
+  );
+  await load('code,lat,lng\nNEXT,24.75,46.65', 'type=skip&dryRun=true');
+  assert.deepEqual(await admin.get('/imports/progress'), { done: 0, total: 0 });
 });

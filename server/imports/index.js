@@ -13,6 +13,7 @@ import { readApart } from './readApart.js';
 import { unusableFile } from './refusals.js';
 import {
   containerStore,
+  forgetProgress,
   readProgress,
   storeInBatches,
   zoneStore,
@@ -57,6 +58,8 @@ const runImport = (job, store) => async call => {
     const { zoneId } = query;
     if (zoneId && !(await tx.run(sql`select from zones where id = ${zoneId}`)))
       throw invalidField('zoneId', 'unknown_record');
+    // An import that was cut short left its last count behind.
+    await forgetProgress(tx);
     return store.snapshot(tx);
   });
   const { writes, reply } = await read(job, call, stored);

@@ -77,6 +77,7 @@ export const planContainers = (table, { options, stored, t }) => {
         throw new RowFault('sensorId', 'importRow.sensor_taken', {
           code: owner,
         });
+      sensorOwners.delete(byCode.get(code)?.sensorId?.toLowerCase());
       sensorOwners.set(sensorId.toLowerCase(), code);
     }
     rowByCode.set(code, row.number);

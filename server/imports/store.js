@@ -52,13 +52,15 @@ export const containerStore = {
       returning id`),
 };
 
+export const forgetProgress = tx =>
+  tx.run(sql`delete from import_progress where user_id = ${tx.user.id}`);
+
 const noteProgress = (tx, done, total) =>
-  tx.run(
-    done < total
-      ? sql`insert into import_progress (user_id, done, total) values (${tx.user.id}, ${done}, ${total})
-          on conflict (org_id, user_id) do update set done = excluded.done, total = excluded.total`
-      : sql`delete from import_progress where user_id = ${tx.user.id}`,
-  );
+  done < total
+    ? tx.run(sql`
+        insert into import_progress (user_id, done, total) values (${tx.user.id}, ${done}, ${total})
+        on conflict (org_id, user_id) do update set done = excluded.done, total = excluded.total`)
+    : forgetProgress(tx);
 
 export const readProgress = async tx =>
   (await tx.row(
