@@ -1,4 +1,5 @@
 import alerts from './alerts.js';
+import connection from './connection.js';
 import contracts from './contracts.js';
 import general from './general.js';
 import imports from './imports.js';
@@ -15,6 +16,7 @@ const catalogues = [
   general,
   terms,
   alerts,
+  connection,
   contracts,
   imports,
   photos,
