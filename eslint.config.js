@@ -33,7 +33,7 @@ module.exports = [
     files: [
       '*.js',
       '*.mjs',
-      '{server,bin,demo,scripts,faults,e2e,bench}/**/*.js',
+      '{server,bin,demo,scripts,faults,e2e,bench}/**/*.{js,cjs}',
     ],
     languageOptions: { globals: globals.node },
   },

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import { runCommand } from '../server/testing/commandLine.js';
 import { install, until } from './testing/installation.js';
 import { embeddedStore, STORES } from './testing/stores.js';
@@ -12,7 +13,7 @@ import {
   taskBody,
 } from './testing/writers.js';
 
-const KILLS = Number(process.env.FAULT_KILLS ?? 10);
+const KILLS = Number(process.env.FAULT_KILLS ?? 50);
 
 /** A request that the server has begun, on a connection that its client would keep open. */
 const beginPost = async ({ url, admin }, path) => {
@@ -81,6 +82,21 @@ for (const [engine, createStore] of Object.entries(STORES)) {
     },
   );
 }
+
+test('a kill while the embedded database is being created does not spoil the next start', async t => {
+  const store = await embeddedStore();
+  const killer = fileURLToPath(
+    new URL('./testing/killWhileCreating.cjs', import.meta.url),
+  );
+  const { code } = await runCommand(['serve'], {
+    ...store.env,
+    NODE_OPTIONS: `--require "${killer}"`,
+  });
+  assert.equal(code, null);
+  const { node, remove } = await install(store);
+  t.after(remove);
+  await node.add.task();
+});
 
 test('a second process on an embedded folder is refused, and the first serves on', async t => {
   const store = await embeddedStore();
