@@ -4,17 +4,11 @@ import { sql } from 'kysely';
 import { runJobs } from '../jobs/runner.js';
 import { assertRefused } from '../testing/client.js';
 import { contractFixtures, feb } from '../testing/contractFixtures.js';
-import { startTestServer } from '../testing/harness.js';
+import { startTestNodes } from '../testing/harness.js';
 
-const server = await startTestServer();
-// The embedded engine serves one process, so there the two runs share a server.
-const otherNode = process.env.TEST_DATABASE_URL
-  ? await startTestServer({ store: server.store, clock: server.clock })
-  : server;
-after(async () => {
-  if (otherNode !== server) await otherNode.close();
-  await server.close();
-});
+const { nodes, close } = await startTestNodes();
+after(close);
+const [server] = nodes;
 
 const at = (date, time = '09:00') =>
   server.clock.set(`${feb(date)}T${time}+03:00`);
@@ -29,7 +23,7 @@ beforeEach(async () => {
 
 const runJobsOnBothNodes = async () => {
   const failures = await Promise.all(
-    [server, otherNode].map(node => runJobs(node.services, organisation.id)),
+    nodes.map(node => runJobs(node.services, organisation.id)),
   );
   assert.deepEqual(failures.flat(), []);
 };

@@ -36,7 +36,7 @@ const claimSlot = db =>
     return won ? tx.column(sql`select organisation_ids()`) : [];
   });
 
-export const runDueJobs = async services => {
+const runDueJobs = async services => {
   for (const orgId of await claimSlot(services.db)) {
     for (const { name, error } of await runJobs(services, orgId)) {
       services.log.error({ job: name }, error.stack);

@@ -40,6 +40,25 @@ test('a zone is closed if open, and refused if it is no polygon', async () => {
   );
 });
 
+test('a zone takes 2,000 points and no more', async () => {
+  const tryCircle = corners => {
+    const ring = Array.from({ length: corners }, (_, index) => {
+      const angle = (2 * Math.PI * index) / corners;
+      return [10 + Math.cos(angle), 10 + Math.sin(angle)];
+    });
+    return operator.request('POST', '/zones', {
+      name: 'Round',
+      polygon: { type: 'Polygon', coordinates: [ring] },
+    });
+  };
+  // Closing the ring adds a point.
+  assert.equal((await tryCircle(1999)).status, 201);
+  for (const corners of [2000, 20_000]) {
+    const { fields } = await assertRefused(tryCircle(corners), 422, 'invalid');
+    assert.match(fields.polygon, /2,?000/);
+  }
+});
+
 test('a point outside its zone is refused until confirmed, and not asked about again', async () => {
   const outside = bin({ code: 'OUT', lat: 25 });
   const { message } = await assertRefused(

@@ -101,3 +101,18 @@ export const startTestServer = async ({
     },
   };
 };
+
+/** Two nodes on one database. The embedded engine serves one process, so there both are one server. */
+export const startTestNodes = async () => {
+  const first = await startTestServer();
+  if (first.services.db.embedded)
+    return { nodes: [first, first], close: first.close };
+  const second = await startTestServer({
+    store: first.store,
+    clock: first.clock,
+  });
+  return {
+    nodes: [first, second],
+    close: () => second.close().then(first.close),
+  };
+};
