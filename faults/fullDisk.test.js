@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { mkdtemp, rm, statfs, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, statfs, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { noisyPhoto } from '../server/testing/noisyPhoto.js';
 import { install, until } from './testing/installation.js';
+import { postgresStore, queryRows } from './testing/stores.js';
 import {
   assertNothingLost,
   assignedWork,
@@ -40,34 +41,63 @@ const mountDisk = async () => {
   };
 };
 
-test('a full disk', { timeout: 300_000 }, async t => {
+const startWriting = (t, node, work, acknowledged) => {
+  const writers = startWriters(Array(4).fill(node.admin), work, acknowledged);
+  t.after(writers.stop);
+  return writers;
+};
+
+const assertRefusesUntilFreed = async (disk, node, writers) => {
+  await writers.writeMore(20);
+  await disk.fill();
+  await until(() => writers.refusals.size > 0);
+  await node.admin.get('/tasks');
+  await disk.free();
+  await writers.writeMore(20);
+  await writers.stop();
+  assert.deepEqual([...writers.refusals], ['507 storage_full']);
+  await assertNothingLost(node.admin, writers.acknowledged);
+};
+
+const NEEDS_ROOT = 'mounting a tmpfs needs root';
+
+test("PostgreSQL's tables on a full disk refuse writes clearly, and take them again once there is room", async t => {
   const disk = await mountDisk();
-  if (!disk) return t.skip('mounting a tmpfs needs root');
+  if (!disk) return t.skip(NEEDS_ROOT);
+  const store = await postgresStore();
+  const folder = join(disk.folder, 'tables');
+  await mkdir(folder);
+  await store.cluster.handOver(folder);
+  await queryRows(
+    store.cluster.url,
+    `create tablespace small location '${folder}'`,
+  );
+  await queryRows(
+    store.cluster.url,
+    'alter database wasteops set tablespace small',
+  );
+  const { node, remove } = await install(store);
+  t.after(() => remove().then(disk.remove));
+  await assertRefusesUntilFreed(
+    disk,
+    node,
+    startWriting(t, node, await assignedWork(node)),
+  );
+});
+
+test('the embedded database on a full disk', { timeout: 300_000 }, async t => {
+  const disk = await mountDisk();
+  if (!disk) return t.skip(NEEDS_ROOT);
   const installation = await install(disk);
   t.after(installation.remove);
   let { node } = installation;
   const work = await assignedWork(node);
   const acknowledged = new Map();
-  const write = t => {
-    const writers = startWriters(Array(4).fill(node.admin), work, acknowledged);
-    t.after(writers.stop);
-    return writers;
-  };
+  const write = t => startWriting(t, node, work, acknowledged);
 
   await t.test(
     'refuses writes clearly, and takes them again once there is room',
-    async t => {
-      const writers = write(t);
-      await writers.writeMore(20);
-      await disk.fill();
-      await until(() => writers.refusals.size > 0);
-      await node.admin.get('/tasks');
-      await disk.free();
-      await writers.writeMore(20);
-      await writers.stop();
-      assert.deepEqual([...writers.refusals], ['507 storage_full']);
-      await assertNothingLost(node.admin, acknowledged);
-    },
+    t => assertRefusesUntilFreed(disk, node, write(t)),
   );
 
   // The log comes in files of 16 MB, and an engine that cannot begin the next one stops.

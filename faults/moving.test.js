@@ -75,3 +75,29 @@ test('a backup taken during writes is one moment, and restores where a server ha
   assert.deepEqual(torn, []);
   await assertNothingLost((await serve(target)).admin, before);
 });
+
+test('backup and restore stream: more photos than their memory can hold go through', async t => {
+  const { DATA_DIR: scratch } = await createFor(t, embeddedStore);
+  const source = await postgresStore();
+  const { node, remove } = await install(source);
+  t.after(remove);
+  await node.add.task();
+  // 100 MB, and twice that as the text of a backup.
+  await queryRows(
+    source.env.DATABASE_URL,
+    `insert into task_photos (org_id, id, task_id, image, thumbnail)
+     select org_id, gen_random_uuid(), id, repeat(md5(n::text), 16384)::bytea, '' from tasks, generate_series(1, 200) n`,
+  );
+  const target = await createFor(t, postgresStore);
+  const small = { NODE_OPTIONS: '--max-old-space-size=96' };
+  await copy({ ...source.env, ...small }, join(scratch, 'photos'), {
+    ...target,
+    ...small,
+  });
+  const photosIn = ({ DATABASE_URL }) =>
+    queryRows(
+      DATABASE_URL,
+      'select id, md5(image) from task_photos order by id',
+    );
+  assert.deepEqual(await photosIn(target), await photosIn(source.env));
+});

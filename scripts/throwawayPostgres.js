@@ -57,7 +57,7 @@ const toConfiguration = settings =>
  *
  * `stop` and `restart` keep the data and the port, and take pg_ctl's shutdown
  * mode ('immediate' acts as a crash). `restart` also starts a stopped cluster.
- * `remove` stops it and deletes the folder.
+ * `remove` stops it and deletes the folder. `handOver` lets it own another folder.
  */
 export const startPostgres = async ({ settings = {} } = {}) => {
   const binDir = findBinDir();
@@ -73,6 +73,8 @@ export const startPostgres = async ({ settings = {} } = {}) => {
       cwd: folder,
       ...account,
     });
+  const handOver = path => account && chown(path, account.uid, account.gid);
+
   const stop = async (mode = 'fast') => {
     if (existsSync(join(data, 'postmaster.pid'))) {
       await run('pg_ctl', '--wait', '--mode', mode, 'stop');
@@ -92,7 +94,7 @@ export const startPostgres = async ({ settings = {} } = {}) => {
 
   try {
     await writeFile(passwordFile, password);
-    if (account) await chown(folder, account.uid, account.gid);
+    await handOver(folder);
     await run(
       'initdb',
       '--username=postgres',
@@ -114,7 +116,7 @@ export const startPostgres = async ({ settings = {} } = {}) => {
     );
     await restart();
     const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
-    return { url, binDir, stop, restart, remove };
+    return { url, binDir, handOver, stop, restart, remove };
   } catch (error) {
     await remove();
     throw error;
