@@ -1,4 +1,5 @@
-// Installs the packed tarball outside the checkout and starts it as a user would.
+// Installs the package outside the checkout and starts it as a user would: from the
+// packed tarball, or from the git URL that is given as an argument.
 import assert from 'node:assert/strict';
 import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -23,11 +24,16 @@ const npm = (command, cwd) =>
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 
-const install = () => {
+const pack = () => {
   npm(`pack --pack-destination "${folder}"`);
-  const [tarball] = readdirSync(folder);
+  return `./${readdirSync(folder)[0]}`;
+};
+
+const source = process.argv[2] ?? pack();
+
+const install = () => {
   writeFileSync(join(folder, 'package.json'), '{}');
-  npm(`install ./${tarball} --engine-strict --no-audit --no-fund`, folder);
+  npm(`install "${source}" --engine-strict --no-audit --no-fund`, folder);
 };
 
 const assertNoReactNative = () => {
@@ -78,7 +84,7 @@ const assertServes = async command => {
     assert(script, 'The browser app names no script.');
     const { headers } = await get(new URL(script, page.url));
     assert.match(headers.get('content-type'), /javascript/);
-    console.log(`wasteops ${command} works from the tarball`);
+    console.log(`wasteops ${command} works from ${source}`);
   } finally {
     child.kill();
     await closed;
