@@ -14,11 +14,8 @@ const split = text => {
   return chunks;
 };
 
-const keysUnder = async prefix =>
-  (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
-
 export const removeUnder = async prefix =>
-  storage.removeMany(await keysUnder(prefix));
+  storage.removeMany(await storage.keysUnder(prefix));
 
 /** JSON values of any size, stored by name under a prefix. */
 export const openChunks = prefix => {
@@ -30,7 +27,7 @@ export const openChunks = prefix => {
     );
   const trim = async (name, count) => {
     const surplus = keysOf(name, count, counts.get(name) ?? 0);
-    if (surplus.length > 0) await storage.removeMany(surplus);
+    await storage.removeMany(surplus);
     counts.set(name, count);
   };
 
@@ -52,7 +49,7 @@ export const openChunks = prefix => {
 
     /** Gives every value by name. One that was cut short is discarded. */
     readAll: async () => {
-      for (const key of await keysUnder(prefix)) {
+      for (const key of await storage.keysUnder(prefix)) {
         const mark = key.lastIndexOf('#');
         const name = key.slice(prefix.length, mark);
         const count = Number(key.slice(mark + 1)) + 1;
@@ -64,7 +61,7 @@ export const openChunks = prefix => {
         try {
           const chunks = await storage.getMany(keys);
           const parts = keys.map(key => chunks[key]);
-          if (parts.includes(null)) throw new Error('A chunk is missing');
+          if (!parts.every(Boolean)) throw new Error('A chunk is missing');
           values[name] = JSON.parse(parts.join(''));
         } catch {
           await trim(name, 0);

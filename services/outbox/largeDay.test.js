@@ -1,7 +1,8 @@
 import containers from '../api/containers';
 import { saveCacheNow } from '../cache/savedCache';
-import { network, newOrganisation } from '../testing';
+import { eventually, network, newOrganisation, phone } from '../testing';
 import { moveTask } from '.';
+import { enqueue } from './enqueue';
 import { kill, launchWorker } from './testing/workerPhone';
 
 test('5,000 tasks, 5,000 containers and 300 queued actions survive a restart', async () => {
@@ -33,4 +34,25 @@ test('5,000 tasks, 5,000 containers and 300 queued actions survive a restart', a
   expect(app.tasks()).toHaveLength(5000);
   expect(app.tasks().filter(task => task.status === 'done')).toHaveLength(150);
   expect(app.states()).toEqual(Array(300).fill('waiting'));
+});
+
+test('the positions of a long shift offline are all sent after a restart', async () => {
+  const city = await newOrganisation();
+  await city.worker.post('/shifts/start', {});
+  phone.permissions.location = false;
+  const app = await launchWorker({ as: city.worker });
+  network.goOffline();
+  const position = { kind: 'position', prompt: true, body: phone.location };
+  for (let hour = 0; hour < 5; hour += 1)
+    await app.dispatch(enqueue(() => ({ actions: Array(240).fill(position) })));
+  await kill(app);
+
+  network.goOnline();
+  await launchWorker();
+  await eventually(() =>
+    expect([...phone.storage.keys()].join()).not.toContain('outbox:'),
+  );
+  expect(await city.sql('select count(*)::int from worker_positions')).toEqual([
+    { count: 1200 },
+  ]);
 });

@@ -30,9 +30,7 @@ export const openSavedOutbox = (store, userId) => {
   const show = action => open && store.dispatch(action);
 
   const load = async () => {
-    const keys = (await storage.getAllKeys()).filter(key =>
-      key.startsWith(prefix),
-    );
+    const keys = await storage.keysUnder(prefix);
     const saved = { entries: {}, drafts: {} };
     for (const [key, text] of Object.entries(await storage.getMany(keys))) {
       const [part, id] = key.slice(prefix.length).split(':');
@@ -76,7 +74,7 @@ export const openSavedOutbox = (store, userId) => {
         ),
       );
     }
-    if (gone.length > 0) await storage.removeMany(gone).catch(() => {});
+    await storage.removeMany(gone).catch(() => {});
     tabs.tell(changes);
   };
 
