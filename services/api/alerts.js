@@ -1,8 +1,8 @@
 import { refetchDerived } from '../cache/refetch';
 import { writeRecord } from '../cache/writeRecord';
+import { send } from '../http/send';
 import { api, derivedFrom } from './base';
 import { defineResource, withoutBlanks } from './defineResource';
-import { send } from './send';
 
 const alerts = defineResource({ type: 'alert', path: '/alerts' });
 

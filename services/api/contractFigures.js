@@ -1,6 +1,6 @@
 import { api, derivedFrom } from './base';
 import { withoutBlanks } from './defineResource';
-import { shareDownload } from './send';
+import { shareDownload } from './shareDownload';
 
 const providesTags = derivedFrom('contract', 'task', 'beneficiary');
 

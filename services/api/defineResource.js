@@ -9,33 +9,15 @@ import { writeRecord } from '../cache/writeRecord';
 import { isBlank } from '../http/exchange';
 import { selectConnection } from '../live/connectionSlice';
 import { api, derivedFrom } from './base';
+import { loadPages } from './loadPages';
 
 const PAGE_SIZE = 50;
-const LARGEST_PAGE = 1000;
 const NO_ITEMS = Object.freeze([]);
 
 export const withoutBlanks = filters =>
   Object.fromEntries(
     Object.entries(filters ?? {}).filter(([, value]) => !isBlank(value)),
   );
-
-/** Loads up to `count` more records behind those of `list`. */
-const loadPages = async (baseQuery, url, filters, count, list) => {
-  // Keyed, since a record that moved between two requests comes twice.
-  const records = new Map(list?.items.map(item => [item.id, item]));
-  let page = list;
-  let left = count;
-  do {
-    const limit = Math.min(left, LARGEST_PAGE);
-    const params = { ...filters, limit, cursor: page?.nextCursor };
-    const { data, error } = await baseQuery({ url, params });
-    if (error) return { error };
-    data.items.forEach(item => records.set(item.id, item));
-    page = data;
-    left -= limit;
-  } while (page.nextCursor && left > 0);
-  return { data: { ...page, items: [...records.values()] } };
-};
 
 const injectEndpoints = (type, path, scope) => {
   const derived = derivedFrom(type);

@@ -1,5 +1,5 @@
 import { refetchDerived } from '../cache/refetch';
-import { send } from './send';
+import { send } from '../http/send';
 
 const UPLOAD_TIMEOUT_MS = 10 * 60_000;
 const PROGRESS_EVERY_MS = 400;

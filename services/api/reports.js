@@ -1,5 +1,5 @@
 import { defineResource } from './defineResource';
-import { shareDownload } from './send';
+import { shareDownload } from './shareDownload';
 
 const REPORT_TYPES = ['tasks', 'containers', 'workforce', 'contract'];
 

@@ -1,7 +1,7 @@
 import { describeTour, quickTour } from '../../domain/tour';
+import { send } from '../http/send';
 import { selectConnection } from '../live/connectionSlice';
 import { defineResource } from './defineResource';
-import { send } from './send';
 
 const OFFLINE_TIMEOUT_MS = 2000;
 

@@ -3,24 +3,15 @@ import { useDispatch } from 'react-redux';
 import { changesReceived } from '../live/changes';
 import { onAction } from '../live/onAction';
 import { api } from './base';
+import { loadPages } from './loadPages';
 
 const { taskEvents } = api.injectEndpoints({
   endpoints: build => ({
     taskEvents: build.query({
       queryFn: async (taskId, context, options, baseQuery) => {
         const url = `/tasks/${encodeURIComponent(taskId)}/events`;
-        const events = [];
-        let cursor;
-        do {
-          const page = await baseQuery({
-            url,
-            params: { limit: 1000, cursor },
-          });
-          if (page.error) return page;
-          events.push(...page.data.items);
-          cursor = page.data.nextCursor;
-        } while (cursor);
-        return { data: events };
+        const { data, error } = await loadPages(baseQuery, url, {}, Infinity);
+        return error ? { error } : { data: data.items };
       },
     }),
   }),

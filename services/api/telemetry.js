@@ -11,13 +11,7 @@ export const discards = defineResource({ type: 'discard', path: '/discards' });
 
 const { endpoints } = api.injectEndpoints({
   endpoints: build => {
-    const history = query =>
-      build.query({
-        query,
-        // Otherwise every history ever opened would stay in the saved cache.
-        keepUnusedDataFor: 0,
-        structuralSharing: false,
-      });
+    const history = query => build.query({ query, structuralSharing: false });
     return {
       containerReadings: history(id => `/containers/${id}/readings?days=7`),
       vehicleTrail: history(id => `/vehicles/${id}/trail`),

@@ -1,6 +1,6 @@
 import { refetchAfter } from '../live/refetchAfter';
 import { api, derivedFrom } from './base';
-import { shareDownload } from './send';
+import { shareDownload } from './shareDownload';
 
 // In a busy city some task changes every second, and a year's figures are not free.
 const REFETCH_INTERVAL_MS = 10_000;

@@ -1,6 +1,7 @@
 import { cacheRestored } from '../api/base';
 import { onBackground } from '../device/appState';
 import { selectConnection, synced } from '../live/connectionSlice';
+import { oneAtATime } from '../oneAtATime';
 import { selectUserId } from '../session/sessionSlice';
 import { openChunks, removeUnder } from './chunks';
 import { selectEntries } from './entries';
@@ -20,7 +21,7 @@ export const openSavedCache = (store, userId) => {
   const chunks = openChunks(`${PREFIX}${userId}:`);
   const saved = new Map();
   let savedSyncedAt = null;
-  let queue = Promise.resolve();
+  const inTurn = oneAtATime();
 
   const restore = async () => {
     const { [SYNCED_AT]: syncedAt, ...entries } = await chunks
@@ -68,8 +69,7 @@ export const openSavedCache = (store, userId) => {
   };
 
   // A full disk costs only the offline copy, and the next change tries again.
-  const save = urgent =>
-    (queue = queue.then(() => writeChanged(urgent)).catch(() => false));
+  const save = urgent => inTurn(() => writeChanged(urgent)).catch(() => false);
 
   const keepSaved = () => {
     let timer = null;
@@ -92,7 +92,12 @@ export const openSavedCache = (store, userId) => {
     };
   };
 
-  return { restore, keepSaved, saveNow: () => save(true), idle: () => queue };
+  return {
+    restore,
+    keepSaved,
+    saveNow: () => save(true),
+    idle: () => inTurn(),
+  };
 };
 
 /** Thunk: resolves once the cache as it is now would survive a restart. */

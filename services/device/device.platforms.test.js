@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { shareDownload } from '../api/send';
+import { shareDownload } from '../api/shareDownload';
 import {
   afterTest,
   faults,

@@ -1,5 +1,6 @@
 import storage from '../device/storage';
 import { joinOtherTabs } from '../device/tabs';
+import { oneAtATime } from '../oneAtATime';
 import {
   outboxChanged,
   outboxLoaded,
@@ -26,7 +27,7 @@ const readValue = text => {
 export const openSavedOutbox = (store, userId) => {
   const prefix = `outbox:${userId}:`;
   let open = true;
-  let queue = Promise.resolve();
+  const queue = oneAtATime();
   const show = action => open && store.dispatch(action);
 
   const load = async () => {
@@ -41,14 +42,11 @@ export const openSavedOutbox = (store, userId) => {
     show(outboxLoaded(saved));
   };
 
-  const inTurn = step => {
-    const result = queue.then(async () => {
+  const inTurn = step =>
+    queue(async () => {
       if (open && !selectOutbox(store.getState()).loaded) await load();
       return step();
     });
-    queue = result.catch(() => {});
-    return result;
-  };
 
   const tabs = joinOtherTabs(prefix, changes =>
     inTurn(() => show(outboxChanged(changes))).catch(() => {}),

@@ -6,6 +6,7 @@ import { send } from '../http/send';
 import { changesReceived, feedStarted } from '../live/changes';
 import { wentOnline } from '../live/connectionSlice';
 import { onAction } from '../live/onAction';
+import { oneAtATime } from '../oneAtATime';
 import { selectSession } from '../session/sessionSlice';
 import PushGateway from './PushGateway';
 
@@ -30,8 +31,8 @@ export const startPush = () => (dispatch, getState) => {
   let missedSome = false;
 
   // A notification that the device cannot show is still in the app's list.
-  let queue = Promise.resolve();
-  const inTurn = step => (queue = queue.then(step).catch(() => {}));
+  const queue = oneAtATime();
+  const inTurn = step => queue(step).catch(() => {});
 
   const deliver = async rows => {
     const { user, locale } = selectSession(getState());

@@ -1,6 +1,7 @@
 import { defaultServerUrl } from '../device/environment';
 import { readTokens } from '../device/keychain';
 import storage from '../device/storage';
+import { oneAtATime } from '../oneAtATime';
 import { selectSession } from './sessionSlice';
 
 const KEY = 'session';
@@ -28,15 +29,15 @@ export const saveSession = session => storage.setItem(KEY, serialise(session));
 
 export const keepSessionSaved = store => {
   let saved = selectSession(store.getState());
-  let queue = Promise.resolve();
+  const inTurn = oneAtATime();
   const unsubscribe = store.subscribe(() => {
     const session = selectSession(store.getState());
     if (session === saved) return;
     saved = session;
-    queue = queue.then(() => saveSession(session)).catch(() => (saved = null));
+    inTurn(() => saveSession(session)).catch(() => (saved = null));
   });
   return () => {
     unsubscribe();
-    return queue;
+    return inTurn();
   };
 };

@@ -1,8 +1,6 @@
 import { downloadFile, shareDownloaded } from '../device/files';
 import { send } from '../http/send';
 
-export { send };
-
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
 /** Thunk: fetches a file from the API and opens the share sheet, or downloads it. */
