@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -10,18 +9,25 @@ import Shell from './app/navigation/Shell';
 import { startServices } from './services/startServices';
 import { createStore } from './services/store';
 
-const App = ({ store: givenStore, initialUrl }) => {
-  const [store] = useState(() => givenStore ?? createStore());
-  useEffect(() => startServices(store), [store]);
-  return (
-    <Provider store={store}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <Shell initialUrl={initialUrl} />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
-    </Provider>
-  );
+// The services outlive the screens. Android takes those down when the app is swiped
+// away or the text size changes, and a shift must go on.
+let running;
+const startOnce = () => {
+  if (!running) {
+    running = createStore();
+    startServices(running);
+  }
+  return running;
 };
+
+const App = ({ store = startOnce(), initialUrl }) => (
+  <Provider store={store}>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Shell initialUrl={initialUrl} />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  </Provider>
+);
 
 export default App;

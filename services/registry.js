@@ -1,18 +1,10 @@
-import { combineSlices, createListenerMiddleware } from '@reduxjs/toolkit';
-import { api } from './api/base';
-import { connectionSlice } from './live/connectionSlice';
-import { sessionSlice } from './session/sessionSlice';
-
-/** A feature adds its state with `slice.injectInto(rootReducer)`. */
-export const rootReducer = combineSlices(api, connectionSlice, sessionSlice);
-
-/** A feature reacts to actions with `listeners.startListening({...})`. */
-export const listeners = createListenerMiddleware();
-
 const services = [];
 const watchers = new Set();
 
-/** Runs `start(store)` at each sign-in, and the function it returns at sign-out. */
+/**
+ * Runs `start(store)` at each sign-in, and the function it returns at sign-out. A
+ * module loads when it is first used, so this suits only work that serves its own hooks.
+ */
 export const whileSignedIn = start => {
   services.push(start);
   watchers.forEach(watcher => watcher(start));

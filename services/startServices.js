@@ -1,10 +1,51 @@
 import { api } from './api/base';
 import { clearSavedCache, openSavedCache } from './cache/savedCache';
+import { forgetDownloads } from './device/files';
+import { followState } from './followState';
 import { startFeed } from './live/feed';
+import { keepDay } from './outbox/keepDay';
+import { startOutbox } from './outbox/startOutbox';
 import { startPush } from './push/startPush';
 import { startRegistered } from './registry';
 import { readSavedSession, keepSessionSaved } from './session/savedSession';
-import { selectUserId, sessionRestored } from './session/sessionSlice';
+import {
+  selectSession,
+  selectUserId,
+  sessionRestored,
+} from './session/sessionSlice';
+import { followShift } from './shift/followShift';
+
+const selectRole = state => selectSession(state).user?.role ?? null;
+
+const stopAll = stops => Promise.all(stops.map(stop => stop()));
+
+const startForRole = (store, role) => {
+  const stops = role === 'worker' ? [keepDay(store), followShift(store)] : [];
+  return roleEnded => {
+    const stopping = stopAll(stops);
+    // What one role has loaded, the next may not be allowed to see.
+    if (roleEnded) store.dispatch(api.util.resetApiState());
+    return stopping;
+  };
+};
+
+// The next sign-in clears the cache again, and reports a failure.
+const forgetSaved = () => dispatch =>
+  Promise.all([dispatch(clearSavedCache()), forgetDownloads()]).catch(() => {});
+
+const startForUser = (store, userId) => (dispatch, getState, runtime) => {
+  runtime.savedCache ??= openSavedCache(store, userId);
+  const stops = [
+    runtime.savedCache.keepSaved(),
+    dispatch(startPush()),
+    dispatch(startFeed()),
+    startOutbox(store),
+    startRegistered(store),
+    followState(store, selectRole, role => startForRole(store, role)),
+  ];
+  return signedOut =>
+    Promise.all([stopAll(stops), signedOut && dispatch(forgetSaved())]);
+};
 
 const run = store => async (dispatch, getState, runtime) => {
   const saved = await dispatch(readSavedSession());
@@ -12,38 +53,14 @@ const run = store => async (dispatch, getState, runtime) => {
     runtime.savedCache = openSavedCache(store, saved.user.id);
     await runtime.savedCache.restore();
   }
-
-  let userId = null;
-  let stops = [];
-  const stopUserServices = () =>
-    Promise.all(stops.splice(0).map(stop => stop()));
-  const followUser = () => {
-    if (selectUserId(getState()) === userId) return;
-    userId = selectUserId(getState());
-    stopUserServices();
-    if (!userId) {
-      dispatch(api.util.resetApiState());
-      // The next sign-in clears it again, and reports a failure.
-      const clearing = dispatch(clearSavedCache()).catch(() => {});
-      stops = [() => clearing];
-      return;
-    }
-    runtime.savedCache ??= openSavedCache(store, userId);
-    stops = [
-      runtime.savedCache.keepSaved(),
-      dispatch(startPush()),
-      dispatch(startFeed()),
-      startRegistered(store),
-    ];
-  };
-
-  const unsubscribe = store.subscribe(followUser);
   dispatch(sessionRestored(saved));
-  const stopSaving = keepSessionSaved(store);
-  return () => {
-    unsubscribe();
-    return Promise.all([stopSaving(), stopUserServices()]);
-  };
+  const stops = [
+    keepSessionSaved(store),
+    followState(store, selectUserId, userId =>
+      dispatch(startForUser(store, userId)),
+    ),
+  ];
+  return () => stopAll(stops);
 };
 
 /**

@@ -1,8 +1,15 @@
-import { configureStore } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
 import { api } from './api/base';
 import { createJournal } from './cache/journal';
 import { keepCacheCurrent } from './cache/keepCacheCurrent';
-import { listeners, rootReducer } from './registry';
+import { connectionSlice } from './live/connectionSlice';
+import { outboxSlice } from './outbox/outboxSlice';
+import { sessionSlice } from './session/sessionSlice';
+import { trackingSlice } from './shift/trackingSlice';
 
 export const createStore = () => {
   // What thunks share but must stay out of the state: secrets and work under way.
@@ -15,7 +22,13 @@ export const createStore = () => {
     journal: createJournal(),
   };
   return configureStore({
-    reducer: rootReducer,
+    reducer: combineSlices(
+      api,
+      connectionSlice,
+      outboxSlice,
+      sessionSlice,
+      trackingSlice,
+    ),
     devTools: false,
     middleware: defaults =>
       defaults({
@@ -24,7 +37,7 @@ export const createStore = () => {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(
-        listeners.middleware,
+        createListenerMiddleware().middleware,
         keepCacheCurrent(runtime.journal),
         api.middleware,
       ),

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import App from '../../App';
-import { saveCacheNow } from '../../services/cache/savedCache';
 import { selectSession } from '../../services/session';
+import { startServices } from '../../services/startServices';
 import { createStore } from '../../services/store';
 import { afterTest, eventually, preparePhone } from '../../services/testing';
 
@@ -13,13 +13,14 @@ import { afterTest, eventually, preparePhone } from '../../services/testing';
 export const renderApp = async ({ as, locale, path } = {}) => {
   await preparePhone({ as, locale });
   const store = createStore();
+  const stop = startServices(store);
   const { unmount } = render(
     <App store={store} initialUrl={path ? `/app${path}` : ''} />,
   );
   let quitting;
   const quit = () => {
     if (!quitting) unmount();
-    return (quitting ??= store.dispatch(saveCacheNow()));
+    return (quitting ??= stop());
   };
   afterTest(quit);
   await eventually(() => {

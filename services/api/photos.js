@@ -1,22 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useConnection } from '../connection';
-import {
-  downloadedPhotoUri,
-  downloadPhoto,
-  forgetDownloadedPhotos,
-  keptPhotoUri,
-} from '../device/photos';
+import { downloadedPhotoUri, downloadPhoto } from '../device/files';
+import { keptPhotoUri } from '../device/photos';
 import { send } from '../http/send';
-import { listeners } from '../registry';
-import { signedOut } from '../session';
 
 const TIMEOUT_MS = 60_000;
-
-listeners.startListening({
-  actionCreator: signedOut,
-  effect: forgetDownloadedPhotos,
-});
 
 // Photos are fetched like any other call, so an expired token is renewed and none
 // enters an address.

@@ -117,7 +117,7 @@ test('a download reaches the share sheet, and a portal or a refusal does not', a
   await download('/me');
   expect(phone.shared).toMatchObject([
     {
-      url: 'file:///cache/2027-14.json',
+      url: 'file:///cache/downloads/2027-14.json',
       content: expect.stringContaining(worker.email),
     },
   ]);

@@ -2,6 +2,7 @@ import { readReply } from '../http/readReply';
 import { safeFileName } from './fileNames';
 
 const KEEP_MS = 60_000;
+const photos = new Map();
 
 export const downloadFile = async (url, { headers, signal }) =>
   readReply(await fetch(url, { headers, signal }), 'blob');
@@ -29,3 +30,17 @@ export const printPage = ({ html }) =>
     };
     document.body.append(frame);
   });
+
+export const downloadedPhotoUri = async name => photos.get(name) ?? null;
+
+export const downloadPhoto = async (url, init, name) => {
+  const reply = await downloadFile(url, init);
+  if (!reply.ok) return reply;
+  photos.set(name, URL.createObjectURL(reply.data));
+  return { ...reply, data: photos.get(name) };
+};
+
+export const forgetDownloads = async () => {
+  photos.forEach(uri => URL.revokeObjectURL(uri));
+  photos.clear();
+};

@@ -1,11 +1,9 @@
 import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PHOTO_SIDE, PHOTO_TYPES } from '../../domain/schemas/fieldWork';
-import { downloadFile } from './files';
 
 // The system may empty the cache folder, so unsent photos are kept out of it.
 const UNSENT = `${RNFS.DocumentDirectoryPath}/unsent-photos`;
-const DOWNLOADED = `${RNFS.CachesDirectoryPath}/photos`;
 
 const OPTIONS = {
   mediaType: 'photo',
@@ -18,7 +16,6 @@ const OPTIONS = {
 };
 
 const unsentPath = id => `${UNSENT}/${id}.jpg`;
-const remove = path => RNFS.unlink(path).catch(() => {});
 
 /**
  * Asks the `camera` or the `library`. Gives `{picked: [{size, …}]}`, or `{fault}`,
@@ -50,21 +47,4 @@ export const keepPhoto = async ({ uri }, id) => {
 export const keptPhotoUri = async id =>
   (await RNFS.exists(unsentPath(id))) ? `file://${unsentPath(id)}` : null;
 
-export const discardPhoto = id => remove(unsentPath(id));
-
-export const downloadedPhotoUri = async name =>
-  (await RNFS.exists(`${DOWNLOADED}/${name}`))
-    ? `file://${DOWNLOADED}/${name}`
-    : null;
-
-/** A transport for `send`, whose data is the photo's address on this device. */
-export const downloadPhoto = async (url, init, name) => {
-  const reply = await downloadFile(url, init, name);
-  if (!reply.ok) return reply;
-  // Moved only when whole, so a download that was cut short is never shown.
-  await RNFS.mkdir(DOWNLOADED);
-  await RNFS.moveFile(reply.data, `${DOWNLOADED}/${name}`);
-  return { ...reply, data: `file://${DOWNLOADED}/${name}` };
-};
-
-export const forgetDownloadedPhotos = () => remove(DOWNLOADED);
+export const discardPhoto = id => RNFS.unlink(unsentPath(id)).catch(() => {});

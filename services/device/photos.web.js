@@ -1,9 +1,7 @@
 import { PHOTO_SIDE, PHOTO_TYPES } from '../../domain/schemas/fieldWork';
-import { downloadFile } from './files';
 import storage from './storage';
 
 const QUALITY = 0.7;
-const downloaded = new Map();
 
 const keyOf = id => `unsentPhoto:${id}`;
 
@@ -39,17 +37,3 @@ export const keepPhoto = async (file, id) => {
 export const keptPhotoUri = id => storage.getItem(keyOf(id));
 
 export const discardPhoto = id => storage.removeItem(keyOf(id)).catch(() => {});
-
-export const downloadedPhotoUri = async name => downloaded.get(name) ?? null;
-
-export const downloadPhoto = async (url, init, name) => {
-  const reply = await downloadFile(url, init);
-  if (!reply.ok) return reply;
-  downloaded.set(name, URL.createObjectURL(reply.data));
-  return { ...reply, data: downloaded.get(name) };
-};
-
-export const forgetDownloadedPhotos = async () => {
-  downloaded.forEach(uri => URL.revokeObjectURL(uri));
-  downloaded.clear();
-};

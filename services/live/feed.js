@@ -15,6 +15,8 @@ const AFTER_ERROR_MS = 15_000;
 // Lets a busy city's changes gather, so the screen redraws a few times a second.
 const AFTER_CHANGES_MS = 200;
 
+const teamOf = state => selectSession(state).user?.teamId;
+
 /** Follows `/changes` until the function it gives is called. */
 export const startFeed = () => (dispatch, getState, runtime) => {
   let stopped = false;
@@ -118,6 +120,13 @@ export const startFeed = () => (dispatch, getState, runtime) => {
           askAgain();
           dispatch(reloadAll());
         },
+      }),
+    ),
+    // The server expires a cursor at a change of team, but a closed app holds none.
+    dispatch(
+      addListener({
+        predicate: (action, state, before) => teamOf(state) !== teamOf(before),
+        effect: () => dispatch(dropHidden()),
       }),
     ),
   ];

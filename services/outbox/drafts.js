@@ -5,7 +5,7 @@ import {
 } from '../../domain/schemas/fieldWork';
 import { discardPhoto, keepPhoto, pickPhotos } from '../device/photos';
 import { localError } from '../http/errors';
-import { selectSession } from '../session/sessionSlice';
+import { selectSession, selectUserId } from '../session/sessionSlice';
 import { selectOutbox } from './outboxSlice';
 
 const EMPTY = { note: '', photoIds: [], picking: false };
@@ -47,13 +47,17 @@ const markPicking = (taskId, picking) =>
 
 /** Thunk: adds photos from the `camera` or `library`. The good ones stay if it throws. */
 export const attachPhotos = (taskId, source) => async (dispatch, getState) => {
+  // A sign-in may end behind the camera, and its draft must then stay as stored.
+  const userId = selectUserId(getState());
+  const sameUser = () => selectUserId(getState()) === userId;
   const room =
     MAX_PHOTOS_PER_NOTE - selectDraft(getState(), taskId).photoIds.length;
   // The system may kill the app while the camera is in front; this marks the way back.
   await dispatch(markPicking(taskId, true));
-  const { picked = [], fault } = await pickPhotos(source, room).finally(() =>
-    dispatch(markPicking(taskId, false)),
+  const { picked = [], fault } = await pickPhotos(source, room).finally(
+    () => sameUser() && dispatch(markPicking(taskId, false)),
   );
+  if (!sameUser()) return;
   let firstFault = fault;
   for (const photo of picked) {
     const found = await dispatch(attach(taskId, photo)).catch(

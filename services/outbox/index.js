@@ -1,6 +1,3 @@
-import { whileSignedIn } from '../registry';
-import { startOutbox } from './startOutbox';
-
 export {
   attachPhotos,
   detachPhoto,
@@ -11,5 +8,3 @@ export * from './hooks';
 export { isWaiting, needsAttention } from './outboxSlice';
 export { moveTask, sendDraft, tickStop } from './taskActions';
 export { discardEntry, markSeen, sendAgain } from './upkeep';
-
-whileSignedIn(startOutbox);

@@ -1,5 +1,4 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { rootReducer } from '../registry';
 import { signedOut } from '../session/sessionSlice';
 
 /*
@@ -16,7 +15,7 @@ const initialState = { loaded: false, entries: {}, drafts: {} };
 
 export const PARTS = ['entries', 'drafts'];
 
-const slice = createSlice({
+export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
@@ -32,11 +31,11 @@ const slice = createSlice({
     },
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
-}).injectInto(rootReducer);
+});
 
-export const { outboxLoaded, outboxChanged } = slice.actions;
+export const { outboxLoaded, outboxChanged } = outboxSlice.actions;
 
-export const selectOutbox = state => state.outbox ?? initialState;
+export const selectOutbox = state => state.outbox;
 
 export const isWaiting = entry => entry.state === 'waiting';
 

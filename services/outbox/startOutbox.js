@@ -1,4 +1,3 @@
-import { holdMyTasks } from '../api/myTasks';
 import { onForeground } from '../device/appState';
 import { whileOwner } from '../device/tabs';
 import { selectSession, selectUserId } from '../session/sessionSlice';
@@ -6,17 +5,6 @@ import { selectActions } from './outboxSlice';
 import { openSavedOutbox } from './savedOutbox';
 import { startSender } from './sender';
 import { dropHistory, pruneHistory } from './upkeep';
-
-/** Keeps a worker's day on the phone whichever screen is open. */
-const keepDayLoaded = store => {
-  const day = store.dispatch(holdMyTasks());
-  // The feed does not tell of a new route, which reorders the day.
-  const stopWatching = onForeground(() => day.refetch());
-  return () => {
-    stopWatching();
-    day.unsubscribe();
-  };
-};
 
 /** Opens the signed-in user's outbox and delivers it. Gives a stop function. */
 export const startOutbox = store =>
@@ -38,7 +26,6 @@ export const startOutbox = store =>
       store.subscribe(remember),
       onForeground(prune),
       whileOwner(`outbox:${user.id}`, () => startSender(store, saved)),
-      ...(user.role === 'worker' ? [keepDayLoaded(store)] : []),
     ];
     return () => {
       const stopping = stops.map(stop => stop());

@@ -33,7 +33,6 @@ const recordPositions = store => {
 
 /** Shares a worker's location exactly while their shift runs and their switch is on. */
 export const followShift = store => {
-  if (selectSession(store.getState()).user.role !== 'worker') return () => {};
   const shift = store.dispatch(ownShift.initiate());
   let stopped = false;
   let wanted = false;

@@ -1,9 +1,6 @@
 import { useSelector } from 'react-redux';
-import '../outbox';
 import { enqueue } from '../outbox/enqueue';
-import { whileSignedIn } from '../registry';
 import { selectShiftStart } from './currentShift';
-import { followShift } from './followShift';
 import { selectTracking } from './trackingSlice';
 
 // A second tap finds the shift already as it wants it, and queues nothing.
@@ -22,5 +19,3 @@ export const useShift = now => ({
   startedAt: useSelector(state => selectShiftStart(state, now)),
   tracking: useSelector(selectTracking),
 });
-
-whileSignedIn(followShift);

@@ -1,13 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { rootReducer } from '../registry';
 
 /** Whether location is being shared: `off`, `on`, or `denied` by the phone. */
-const slice = createSlice({
+export const trackingSlice = createSlice({
   name: 'tracking',
   initialState: 'off',
   reducers: { trackingChanged: (state, { payload }) => payload },
-}).injectInto(rootReducer);
+});
 
-export const { trackingChanged } = slice.actions;
+export const { trackingChanged } = trackingSlice.actions;
 
-export const selectTracking = state => state.tracking ?? 'off';
+export const selectTracking = state => state.tracking;

@@ -20,19 +20,19 @@ const RNFS = {
   DocumentDirectoryPath: '/documents',
   mkdir: async () => {},
   exists: async path => phone.files.has(pathOf(path)),
-  stat: async path => ({ path, size: read(path).length }),
-  readFile: async (path, encoding = 'utf8') => read(path).toString(encoding),
   writeFile: async (path, content, encoding = 'utf8') => {
     phone.files.set(pathOf(path), Buffer.from(content, encoding));
   },
-  copyFile: async (from, to) => RNFS.writeFile(to, read(from)),
   moveFile: async (from, to) => {
-    await RNFS.copyFile(from, to);
+    await RNFS.writeFile(to, read(from));
     await RNFS.unlink(from);
   },
   unlink: async path => {
-    read(path);
-    phone.files.delete(pathOf(path));
+    const doomed = [...phone.files.keys()].filter(file =>
+      `${file}/`.startsWith(`${pathOf(path)}/`),
+    );
+    if (doomed.length === 0) throw new Error(`ENOENT: ${path}`);
+    doomed.forEach(file => phone.files.delete(file));
   },
   downloadFile: options => ({ jobId: 1, promise: download(options) }),
   stopDownload: () => {},
