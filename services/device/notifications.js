@@ -65,6 +65,10 @@ export const showNotification = async (
   });
 };
 
+export const dismissNotifications = async ids => {
+  if (ids.length > 0) await notifee.cancelDisplayedNotifications(ids);
+};
+
 let lastTappedId;
 const reportTap = notification => {
   const json = notification?.data?.json;

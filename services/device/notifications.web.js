@@ -1,4 +1,5 @@
 const tapHandlers = new Set();
+const showing = new Map();
 
 // Browsers on phones and pages served over plain HTTP may have no notifications.
 const describe = (permission = 'denied') =>
@@ -17,12 +18,19 @@ export const showNotification = async notification => {
   if ((await notificationPermission()) !== 'granted') return;
   const { id, title, body } = notification;
   const shown = new Notification(title, { body: body ?? '', tag: id });
+  showing.set(id, shown);
   shown.onclick = () => {
     window.focus();
     shown.close();
     tapHandlers.forEach(handler => handler(notification));
   };
 };
+
+export const dismissNotifications = async ids =>
+  ids.forEach(id => {
+    showing.get(id)?.close();
+    showing.delete(id);
+  });
 
 export const onNotificationTap = handler => {
   tapHandlers.add(handler);

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { updateProfile } from '../session';
+import { changesReceived } from '../live/changes';
+import { signOut, updateProfile } from '../session';
 import {
   afterTest,
   eventually,
@@ -80,4 +81,19 @@ test('a tap is reported once, also when it launched the app', async () => {
   await eventually(() => expect(opened).toHaveLength(1));
   phone.notifications.forEach(phone.tapNotification);
   expect(opened).toEqual(tasks.map(task => task.id));
+});
+
+test('the tray keeps the newest 20, and none after a sign-out', async () => {
+  const app = await launchServices({ as: org.worker });
+  const ids = Array.from({ length: 60 }, (_, index) => `n${index}`);
+  for (const id of ids) {
+    const record = { id, title: 'New task', data: {} };
+    app.dispatch(changesReceived([{ type: 'notification', id, record }]));
+  }
+  await eventually(() =>
+    expect(phone.notifications.map(({ id }) => id)).toEqual(ids.slice(-20)),
+  );
+  await app.dispatch(signOut());
+  await app.quit();
+  expect(phone.notifications).toEqual([]);
 });

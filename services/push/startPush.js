@@ -1,18 +1,23 @@
 import uuid from 'react-native-uuid';
 import connection from '../../domain/messages/connection';
-import { offerNotifications } from '../device/notifications';
+import {
+  dismissNotifications,
+  offerNotifications,
+} from '../device/notifications';
 import storage from '../device/storage';
 import { send } from '../http/send';
 import { changesReceived, feedStarted } from '../live/changes';
 import { wentOnline } from '../live/connectionSlice';
 import { onAction } from '../live/onAction';
 import { oneAtATime } from '../oneAtATime';
-import { selectSession } from '../session/sessionSlice';
+import { selectSession, selectUserId } from '../session/sessionSlice';
 import PushGateway from './PushGateway';
 
 const REMEMBERED = 500;
 // After a day away the rest are in the app's list, not in a burst of sounds.
 const SHOWN_AT_ONCE = 5;
+// Android shows nothing more for an app that has 50 in its tray, on some phones 24.
+const KEPT_IN_TRAY = 20;
 
 const readDeviceId = async () => {
   const deviceId = (await storage.getItem('deviceId')) ?? uuid.v4();
@@ -50,6 +55,9 @@ export const startPush = () => (dispatch, getState) => {
       await PushGateway.send(userId, title, body, data, { id, kind, channel });
     }
     await storage.setItem(key, JSON.stringify(seen));
+    await dismissNotifications(
+      seen.slice(-KEPT_IN_TRAY - fresh.length, -KEPT_IN_TRAY),
+    );
   };
 
   const fetchMissed = async () => {
@@ -82,6 +90,10 @@ export const startPush = () => (dispatch, getState) => {
 
   return () => {
     stops.forEach(stop => stop());
-    return inTurn(() => unregister());
+    const signedOut = selectUserId(getState()) !== userId;
+    return inTurn(async () => {
+      unregister();
+      if (signedOut) await dismissNotifications(seen.slice(-KEPT_IN_TRAY));
+    });
   };
 };

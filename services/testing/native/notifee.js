@@ -28,7 +28,11 @@ export default {
     }
     return id;
   },
-  cancelNotification: async () => {},
+  cancelDisplayedNotifications: async ids => {
+    phone.notifications = phone.notifications.filter(
+      ({ id }) => !ids.includes(id),
+    );
+  },
   registerForegroundService: () => {},
   stopForegroundService: async () => {
     phone.foregroundService = null;
