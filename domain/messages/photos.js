@@ -15,7 +15,8 @@ export default {
     shiftService: {
       channel: 'Shift',
       title: 'You are on shift',
-      body: 'Your supervisor can see where you are until you end the shift',
+      sharing: 'Your supervisor can see where you are until you end the shift',
+      listening: 'New tasks reach you. Your location is not shared',
     },
   },
   ar: {
@@ -33,7 +34,8 @@ export default {
     shiftService: {
       channel: 'الوردية',
       title: 'أنت في الوردية',
-      body: 'يرى مشرفك موقعك حتى تنهي الوردية',
+      sharing: 'يرى مشرفك موقعك حتى تنهي الوردية',
+      listening: 'تصلك المهام الجديدة دون مشاركة موقعك',
     },
   },
 };

@@ -10,3 +10,5 @@ const onState = wanted => handler => {
 // Each gives a function that stops listening. In the browser they follow the tab.
 export const onForeground = onState('active');
 export const onBackground = onState('background');
+
+export const isInBackground = () => AppState.currentState === 'background';

@@ -52,8 +52,7 @@ test('location is null when it is denied or has no fix', async () => {
 
 const trackedLatitudes = async () => {
   const latitudes = [];
-  const notice = { channel: 'Shift', title: 'On shift', body: 'Sharing' };
-  afterTest(await trackShift(notice, ({ lat }) => latitudes.push(lat)));
+  afterTest(await trackShift(({ lat }) => latitudes.push(lat)));
   return latitudes;
 };
 

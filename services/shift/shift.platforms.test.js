@@ -25,6 +25,14 @@ const latitudesOf = async ({ user }) =>
     )
   ).map(row => row.lat);
 
+/** What Android's notification says of location. iOS has none. */
+const serviceSays = words =>
+  eventually(() =>
+    expect(phone.foregroundService?.body).toEqual(
+      Platform.OS === 'android' ? expect.stringContaining(words) : undefined,
+    ),
+  );
+
 /** Moves the phone once the next position is due. */
 const driveTo = lat => {
   const later = Date.now() + 20_000;
@@ -76,6 +84,7 @@ test('sharing follows the permission, the switch and the sign-in', async () => {
   const app = await launch({ as: worker });
   await app.dispatch(startShift());
   await app.reaches('denied');
+  await serviceSays('not shared');
   await app.drained();
   expect((await worker.get('/shifts/current')).shift).not.toBeNull();
 
@@ -87,8 +96,10 @@ test('sharing follows the permission, the switch and the sign-in', async () => {
   );
   await app.dispatch(updateProfile({ shareLocation: false }));
   await app.reaches('off');
+  await serviceSays('not shared');
   await app.dispatch(updateProfile({ shareLocation: true }));
   await app.reaches('on');
+  await serviceSays('can see where you are');
   await app.dispatch(signOut());
   await app.reaches('off');
   expect(phone.foregroundService).toBeNull();
@@ -108,4 +119,27 @@ test('a shift begun or ended elsewhere is followed, and a forgotten one closes',
 
   await worker.post('/shifts/end', {});
   await app.reaches('off');
+});
+
+test('what changes while the app is in the background starts on its return', async () => {
+  const worker = await org.add.user('worker');
+  const app = await launch({ as: worker });
+  phone.setAppState('background');
+  await worker.post('/shifts/start', {});
+  await eventually(() =>
+    expect(selectShiftStart(app.store.getState(), Date.now())).not.toBeNull(),
+  );
+  expect(await latitudesOf(worker)).toEqual([]);
+  expect(phone.foregroundService).toBeNull();
+  phone.setAppState('active');
+  await app.reaches('on');
+
+  phone.setAppState('background');
+  await worker.patch('/me', { shareLocation: false });
+  await app.reaches('off');
+  await serviceSays('not shared');
+  await worker.patch('/me', { shareLocation: true });
+  await eventually(() => expect(app.session().user.shareLocation).toBe(true));
+  phone.setAppState('active');
+  await app.reaches('on');
 });

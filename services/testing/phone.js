@@ -22,6 +22,8 @@ const newPhone = () => ({
   shared: [],
   dateDialog: null,
   foregroundService: null,
+  /** Any entry fails the test. */
+  crashes: [],
 });
 
 const listeners = new Map();

@@ -70,9 +70,11 @@ afterEach(async () => {
   await runCleanups();
   // The store tells React of its last actions a frame later.
   await new Promise(resolve => requestAnimationFrame(resolve));
+  const { crashes } = phone;
   phone.reset();
   network.reset();
   AppState.currentState = 'active';
+  expect(crashes).toEqual([]);
 });
 
 // RTK Query reports closed subscriptions half a second later, which must not

@@ -3,6 +3,8 @@ import {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native/dist/types/Notification';
+import { AndroidForegroundServiceType } from '@notifee/react-native/dist/types/NotificationAndroid';
+import { AppState } from 'react-native';
 import { phone } from '../phone';
 
 export * from '@notifee/react-native/dist/types/Notification';
@@ -14,6 +16,17 @@ const readSettings = async () => ({
     : AuthorizationStatus.DENIED,
 });
 
+// On a phone these end the app.
+const checkServiceMayRun = types => {
+  const inFront = AppState.currentState === 'active';
+  const allowed = types.includes(
+    AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
+  )
+    ? inFront && phone.permissions.location
+    : inFront || phone.foregroundService;
+  if (!allowed) phone.crashes.push('A foreground service was not allowed');
+};
+
 export default {
   getNotificationSettings: readSettings,
   requestPermission: readSettings,
@@ -22,6 +35,7 @@ export default {
     // The library's own check of its arguments.
     const { id } = validateNotification(notification);
     if (notification.android?.asForegroundService) {
+      checkServiceMayRun(notification.android.foregroundServiceTypes);
       phone.foregroundService = notification;
     } else {
       phone.notifications.push(notification);

@@ -7,6 +7,7 @@
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_LOCATION" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_SPECIAL_USE" />
     <!-- CAMERA is left out on purpose. Photos come from the system's camera app and photo
          picker, which need no permission unless the manifest declares one. -->
 
@@ -30,12 +31,17 @@
         android:name="com.google.android.geo.API_KEY"
         android:value="${googleMapsKey}" />
 
-      <!-- Notifee declares a short service, which Android ends after about 3 minutes. -->
+      <!-- Notifee declares a short service, which Android ends after about 3 minutes.
+           A shift runs as location while that is shared, and else as specialUse. -->
       <service
         android:name="app.notifee.core.ForegroundService"
         android:exported="false"
-        android:foregroundServiceType="location"
-        tools:replace="android:foregroundServiceType" />
+        android:foregroundServiceType="location|specialUse"
+        tools:replace="android:foregroundServiceType">
+        <property
+          android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
+          android:value="Receives dispatched tasks from the employer's own server between Start shift and End shift" />
+      </service>
 
       <activity
         android:name=".MainActivity"

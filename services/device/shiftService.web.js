@@ -1,0 +1,4 @@
+// A page cannot keep itself running.
+export const runShiftService = async () => {};
+
+export const stopShiftService = async () => {};
