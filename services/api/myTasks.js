@@ -1,3 +1,4 @@
+import { addListener } from '@reduxjs/toolkit';
 import { defineResource } from './defineResource';
 
 // The cache reads a type up to its colon, so the feed keeps this list as it does
@@ -16,3 +17,16 @@ export const selectMyTasks = state => selectEntry(state).data?.items;
 
 /** Thunk: loads the list, and keeps it loaded until the result is unsubscribed. */
 export const holdMyTasks = () => endpoints.all.initiate(EVERYTHING);
+
+/** Thunk: calls `effect({items, askedAt}, listenerApi)` at each load. Gives a stop function. */
+export const onMyTasksLoaded = effect =>
+  addListener({
+    matcher: endpoints.all.matchFulfilled,
+    effect: (action, listener) => {
+      const { data, startedTimeStamp } = selectEntry(listener.getState());
+      return (
+        data &&
+        effect({ items: data.items, askedAt: startedTimeStamp }, listener)
+      );
+    },
+  });

@@ -1,13 +1,13 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { describeEndpoint, isWholeList } from './entries';
 
+const reusing = (held, incoming) =>
+  held && incoming ? copyWithStructuralSharing(held, incoming) : incoming;
+
 // Records without a version have no order but that of the feed, which always
 // ends on the latest state.
-const newerOf = (held, incoming) => {
-  if (!held || !incoming) return incoming;
-  if (incoming.version < held.version) return held;
-  return copyWithStructuralSharing(held, incoming);
-};
+const newerOf = (held, incoming) =>
+  incoming?.version < held?.version ? held : reusing(held, incoming);
 
 // Immer does not look inside what is frozen, which keeps a long list cheap.
 const withItems = (list, items) =>
@@ -41,12 +41,15 @@ export const applyChanges = (entry, changes) => {
     : data;
 };
 
-/** Freshly loaded data, reusing the entry's records where they are the same or newer. */
+/**
+ * Freshly loaded data, reusing the entry's records where they are the same. It wins
+ * whatever its versions, since a server that was restored from a backup goes back.
+ */
 export const reconcile = (entry, loaded) => {
   const { data } = entry;
-  if (holdsOne(entry)) return newerOf(data, loaded);
+  if (holdsOne(entry)) return reusing(data, loaded);
   const held = new Map(data?.items.map(item => [item.id, item]));
-  const items = loaded.items.map(item => newerOf(held.get(item.id), item));
+  const items = loaded.items.map(item => reusing(held.get(item.id), item));
   const same =
     data?.items.length === items.length &&
     items.every((item, index) => item === data.items[index]);

@@ -39,6 +39,16 @@ export const selectOutbox = state => state.outbox;
 
 export const isWaiting = entry => entry.state === 'waiting';
 
+/** An entry as it was before the server answered it. */
+export const waitingAgain = ({
+  answeredAt,
+  closedAs,
+  error,
+  seen,
+  version,
+  ...entry
+}) => ({ ...entry, state: 'waiting' });
+
 /** Refused, or in a conflict that the worker has not yet seen. */
 export const needsAttention = ({ state, seen }) =>
   state === 'refused' || (['conflict', 'notApplied'].includes(state) && !seen);

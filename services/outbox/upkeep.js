@@ -1,7 +1,12 @@
 import { DAY_MS } from '../../domain/time';
 import { discardPhoto } from '../device/photos';
 import { byId, commit } from './enqueue';
-import { isWaiting, needsAttention, selectActions } from './outboxSlice';
+import {
+  isWaiting,
+  needsAttention,
+  selectActions,
+  waitingAgain,
+} from './outboxSlice';
 
 const HISTORY_MS = 2 * DAY_MS;
 const HISTORY_LENGTH = 500;
@@ -27,8 +32,8 @@ export const pruneHistory = state =>
 export const dropHistory = entries => without(entries.filter(isHistory));
 
 /** Thunk: queues a refused entry again. */
-export const sendAgain = ({ error, ...entry }) =>
-  commit(() => ({ entries: byId([{ ...entry, state: 'waiting' }]) }));
+export const sendAgain = entry =>
+  commit(() => ({ entries: byId([waitingAgain(entry)]) }));
 
 /** Thunk: gives up a refused entry. */
 export const discardEntry = entry => async dispatch => {

@@ -26,3 +26,9 @@ export const newOrganisation = async (fields = {}) => {
     sql: statement => control.post('/sql', { orgId: made.id, statement }),
   };
 };
+
+/** Backs up the server. Gives a function that restores it on a new one, and gives its address. */
+export const backUpServer = async () => {
+  const backup = await control.post('/back-up', {});
+  return async () => (await control.post('/restore', backup)).url;
+};
