@@ -8,7 +8,11 @@ export const loadPages = async (baseQuery, url, filters, count, list) => {
   let left = count;
   do {
     const limit = Math.min(left, LARGEST_PAGE);
-    const params = { ...filters, limit, cursor: page?.nextCursor };
+    const params = {
+      ...filters,
+      limit,
+      cursor: page?.nextCursor ?? filters.cursor,
+    };
     const { data, error } = await baseQuery({ url, params });
     if (error) return { error };
     data.items.forEach(item => records.set(item.id, item));

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { send } from '../http/send';
 import { changesReceived, changesSaved } from '../live/changes';
 import { onAction } from '../live/onAction';
+import { withoutBlanks } from './defineResource';
 import tasks from './tasks';
 
 const PAGE_SIZE = 100;
@@ -28,6 +28,18 @@ const useTaskChanges = listening => {
     };
   }, [dispatch, listening]);
   return changes;
+};
+
+/** Thunk: a further page. It goes through the cache, which has to serve offline. */
+const loadPage = params => async dispatch => {
+  const { data, error } = await dispatch(
+    tasks.endpoints.list.initiate(
+      { filters: withoutBlanks(params) },
+      { subscribe: false, forceRefetch: true },
+    ),
+  );
+  if (error && !(error.status === 0 && data)) throw error;
+  return data;
 };
 
 const byId = items => new Map(items.map(task => [task.id, task]));
@@ -88,7 +100,7 @@ export const useSteadyTasks = filters => {
     setKept(waiting);
     try {
       const params = { ...filters, limit, cursor: current.nextCursor };
-      const page = await dispatch(send({ url: tasks.path, params }));
+      const page = await dispatch(loadPage(params));
       const all = [...byId([...items, ...page.items]).values()];
       settle({ key, items: all, nextCursor: page.nextCursor });
       return all;

@@ -15,11 +15,15 @@ export const isWholeList = ({ endpointName: name, originalArgs }) =>
 
 export const selectEntries = state => state.api.queries;
 
+// A list with a type of its own, whose rows are another type's records.
+const RECORD_TYPES = { open_task: 'task' };
+
 /** The record from whichever cached entry holds it. */
 export const selectCachedRecord = (state, type, id) => {
   for (const entry of Object.values(selectEntries(state))) {
     const held = describeEndpoint(entry.endpointName);
-    if (held.type !== type || !entry.data) continue;
+    const holdsType = [held.type, RECORD_TYPES[held.type]].includes(type);
+    if (!holdsType || !entry.data) continue;
     const records = held.kind === 'one' ? [entry.data] : entry.data.items;
     const record = records.find(item => item.id === id);
     if (record) return record;
