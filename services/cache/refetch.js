@@ -3,6 +3,7 @@ import { cacheOutdated } from '../live/connectionSlice';
 import { isWholeList, selectEntries } from './entries';
 
 const MAX_HIDDEN_ENTRIES = 200;
+const MAX_HIDDEN_ROWS = 5000;
 
 /** The cache's entries as `[key, entry]`: those on a screen, or else the rest. */
 const findEntries = shown => (dispatch, getState) => {
@@ -48,16 +49,17 @@ export const retryFailed = () =>
 export const dropHidden = () => dispatch =>
   dispatch(findEntries(false)).map(evict).forEach(dispatch);
 
-const worth = ([, entry]) =>
-  isWholeList(entry)
-    ? Number.MAX_SAFE_INTEGER
-    : (entry.fulfilledTimeStamp ?? 0);
+const loadedAt = ([, entry]) => entry.fulfilledTimeStamp ?? 0;
 
-/** Bounds the cache by forgetting the entries that were loaded longest ago. */
-export const dropOldest = () => dispatch =>
-  dispatch(findEntries(false))
-    .filter(([, entry]) => entry.status !== 'pending')
-    .sort((a, b) => worth(b) - worth(a))
-    .slice(MAX_HIDDEN_ENTRIES)
-    .map(evict)
-    .forEach(dispatch);
+/** Bounds the cache by forgetting what was loaded longest ago. Whole lists stay. */
+export const dropOldest = () => dispatch => {
+  const newestFirst = dispatch(findEntries(false))
+    .filter(([, entry]) => entry.status !== 'pending' && !isWholeList(entry))
+    .sort((a, b) => loadedAt(b) - loadedAt(a));
+  let room = MAX_HIDDEN_ROWS;
+  newestFirst.forEach((found, index) => {
+    const rows = found[1].data?.items?.length ?? 0;
+    if (index < MAX_HIDDEN_ENTRIES && rows <= room) room -= rows;
+    else dispatch(evict(found));
+  });
+};
