@@ -57,29 +57,32 @@ const replayAll = (state, lost) => {
   return { entries: Object.fromEntries([...onShifts, ...onTasks]) };
 };
 
+const recover = async (day, { condition, dispatch, getState }, outbox) => {
+  await outbox.load();
+  const lost = findLost(getState(), day);
+  if (lost.length === 0) return;
+  dispatch(dropHidden());
+  // Unsent work is on its way, and its outcome decides what is still wanted.
+  const taskIds = new Set(lost.map(({ taskId }) => taskId));
+  const isAnswered = () =>
+    !selectActions(getState()).some(
+      entry =>
+        isWaiting(entry) && entry.kind !== 'photo' && taskIds.has(entry.taskId),
+    );
+  if (!isAnswered()) await condition(isAnswered);
+  await outbox.commit(state => replayAll(state, lost));
+};
+
 /**
  * Thunk: sends again the delivered work that a server has lost by being restored from
  * a backup. Whatever it still has counts as a repeat. Gives a stop function.
  */
 export const resendLost = () => (dispatch, getState, runtime) => {
   const stop = dispatch(
-    onMyTasksLoaded(async (day, { condition }) => {
-      const { outbox } = runtime;
-      await outbox.load();
-      const lost = findLost(getState(), day);
-      if (lost.length === 0) return;
-      dispatch(dropHidden());
-      // Unsent work is on its way, and its outcome decides what is still wanted.
-      const isAnswered = () =>
-        !selectActions(getState()).some(
-          entry =>
-            isWaiting(entry) &&
-            entry.kind !== 'photo' &&
-            lost.some(({ taskId }) => taskId === entry.taskId),
-        );
-      if (!isAnswered()) await condition(isAnswered);
-      await outbox.commit(state => replayAll(state, lost));
-    }),
+    // If storage fails, the next load finds the same loss.
+    onMyTasksLoaded((day, listener) =>
+      recover(day, listener, runtime.outbox).catch(() => {}),
+    ),
   );
   return () => stop({ cancelActive: true });
 };
