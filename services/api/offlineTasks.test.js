@@ -64,13 +64,19 @@ test('a task seen on the map opens offline', async () => {
 test('hidden lists keep their newest 5,000 rows', async () => {
   const app = await launchServices({ as: org.operator });
   const items = Array.from({ length: 1000 }, (_, id) => ({ id }));
-  network.intercept(/GET \/tasks/, () => Response.json({ items }), { times: 7 });
+  network.intercept(/GET \/tasks/, () => Response.json({ items }), {
+    times: 7,
+  });
   for (const cursor of 'abcdefg') {
     const arg = { filters: { cursor } };
-    await app.dispatch(tasks.endpoints.list.initiate(arg, { subscribe: false }));
+    await app.dispatch(
+      tasks.endpoints.list.initiate(arg, { subscribe: false }),
+    );
     await new Promise(resolve => setTimeout(resolve, 2));
   }
   await app.dispatch(saveCacheNow());
   const kept = Object.values(selectEntries(app.store.getState()));
-  expect(kept.map(entry => entry.originalArgs.filters.cursor)).toEqual([...'cdefg']);
+  expect(kept.map(entry => entry.originalArgs.filters.cursor)).toEqual([
+    ...'cdefg',
+  ]);
 });

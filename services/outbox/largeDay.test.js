@@ -1,8 +1,10 @@
+import uuid from 'react-native-uuid';
+import { HOUR_MS } from '../../domain/time';
 import containers from '../api/containers';
 import { saveCacheNow } from '../cache/savedCache';
 import { eventually, network, newOrganisation, phone } from '../testing';
 import { moveTask } from '.';
-import { enqueue } from './enqueue';
+import { byId, commit } from './enqueue';
 import { kill, launchWorker } from './testing/workerPhone';
 
 test('5,000 tasks, 5,000 containers and 300 queued actions survive a restart', async () => {
@@ -38,13 +40,23 @@ test('5,000 tasks, 5,000 containers and 300 queued actions survive a restart', a
 
 test('the positions of a long shift offline are all sent after a restart', async () => {
   const city = await newOrganisation();
-  await city.worker.post('/shifts/start', {});
+  const began = Date.now() - 5 * HOUR_MS;
+  await city.worker.post('/shifts/start', { at: new Date(began) });
   phone.permissions.location = false;
   const app = await launchWorker({ as: city.worker });
   network.goOffline();
-  const position = { kind: 'position', prompt: true, body: phone.location };
-  for (let hour = 0; hour < 5; hour += 1)
-    await app.dispatch(enqueue(() => ({ actions: Array(240).fill(position) })));
+  const positions = Array.from({ length: 1200 }, (_, order) => ({
+    id: uuid.v4(),
+    kind: 'position',
+    order,
+    state: 'waiting',
+    body: {
+      ...phone.location,
+      at: new Date(began + order * 15_000).toISOString(),
+    },
+  }));
+  for (const some of [positions.slice(0, 600), positions.slice(600)])
+    await app.dispatch(commit(() => ({ entries: byId(some) })));
   await kill(app);
 
   network.goOnline();
