@@ -25,13 +25,28 @@ const SAFE_IN_LIBRARIES = [
   'REACT_NAVIGATION_DEVTOOLS', // React Navigation defines it
 ];
 
+// Node and browsers have these, so no test would miss them. Phones are not known to.
+const NEWER_METHODS = words(`
+  AbortSignal.any AbortSignal.timeout Array.fromAsync Intl.DisplayNames
+  Intl.DurationFormat Intl.ListFormat Intl.Locale Intl.RelativeTimeFormat
+  Intl.Segmenter Intl.supportedValuesOf Map.groupBy Object.groupBy Promise.try
+  Promise.withResolvers URL.canParse URL.parse .isSubsetOf .symmetricDifference
+  .throwIfAborted .toSorted .toSpliced
+`).map(name => {
+  const [object, property] = name.split('.');
+  return object ? { object, property } : { property };
+});
+
 const LINT_CONFIG = {
   languageOptions: {
     parserOptions: { ecmaFeatures: { jsx: true } },
     globals: Object.fromEntries(ON_PHONES.map(name => [name, 'readonly'])),
   },
   linterOptions: { noInlineConfig: true },
-  rules: { 'no-undef': 'error' },
+  rules: {
+    'no-undef': 'error',
+    'no-restricted-properties': ['error', ...NEWER_METHODS],
+  },
 };
 
 // hermesc reports a name once only, so a library's safe use could hide ours.
