@@ -25,10 +25,19 @@ const worklets = () => ({
   },
 });
 
+// Otherwise the kit's index brings forms, sheets and lists into the first screen.
+const kitByParts = () => ({
+  name: 'kit-by-parts',
+  transform: {
+    filter: { id: /\/app\/components\// },
+    handler: code => ({ code, map: null, moduleSideEffects: false }),
+  },
+});
+
 export default defineConfig({
   root: fromRoot('web'),
   base: '/app/',
-  plugins: [rnw(), worklets()],
+  plugins: [rnw(), worklets(), kitByParts()],
   build: {
     outDir: fromRoot('dist'),
     emptyOutDir: true,

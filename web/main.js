@@ -2,6 +2,9 @@ import './noEval';
 import { AppRegistry } from 'react-native';
 import App from '../App';
 import i18next from '../app/i18n';
+import { preloadScreenAt } from '../app/navigation/screenParts';
+
+preloadScreenAt(window.location.pathname.replace(/^\/app\/?/, ''));
 
 i18next.on('languageChanged', language => {
   document.documentElement.lang = language;

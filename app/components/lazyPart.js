@@ -15,19 +15,19 @@ const FailedToLoad = () => {
 
 /**
  * A component whose code loads on first use. Unlike `React.lazy` it never holds
- * content back behind a fallback's delay.
+ * content back behind a fallback's delay. After `preload()` it draws at once.
  */
 const lazyPart = load => {
   let loaded;
+  const preload = async () => {
+    loaded ??= (await load()).default;
+  };
   const LazyPart = props => {
     const [{ Part, failed }, setState] = useState({ Part: loaded });
     useEffect(() => {
       if (Part || failed) return;
-      load().then(
-        module => {
-          loaded = module.default;
-          setState({ Part: loaded });
-        },
+      preload().then(
+        () => setState({ Part: loaded }),
         () => setState({ failed: true }),
       );
     }, [Part, failed]);
@@ -35,7 +35,7 @@ const lazyPart = load => {
     if (failed) return <FailedToLoad />;
     return Part ? <Part {...props} /> : null;
   };
-  return LazyPart;
+  return Object.assign(LazyPart, { preload });
 };
 
 export default lazyPart;

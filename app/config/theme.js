@@ -100,8 +100,12 @@ export const useTheme = () => (useColorScheme() === 'dark' ? dark : light);
 
 /** Turns `theme => styles` into a hook that gives the present theme's sheet. */
 export const themedStyles = build => {
-  const lightSheet = StyleSheet.create(build(light));
-  const darkSheet = StyleSheet.create(build(dark));
-  const useStyles = () => (useTheme().dark ? darkSheet : lightSheet);
+  // Built on first use, so that a start pays only for what it shows.
+  const sheets = new Map();
+  const useStyles = () => {
+    const theme = useTheme();
+    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(build(theme)));
+    return sheets.get(theme);
+  };
   return useStyles;
 };

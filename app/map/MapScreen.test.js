@@ -106,6 +106,8 @@ test('of 5,000 containers at most 200 are mounted, and one new fill redraws one'
     from generate_series(0, 4999) n`);
   await openMap(operator);
   await eventually(() => expect(containersCounted()).toBe(5000));
+  panTo({ lat: 24.75, lng: 46.65 }, 0.003);
+  panTo({ lat: 24.75, lng: 46.65 }, 0.2);
   const builds = jest.spyOn(Supercluster.prototype, 'load');
 
   // A band narrows the groups, whose counts still add up.

@@ -1,20 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { useConnection } from '../../services/connection';
-import { loadCharts } from '../components/charts';
-import lazyPart from '../components/lazyPart';
 import { useTheme } from '../config/theme';
 import useIsRtl from '../i18n/useIsRtl';
 import useResumeDraft from '../taskDetail/useResumeDraft';
 import { HiddenWhenCovered, STACK_COVERING } from './covering';
 import { linkingFor, stateFromUrl } from './linking';
-import { partsFor, SCREENS, stackScreensFor, tabsFor } from './registry';
+import { stackScreensFor, tabsFor } from './registry';
 import { GUEST } from './roles';
 import ScreenBoundary from './ScreenBoundary';
+import { SCREEN_PARTS, usePrefetch } from './screenParts';
 import TabPill from './TabPill';
 import useNotificationTaps from './useNotificationTaps';
 import { navigationRef, useRole } from './useOpen';
@@ -22,11 +19,7 @@ import { navigationRef, useRole } from './useOpen';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 const HEADERLESS = { headerShown: false };
-const PREFETCH_DELAY_MS = 1000;
 
-const components = new Map(
-  SCREENS.map(screen => [screen.name, lazyPart(screen.load)]),
-);
 const guarded = ({ children }) => (
   <HiddenWhenCovered>
     <ScreenBoundary>{children}</ScreenBoundary>
@@ -42,28 +35,10 @@ const Tabs = () => {
       tabBar={props => <TabPill tabs={tabs} {...props} />}
     >
       {tabs.map(({ name }) => (
-        <Tab.Screen key={name} name={name} component={components.get(name)} />
+        <Tab.Screen key={name} name={name} component={SCREEN_PARTS.get(name)} />
       ))}
     </Tab.Navigator>
   );
-};
-
-// A browser fetches each screen's code apart, so fetch it all before the network goes.
-// It never asks twice for a file that failed, so stop at the first failure.
-const usePrefetch = role => {
-  const { online } = useConnection();
-  useEffect(() => {
-    if (Platform.OS !== 'web' || role === GUEST || !online) return undefined;
-    const loaders = [...partsFor(role).map(part => part.load), loadCharts];
-    const loadInTurn = async () => {
-      for (const load of loaders) await load();
-    };
-    const timer = setTimeout(
-      () => loadInTurn().catch(() => {}),
-      PREFETCH_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [role, online]);
 };
 
 /** The screens of one role. It starts at `startUrl` where that names one of them. */
@@ -118,7 +93,7 @@ const Navigator = ({ role, startUrl }) => {
           <Stack.Screen
             key={name}
             name={name}
-            component={components.get(name)}
+            component={SCREEN_PARTS.get(name)}
           />
         ))}
       </Stack.Navigator>

@@ -1,6 +1,5 @@
 import * as features from '../features';
 import { TABS } from './places';
-import { GUEST } from './roles';
 
 const FEATURES = Object.values(features);
 
@@ -17,20 +16,21 @@ export const { useSignOutWarning } = FEATURES.find(
   feature => feature.useSignOutWarning,
 );
 
-const screenFor = (role, name) =>
-  SCREENS.filter(openTo(role)).find(screen => screen.name === name);
+const BY_NAME = new Map(SCREENS.map(screen => [screen.name, screen]));
 
-export const canOpen = (role, name) => Boolean(screenFor(role, name));
+export const canOpen = (role, name) =>
+  Boolean(BY_NAME.get(name)?.roles.includes(role));
+
+const placesOnBar = role =>
+  TABS[role === 'worker' ? 'worker' : 'staff'].filter(tab =>
+    canOpen(role, tab.name),
+  );
 
 export const tabsFor = role =>
-  role === GUEST
-    ? []
-    : TABS[role === 'worker' ? 'worker' : 'staff']
-        .filter(tab => canOpen(role, tab.name))
-        .map(tab => ({ ...screenFor(role, tab.name), ...tab }));
+  placesOnBar(role).map(tab => ({ ...BY_NAME.get(tab.name), ...tab }));
 
 export const isTab = (role, name) =>
-  tabsFor(role).some(tab => tab.name === name);
+  placesOnBar(role).some(tab => tab.name === name);
 
 export const stackScreensFor = role =>
   SCREENS.filter(openTo(role)).filter(screen => !isTab(role, screen.name));

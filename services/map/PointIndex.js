@@ -2,6 +2,9 @@ import Supercluster from 'supercluster';
 import { MAX_ZOOM } from '../../domain/viewport';
 
 const RADIUS = 68;
+// Up close nearly every point stands alone, which makes those zooms the dear ones to build.
+const FAR = { minZoom: 0, maxZoom: 13 };
+const NEAR = { minZoom: FAR.maxZoom + 1, maxZoom: MAX_ZOOM + 1 };
 
 // Joining two clusters only pairs their member lists, so building stays linear.
 const flatten = (tree, members = []) => {
@@ -16,26 +19,38 @@ const flatten = (tree, members = []) => {
 
 /**
  * Groups points that lie close together, at every zoom. It knows only where they are,
- * so it outlives any change of a fill, a status or a filter.
+ * so it outlives any change of a fill, a status or a filter. The far zooms and the near
+ * ones are each built when first asked for, or by `complete`.
  */
 export default class PointIndex {
   constructor(points) {
-    this.lats = Float64Array.from(points, point => point.lat);
-    this.lngs = Float64Array.from(points, point => point.lng);
-    this.groups = new Map();
-    this.clusters = new Supercluster({
-      radius: RADIUS,
-      extent: 256,
-      maxZoom: MAX_ZOOM + 1,
-      reduce: (whole, part) => {
-        whole.tree = [whole.tree, part.tree];
-      },
-    }).load(
-      points.map(({ lat, lng }, tree) => ({
-        properties: { tree },
-        geometry: { coordinates: [lng, lat] },
-      })),
-    );
+    this.lats = new Float64Array(points.map(point => point.lat));
+    this.lngs = new Float64Array(points.map(point => point.lng));
+    this.tiers = new Map();
+  }
+
+  tier(zooms) {
+    if (!this.tiers.has(zooms)) {
+      const clusters = new Supercluster({
+        ...zooms,
+        radius: RADIUS,
+        extent: 256,
+        reduce: (whole, part) => {
+          whole.tree = [whole.tree, part.tree];
+        },
+      }).load(
+        Array.from(this.lats, (lat, tree) => ({
+          properties: { tree },
+          geometry: { coordinates: [this.lngs[tree], lat] },
+        })),
+      );
+      this.tiers.set(zooms, { clusters, groups: new Map() });
+    }
+    return this.tiers.get(zooms);
+  }
+
+  complete() {
+    [FAR, NEAR].forEach(zooms => this.tier(zooms));
   }
 
   /** Whether these are the same places in the same order. */
@@ -50,12 +65,13 @@ export default class PointIndex {
 
   /** `{key, members}` for each group in view; members are places in the list of points. */
   groupsIn({ west, south, east, north }, level) {
-    const found = this.clusters.getClusters([west, south, east, north], level);
+    const zooms = level <= FAR.maxZoom ? FAR : NEAR;
+    const { clusters, groups } = this.tier(zooms);
+    const found = clusters.getClusters([west, south, east, north], level);
     return found.map(({ id, properties: { tree } }) => {
-      const key = id ?? tree;
-      if (!this.groups.has(key))
-        this.groups.set(key, { key, members: flatten(tree) });
-      return this.groups.get(key);
+      const key = id === undefined ? tree : `${zooms.minZoom}-${id}`;
+      if (!groups.has(key)) groups.set(key, { key, members: flatten(tree) });
+      return groups.get(key);
     });
   }
 }

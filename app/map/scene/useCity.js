@@ -39,15 +39,19 @@ const usePlacedTasks = placedBy(({ site }) => ({
 const useCity = () => {
   const { settings } = useSession();
   const now = useNow(TICK_MS);
+  const container = containers.useAll();
+  // The two that cost the server most wait for a first load of the containers.
+  const waiting = container.isLoading;
+  const focused = useIsFocused();
   const lists = {
     zone: zones.useAll(),
-    container: containers.useAll(),
+    container,
     vehicle: vehicles.useAll(),
     facility: facilities.useAll(),
     route: routes.useAll(),
-    task: openTasks.useAll(),
+    task: openTasks.useAll(undefined, { skip: waiting }),
     // This one is asked for again as work moves on, so only while the map is in front.
-    worker: crew.useAll({ onShift: true }, { skip: !useIsFocused() }),
+    worker: crew.useAll({ onShift: true }, { skip: waiting || !focused }),
   };
 
   const { sensorOfflineMin = 0, vehicleStaleMin = 0 } = settings ?? {};
@@ -67,7 +71,8 @@ const useCity = () => {
     isStale,
     lists,
     /** Whether a kind has loaded, so that its count means something. */
-    knows: kind => !lists[kind].isLoading && !failed.includes(lists[kind]),
+    knows: kind =>
+      !waiting && !lists[kind].isLoading && !failed.includes(lists[kind]),
     error: failed[0]?.error,
     retry: () => failed.forEach(list => list.refetch()),
     records: {

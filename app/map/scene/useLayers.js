@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import PointIndex from '../../../services/map/PointIndex';
 import { useFormat } from '../../components';
 import { useTheme } from '../../config/theme';
@@ -13,6 +13,8 @@ import {
 import useQuickT from './useQuickT';
 
 const NO_IDS = new Set();
+// The first markers are drawn before the other zooms are indexed.
+const AFTER_DRAWING_MS = 300;
 
 const useLayer = (look, all, { passes }, selection) => {
   const records = useMemo(() => all.filter(({ lat }) => lat !== null), [all]);
@@ -22,6 +24,11 @@ const useLayer = (look, all, { passes }, selection) => {
     if (!built.current?.holds(records)) built.current = new PointIndex(records);
     return built.current;
   }, [records]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => index.complete(), AFTER_DRAWING_MS);
+    return () => clearTimeout(timer);
+  }, [index]);
 
   // What is selected is drawn by itself, over any group.
   const apartId = selection?.kind === look.kind ? selection.id : null;
