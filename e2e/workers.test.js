@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { MAX_PHOTO_BYTES } from '../domain/schemas/fieldWork.js';
+import { MAX_PHOTO_BYTES } from '../domain/fieldLimits.js';
 import { CENTRE } from '../server/testing/fixtures.js';
 import { setUpJourneys } from './testing/journey.js';
 import { button, catchNotifications, shown } from './testing/pages.js';

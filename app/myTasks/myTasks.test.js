@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import * as picker from 'react-native-image-picker';
-import { MAX_PHOTO_BYTES } from '../../domain/schemas/fieldWork';
+import { MAX_PHOTO_BYTES } from '../../domain/fieldLimits';
 import { saveCacheNow } from '../../services/cache/savedCache';
 import {
   addRoute,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { MAX_PHOTOS_PER_NOTE } from '../../domain/schemas/fieldWork';
+import { MAX_PHOTOS_PER_NOTE } from '../../domain/fieldLimits';
 import { MAX_NOTE_LENGTH } from '../../domain/schemas/tasks';
 import {
   attachPhotos,

@@ -3,13 +3,6 @@ import { isReasonLongEnough } from '../taskMoves.js';
 import { id, optionalText } from './fields.js';
 import { MAX_NOTE_LENGTH, taskActionFields } from './tasks.js';
 
-export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
-export const MAX_PHOTO_PIXELS = 64_000_000;
-export const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
-/** The longer side of a photo as a phone sends it. */
-export const PHOTO_SIDE = 1600;
-export const MAX_PHOTOS_PER_NOTE = 10;
-
 // A query string and a form carry numbers as text.
 const fromText = schema =>
   z.preprocess(

@@ -11,8 +11,6 @@ import {
 } from './fields.js';
 import { queuedFields } from './tasks.js';
 
-/** A shift that nobody ends closes by itself after this long. */
-export const FORGOTTEN_SHIFT_HOURS = 12;
 /** Neither a late End nor a correction makes a shift longer than this. */
 export const LONGEST_SHIFT_HOURS = 24;
 const MAX_POSITIONS = 1000;

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { MAX_PHOTO_PIXELS } from '../../domain/schemas/fieldWork.js';
+import { MAX_PHOTO_PIXELS } from '../../domain/fieldLimits.js';
 import { Problem } from '../http/Problem.js';
 
 const STORED_SIDE = 2048;

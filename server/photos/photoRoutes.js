@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
-import {
-  MAX_PHOTO_BYTES,
-  PHOTO_TYPES,
-  photoInput,
-} from '../../domain/schemas/fieldWork.js';
+import { MAX_PHOTO_BYTES, PHOTO_TYPES } from '../../domain/fieldLimits.js';
+import { photoInput } from '../../domain/schemas/fieldWork.js';
 import { insertRow } from '../db/fragments.js';
 import { notFound, parse } from '../http/Problem.js';
 import { EVERYONE } from '../http/roles.js';

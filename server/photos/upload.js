@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { MAX_PHOTO_BYTES } from '../../domain/schemas/fieldWork.js';
+import { MAX_PHOTO_BYTES } from '../../domain/fieldLimits.js';
 import { Problem } from '../http/Problem.js';
 
 export const acceptForms = app =>

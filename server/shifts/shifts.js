@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
-import { FORGOTTEN_SHIFT_HOURS } from '../../domain/schemas/shifts.js';
+import { FORGOTTEN_SHIFT_HOURS } from '../../domain/fieldLimits.js';
 import { isoInstant, lookUp } from '../db/fragments.js';
 import { EVERYONE, isWorker, STAFF } from '../http/roles.js';
 import { out } from '../http/wire.js';

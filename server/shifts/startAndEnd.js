@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { actionTime } from '../../domain/lateActions.js';
-import {
-  FORGOTTEN_SHIFT_HOURS,
-  LONGEST_SHIFT_HOURS,
-} from '../../domain/schemas/shifts.js';
+import { FORGOTTEN_SHIFT_HOURS } from '../../domain/fieldLimits.js';
+import { LONGEST_SHIFT_HOURS } from '../../domain/schemas/shifts.js';
 import { HOUR_MS } from '../../domain/time.js';
 import { insertRow, updateRow } from '../db/fragments.js';
 import { forgetPositions } from './positions.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, test } from 'node:test';
 import sharp from 'sharp';
-import { MAX_PHOTO_BYTES } from '../../domain/schemas/fieldWork.js';
+import { MAX_PHOTO_BYTES } from '../../domain/fieldLimits.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
 import { assertRefused } from '../testing/client.js';
 import { CENTRE } from '../testing/fixtures.js';

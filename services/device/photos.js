@@ -1,6 +1,6 @@
 import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { PHOTO_SIDE, PHOTO_TYPES } from '../../domain/schemas/fieldWork';
+import { PHOTO_SIDE, PHOTO_TYPES } from '../../domain/fieldLimits';
 
 // The system may empty the cache folder, so unsent photos are kept out of it.
 const UNSENT = `${RNFS.DocumentDirectoryPath}/unsent-photos`;

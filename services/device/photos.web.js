@@ -1,4 +1,4 @@
-import { PHOTO_SIDE, PHOTO_TYPES } from '../../domain/schemas/fieldWork';
+import { PHOTO_SIDE, PHOTO_TYPES } from '../../domain/fieldLimits';
 import storage from './storage';
 
 const QUALITY = 0.7;

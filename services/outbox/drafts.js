@@ -1,8 +1,5 @@
 import uuid from 'react-native-uuid';
-import {
-  MAX_PHOTO_BYTES,
-  MAX_PHOTOS_PER_NOTE,
-} from '../../domain/schemas/fieldWork';
+import { MAX_PHOTO_BYTES, MAX_PHOTOS_PER_NOTE } from '../../domain/fieldLimits';
 import { discardPhoto, keepPhoto, pickPhotos } from '../device/photos';
 import { localError } from '../http/errors';
 import { selectSession, selectUserId } from '../session/sessionSlice';

@@ -1,4 +1,4 @@
-import { FORGOTTEN_SHIFT_HOURS } from '../../domain/schemas/shifts';
+import { FORGOTTEN_SHIFT_HOURS } from '../../domain/fieldLimits';
 import { HOUR_MS } from '../../domain/time';
 import { api, derivedFrom } from '../api/base';
 import { isWaiting, selectActions, selectOutbox } from '../outbox/outboxSlice';
