@@ -151,6 +151,26 @@ test('markers stay on their places through pans and zooms, and a pan presses non
   await page.getByRole('region', { name: 'C-2' }).waitFor();
 });
 
+test("a vehicle keeps off a group's count", async () => {
+  const { operator, add } = await journeys.newOrganisation();
+  const { lat, lng } = await add.container();
+  await add.container({ lng: lng + 0.0001 });
+  const { trackerId } = await add.vehicle();
+  await operator.post('/vehicle-positions', {
+    trackerId,
+    lat,
+    lng,
+    at: minutesAgo(1),
+  });
+  const page = await journeys.openApp({ as: operator, path: '/map' });
+  const group = page.getByRole('button', { name: /^2 containers/ });
+  const vehicle = page.getByRole('button', { name: /^Vehicle/ });
+  await group.waitFor();
+  await vehicle.waitFor();
+  const [a, b] = [await group.boundingBox(), await vehicle.boundingBox()];
+  assert.ok(Math.hypot(a.x - b.x, a.y - b.y) > 22);
+});
+
 test('a vehicle silent for 11 minutes is grey and stale', async () => {
   const { operator, add } = await journeys.newOrganisation();
   await add.zone();

@@ -1,10 +1,5 @@
 import { polygonContains } from '../../../domain/geometry';
-import {
-  project,
-  shifted,
-  unproject,
-  visibleBounds,
-} from '../../../domain/viewport';
+import { project, shifted, visibleBounds } from '../../../domain/viewport';
 import { haloFace, pinFace } from '../faces/places';
 import { LAYER } from '../shapes';
 import { zoneNames } from '../zoneBackdrop';
@@ -55,11 +50,9 @@ const besideGroups = (vehicle, groups, zoom) => {
   const under = groups.find(group => gapTo(group) < 1);
   if (!under) return vehicle;
   const angle = Math.atan2((y - under.y) / RIM, (x - under.x) / across);
-  const rim = {
-    x: under.x + across * Math.cos(angle),
-    y: under.y + RIM * Math.sin(angle),
-  };
-  return { ...vehicle, ...unproject(rim, zoom), glides: false };
+  const right = under.x + across * Math.cos(angle) - x;
+  const down = under.y + RIM * Math.sin(angle) - y;
+  return { ...vehicle, ...shifted(vehicle, zoom, right, down), glides: false };
 };
 
 const selectionMarkers = ({ theme, layers, selection, selected }) => {
