@@ -20,6 +20,7 @@ export class Plan {
   accept(record, { known, changed, preview }) {
     this.reply[known ? 'updated' : 'created'] += 1;
     if (changed) this.writes.push(record);
-    if (this.reply.sample.length < SAMPLE_SIZE) this.reply.sample.push(preview);
+    if (this.reply.sample.length < SAMPLE_SIZE)
+      this.reply.sample.push(preview());
   }
 }

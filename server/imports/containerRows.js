@@ -83,9 +83,11 @@ export const containerReader = (table, givenColumns) => {
     };
     const code = readIdentifier('code', cell('code'));
     if (!code && 'code' in places) throw new RowFault('code', 'field.required');
+    const { lat, lng } = readPosition();
     return {
       code,
-      ...readPosition(),
+      lat,
+      lng,
       type: readType(cell('type')),
       capacityL: readLitres(cell('capacityL')),
       sensorId: readIdentifier('sensorId', cell('sensorId')),

@@ -33,7 +33,7 @@ const formatOf = (contentType = '') => {
   return /^text\/|csv|ms-excel/i.test(contentType) ? 'csv' : null;
 };
 
-const read = (job, { request, query = {}, locale, org }, stored) => {
+const read = (job, { request, query = {}, locale, org }, readStored) => {
   if (!request.body?.length) throw unusableFile('empty');
   const format = formatOf(request.headers['content-type']);
   const forZones = !request.routeOptions.url.includes('containers');
@@ -41,28 +41,29 @@ const read = (job, { request, query = {}, locale, org }, stored) => {
     const wording = forZones ? 'import_zone_format' : 'import_format';
     throw new Problem(415, 'unsupported_type', { wording });
   }
-  return readApart({
+  return readApart(async () => ({
     job,
     format,
     bytes: request.body,
     options: query,
-    stored,
+    stored: await readStored?.(),
     locale,
     orgLocale: org.locale,
-  });
+  }));
 };
 
 const runImport = (job, store) => async call => {
   const { transact, query } = call;
-  const stored = await transact(async tx => {
+  await transact(async tx => {
     const { zoneId } = query;
     if (zoneId && !(await tx.run(sql`select from zones where id = ${zoneId}`)))
       throw invalidField('zoneId', 'unknown_record');
     // An import that was cut short left its last count behind.
     await forgetProgress(tx);
-    return store.snapshot(tx);
   });
-  const { writes, reply } = await read(job, call, stored);
+  const { writes, reply } = await read(job, call, () =>
+    transact(store.snapshot),
+  );
   if (!query.dryRun) await storeInBatches(transact, store, writes);
   return reply;
 };

@@ -40,11 +40,14 @@ const chooseZone = (zonesAt, { lat, lng }, known, fallbackId) => {
 };
 
 /** A known container keeps whatever its row leaves out. */
-const complete = (said, known, defaultType) => {
+const complete = (said, known, defaultType, zoneId) => {
   const type = said.type ?? known?.type ?? defaultType;
   if (!type) throw new RowFault('type', 'importRow.no_type');
   return {
-    ...said,
+    code: said.code,
+    lat: said.lat,
+    lng: said.lng,
+    zoneId,
     type,
     capacityL:
       said.capacityL ??
@@ -88,7 +91,7 @@ export const planContainers = (table, { options, stored, t }) => {
     said.code ??= makeCode(said);
     const known = byCode.get(said.code);
     const zone = chooseZone(zonesAt, said, known, options.zoneId);
-    const record = { ...complete(said, known, options.type), zoneId: zone.id };
+    const record = complete(said, known, options.type, zone.id);
     const { problems } = validate(containerInput, record);
     if (problems) throw firstFault(problems);
     claim(record, row);
@@ -96,7 +99,11 @@ export const planContainers = (table, { options, stored, t }) => {
     plan.accept(record, {
       known,
       changed: Object.keys(record).some(key => record[key] !== known?.[key]),
-      preview: { ...record, row: row.number, zoneName: zoneNames.get(zone.id) },
+      preview: () => ({
+        ...record,
+        row: row.number,
+        zoneName: zoneNames.get(zone.id),
+      }),
     });
   };
 

@@ -64,7 +64,7 @@ export const planZones = (table, { options, stored, orgLocale, t }) => {
       const zone = readZone(name, coordinates);
       const known = seen.has(identity(zone));
       seen.add(identity(zone));
-      const preview = { row: row.number, name };
+      const preview = () => ({ row: row.number, name });
       plan.accept(zone, { known, changed: !known, preview });
     };
     for (const part of partsOf(row.geometry))

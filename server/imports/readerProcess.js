@@ -6,11 +6,14 @@ import { hasGeometry } from './containerRows.js';
 import { recogniseColumns } from './headings.js';
 import { planContainers } from './planContainers.js';
 import { nameProperties, planZones } from './planZones.js';
-import { readFeatures } from './readFeatures.js';
-import { readCsv, readXlsx } from './readTable.js';
 import { unusableFile } from './refusals.js';
 
-const READERS = { csv: readCsv, xlsx: readXlsx, geojson: readFeatures };
+// Every file pays for this process's start, so only its own format's libraries load.
+const READERS = {
+  csv: async () => (await import('./readCsv.js')).readCsv,
+  xlsx: async () => (await import('./readXlsx.js')).readXlsx,
+  geojson: async () => (await import('./readFeatures.js')).readFeatures,
+};
 const EXAMPLE_WITHIN_ROWS = 200;
 
 const outline = ({ headings, rows }) => {
@@ -51,7 +54,8 @@ const work = async ({
   orgLocale,
 }) => {
   const wanted = Object.values(options.columns ?? {}).filter(Boolean);
-  const table = await READERS[format](bytes, wanted);
+  const read = await READERS[format]();
+  const table = await read(bytes, wanted);
   if (table.rows.length === 0) throw unusableFile('empty');
   return JOBS[job](table, {
     options,

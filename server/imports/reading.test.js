@@ -5,7 +5,8 @@ import { workbookOf } from '../testing/workbook.js';
 import { translatorFor } from '../translate.js';
 import { planContainers } from './planContainers.js';
 import { readFeatures } from './readFeatures.js';
-import { readCsv, readXlsx } from './readTable.js';
+import { readCsv } from './readCsv.js';
+import { readXlsx } from './readXlsx.js';
 
 const t = translatorFor('en');
 const zoneId = '00000000-0000-4000-8000-000000000001';

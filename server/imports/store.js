@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { givenRows } from '../db/fragments.js';
+import { neighbouringIds } from '../db/ids.js';
 
 const ZONES = sql`coalesce((
   select json_agg(json_build_object('id', id, 'name', name, 'polygon', polygon) order by name, id) from zones), '[]')`;
@@ -33,6 +34,15 @@ const CONTAINER_COLUMNS = {
   sensorId: 'text',
 };
 
+// The database reads an array for each column faster than it does JSON rows.
+const asColumns = containers =>
+  sql.join(
+    Object.entries(CONTAINER_COLUMNS).map(
+      ([field, type]) =>
+        sql`${containers.map(each => each[field])}::${sql.raw(type)}[]`,
+    ),
+  );
+
 export const containerStore = {
   snapshot: tx =>
     tx.value(sql`
@@ -41,11 +51,12 @@ export const containerStore = {
           select code, type, capacity_l as "capacityL", lat, lng, zone_id as "zoneId", sensor_id as "sensorId" from containers
         ) c), '[]'))::text`),
   type: 'container',
-  batchSize: 1000,
+  batchSize: 500,
   write: (tx, containers) =>
     tx.column(sql`
-      insert into containers (code, type, capacity_l, lat, lng, zone_id, sensor_id)
-      select code, type, capacity_l, lat, lng, zone_id, sensor_id from ${givenRows(containers, CONTAINER_COLUMNS)}
+      insert into containers (org_id, id, code, type, capacity_l, lat, lng, zone_id, sensor_id)
+      select ${tx.org.id}::uuid, *
+      from unnest(${neighbouringIds(containers.length)}::uuid[], ${asColumns(containers)})
       on conflict (org_id, code) do update set
         type = excluded.type, capacity_l = excluded.capacity_l, lat = excluded.lat, lng = excluded.lng,
         zone_id = excluded.zone_id, sensor_id = excluded.sensor_id
@@ -75,8 +86,11 @@ export const storeInBatches = async (transact, store, records) => {
   for (let done = 0; done < records.length; done += store.batchSize) {
     const batch = records.slice(done, done + store.batchSize);
     await transact(async tx => {
-      for (const id of await store.write(tx, batch)) tx.changed(store.type, id);
-      await noteProgress(tx, done + batch.length, records.length);
+      const [ids] = await Promise.all([
+        store.write(tx, batch),
+        noteProgress(tx, done + batch.length, records.length),
+      ]);
+      for (const id of ids) tx.changed(store.type, id);
     });
   }
 };
