@@ -12,7 +12,8 @@ const ErrorState = ({ error, onRetry, compact }) => {
       }
       tone="danger"
       title={t('common.loadFailed')}
-      hint={errorText(error)}
+      // The server's own words for its fault speak of saving.
+      hint={errorText(error?.status >= 500 ? null : error)}
       action={
         onRetry && {
           title: t('common.retry'),
