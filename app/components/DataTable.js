@@ -13,6 +13,8 @@ const cellStyle = ({ width, numeric }) => {
     width: basis,
     flexGrow: basis,
     justifyContent: numeric ? 'flex-end' : 'flex-start',
+    // Keeps a figure apart from the text that starts the next column.
+    ...(numeric && { paddingEnd: space.gutter }),
   };
 };
 

@@ -19,11 +19,11 @@ const columnMakers = (t, format, headings = 'reportColumn') => {
         render: row => row[key] && t(`messages.${group}.${row[key]}`),
       }),
     time: key =>
-      column(key, { width: 132, render: row => format.dateTime(row[key]) }),
+      column(key, { width: 152, render: row => format.dateTime(row[key]) }),
     number: (key, valueOf = row => row[key], decimals = 0) =>
       column(key, {
         numeric: true,
-        width: 92,
+        width: 88,
         render: row => format.number(valueOf(row), decimals),
       }),
   };
@@ -40,6 +40,7 @@ export const TABLES = {
       return [
         column('title', { width: 176 }),
         column('status', {
+          width: 116,
           render: row => <TaskStatusPill status={row.status} />,
         }),
         time('dueAt'),
@@ -57,8 +58,8 @@ export const TABLES = {
     columns: (t, format) => {
       const { column, term, time, number } = columnMakers(t, format);
       return [
-        column('code', { width: 104 }),
-        column('zoneName'),
+        column('code', { width: 92 }),
+        column('zoneName', { width: 100 }),
         number('collections'),
         number('timesFull'),
         number('avgFillPct'),
@@ -77,7 +78,7 @@ export const TABLES = {
     columns: (t, format) => {
       const { column, number } = columnMakers(t, format, 'workforceColumn');
       return [
-        column('worker', { width: 148, render: row => row.name }),
+        column('worker', { width: 124, render: row => row.name }),
         number('tasksCompleted'),
         number('onTimePct'),
         number('avgCompletionMin', row => inUnits(row.avgCompletionS, 60)),
@@ -92,7 +93,7 @@ export const TABLES = {
     columns: (t, format) => {
       const { column, number } = columnMakers(t, format, 'statement');
       return [
-        column('number', { width: 104 }),
+        column('number', { width: 96 }),
         ...['planned', 'onTime', 'late', 'missed', 'skipped'].map(key =>
           number(key),
         ),
