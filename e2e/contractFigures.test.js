@@ -3,10 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { contractFixtures } from '../server/testing/contractFixtures.js';
 import { setUpJourneys } from './testing/journey.js';
+import { button } from './testing/pages.js';
 
 const { newOrganisation, openApp } = setUpJourneys();
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('a contract opens from the overview, and its figures open their tasks', async () => {
   const organisation = await newOrganisation();
@@ -127,4 +126,43 @@ test('the statement exports, prints names as text and opens its tasks', async ()
   await button(page.getByRole('dialog'), 'Planned: 1').click();
   await page.getByText('1 task', { exact: true }).waitFor();
   assert.match(page.url(), /scheduled=false/);
+});
+
+test('a past contract opens on its last month, and its lines are searched', async () => {
+  const organisation = await newOrganisation();
+  const { operator, add } = organisation;
+  const make = contractFixtures(organisation);
+  const zoneId = (await add.zone()).id;
+  const containers = await Promise.all(
+    Array.from({ length: 9 }, (_, number) =>
+      add.container({ zoneId, code: `BIN-${number}` }),
+    ),
+  );
+  const targetIds = containers.map(({ id }) => id);
+  const contract = await make.contract({
+    endDate: '2020-03-31',
+    zoneIds: [zoneId],
+    containerIds: targetIds,
+  });
+  await operator.post(
+    '/service-lines/batch',
+    make.lineBody(contract, { targetType: 'container', targetIds }),
+  );
+  await make.generate(contract, '2020-03-02');
+  const { items } = await operator.get(`/tasks?containerId=${targetIds[4]}`);
+  await operator.post('/tasks/cancel', {
+    ids: [items[0].id],
+    note: 'Road closed',
+  });
+
+  const page = await openApp({
+    as: operator,
+    path: `/contracts/${contract.id}?tab=statement`,
+  });
+  await page.getByText('March 2020').waitFor();
+  await page.getByRole('searchbox').fill('bin-4');
+  await button(page, /BIN-0/).waitFor({ state: 'detached' });
+  await button(page, /BIN-4.*Cancelled after falling due\s*1/).waitFor();
+  await page.getByRole('checkbox', { name: /^With misses\s*8$/ }).click();
+  await page.getByText('No results').waitFor();
 });

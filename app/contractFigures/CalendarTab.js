@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useContractCalendarQuery } from '../../services/api/contractFigures';
 import {
   Card,
@@ -13,6 +14,7 @@ import {
   useFormat,
   useOpen,
 } from '../components';
+import useMonth from './useMonth';
 
 // Worst first: a day shows the mark of the first outcome that it has.
 const OUTCOMES = [
@@ -20,7 +22,13 @@ const OUTCOMES = [
   { name: 'late', icon: 'time', tone: 'warning' },
   { name: 'pending', icon: 'ellipse-outline', tone: 'brand' },
   { name: 'onTime', icon: 'checkmark-circle', tone: 'success' },
-  { name: 'scheduled', icon: 'calendar-outline', tone: 'brand', noTasks: true },
+  {
+    name: 'scheduled',
+    icon: 'ellipse',
+    markSize: 6,
+    tone: 'neutral',
+    noTasks: true,
+  },
   { name: 'cancelledAfter', icon: 'close-circle', tone: 'neutral' },
   { name: 'cancelledBefore', icon: 'close-circle-outline', tone: 'neutral' },
   { name: 'skipped', icon: 'moon-outline', tone: 'accent', noTasks: true },
@@ -39,7 +47,15 @@ const DayMark = ({ day }) => {
       <Text variant="caption" color="muted">
         {day.hijri.day}
       </Text>
-      {worst && <Icon name={worst.icon} tone={worst.tone} size={14} />}
+      <View style={styles.mark}>
+        {worst && (
+          <Icon
+            name={worst.icon}
+            tone={worst.tone}
+            size={worst.markSize ?? 14}
+          />
+        )}
+      </View>
     </>
   );
 };
@@ -62,10 +78,10 @@ const Month = ({ contractId, month, days }) => {
       contractDayFrom: shown[0].day,
       contractDayTo: shown.at(-1).day,
     });
-  const hijriDate = ({ hijri }) =>
-    t('contractFigures.hijri.date', {
-      ...hijri,
+  const hijriMonth = ({ hijri }) =>
+    t('contractFigures.hijri.monthOfYear', {
       month: t(`contractFigures.hijri.month.${hijri.month}`),
+      year: hijri.year,
     });
   const wholeMonth = t('contractFigures.wholeMonth');
   return (
@@ -86,15 +102,20 @@ const Month = ({ contractId, month, days }) => {
         />
         <Text variant="caption" color="muted" align="center">
           {t('contractFigures.hijri.note', {
-            from: hijriDate(days[0]),
-            to: hijriDate(days.at(-1)),
+            months: [...new Set(days.map(hijriMonth))].join(' – '),
           })}
         </Text>
       </Card>
       <Section
         flush
         title={chosen ? format.date(selected) : wholeMonth}
-        hint={chosen && hijriDate(chosen)}
+        hint={
+          chosen &&
+          t('contractFigures.hijri.date', {
+            day: chosen.hijri.day,
+            month: hijriMonth(chosen),
+          })
+        }
         action={
           chosen && { title: wholeMonth, onPress: () => setSelected(null) }
         }
@@ -118,9 +139,9 @@ const Month = ({ contractId, month, days }) => {
   );
 };
 
-const CalendarTab = ({ contract: { id } }) => {
-  const format = useFormat();
-  const [month, setMonth] = useState(format.today().slice(0, 7));
+const CalendarTab = ({ contract }) => {
+  const { id } = contract;
+  const [month, setMonth] = useMonth(contract);
   const query = useContractCalendarQuery({ id, month });
   return (
     <>
@@ -131,5 +152,9 @@ const CalendarTab = ({ contract: { id } }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  mark: { height: 14, justifyContent: 'center' },
+});
 
 export default CalendarTab;

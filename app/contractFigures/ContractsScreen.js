@@ -37,10 +37,12 @@ const ContractsScreen = () => {
       title={t('common.screen.Contracts')}
       scroll={false}
       toolbar={
-        <SearchField
-          placeholder={t('contractFigures.search')}
-          onSearch={setQ}
-        />
+        (!offersFirst || list.isLoading) && (
+          <SearchField
+            placeholder={t('contractFigures.search')}
+            onSearch={setQ}
+          />
+        )
       }
       floating={
         !offersFirst && (
@@ -49,6 +51,7 @@ const ContractsScreen = () => {
       }
     >
       <PagedList
+        shape="card"
         list={list}
         header={
           (status || slices.some(slice => slice.value > 0)) && (

@@ -121,6 +121,7 @@ const Dashboard = ({ contract, figures }) => {
           figures={Object.entries(LISTS).map(([kind, screen]) => ({
             label: t(`contractFigures.${kind}`),
             value: format.number(figures.linked[kind]),
+            tone: 'brand',
             onPress: () => open(screen, { contractId }),
           }))}
         />

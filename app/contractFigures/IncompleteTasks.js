@@ -3,6 +3,7 @@ import tasks from '../../services/api/tasks';
 import {
   ListRow,
   Loaded,
+  MenuGroup,
   Section,
   TaskStatusPill,
   useFormat,
@@ -15,11 +16,11 @@ const IncompleteTasks = ({ filters }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
-  const list = tasks.useList({ ...filters, limit: SHOWN });
+  const list = tasks.useList({ ...filters, sort: 'dueAt', limit: SHOWN });
   const title = t('contractFigures.incompleteTasks');
   return (
     <Section
-      flush
+      bare
       title={title}
       action={
         list.hasMore && {
@@ -29,25 +30,27 @@ const IncompleteTasks = ({ filters }) => {
       }
     >
       <Loaded query={list} shape="row" compact>
-        {items =>
-          items.length === 0 ? (
-            <ListRow
-              icon="checkmark-circle-outline"
-              tone="success"
-              title={t('contractFigures.noneIncomplete')}
-            />
-          ) : (
-            items.map(task => (
+        {items => (
+          <MenuGroup>
+            {items.length === 0 ? (
               <ListRow
-                key={task.id}
-                title={task.title}
-                subtitle={format.dateTime(task.dueAt)}
-                trailing={<TaskStatusPill status={task.status} />}
-                onPress={() => open('TaskDetail', { id: task.id })}
+                icon="checkmark-circle-outline"
+                tone="success"
+                title={t('contractFigures.noneIncomplete')}
               />
-            ))
-          )
-        }
+            ) : (
+              items.map(task => (
+                <ListRow
+                  key={task.id}
+                  title={task.title}
+                  subtitle={format.dateTime(task.dueAt)}
+                  trailing={<TaskStatusPill status={task.status} />}
+                  onPress={() => open('TaskDetail', { id: task.id })}
+                />
+              ))
+            )}
+          </MenuGroup>
+        )}
       </Loaded>
     </Section>
   );

@@ -22,6 +22,7 @@ import Outcomes from './Outcomes';
 import StatementExports from './StatementExports';
 import { lineFilters } from './statementFigures';
 import StatementLine from './StatementLine';
+import useMonth from './useMonth';
 
 const LINES_WITHOUT_SEARCH = 8;
 const NO_LINES = [];
@@ -62,7 +63,7 @@ const StatementTab = ({ contract }) => {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const open = useOpen();
-  const [month, setMonth] = useState(format.today().slice(0, 7));
+  const [month, setMonth] = useMonth(contract);
   const [chosenKey, setChosenKey] = useState(null);
   // The server words the lines, so each language has its own copy.
   const query = useContractStatementQuery({

@@ -11,14 +11,12 @@ import {
   useFormat,
 } from '../components';
 import { space, themedStyles } from '../config/theme';
-import useDirectionMark from '../i18n/useDirectionMark';
 import { describeEntry } from './historyWords';
 import useWords from './useWords';
 
 const Entry = ({ entry }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const mark = useDirectionMark();
   const styles = useStyles();
   const { icon, tone, title, lines, formerly } = describeEntry(entry, {
     t,
@@ -34,12 +32,13 @@ const Entry = ({ entry }) => {
       <Column fill gap={0} style={styles.words}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="muted">
-          {mark}
-          {entry.userName ?? t('contracts.history.automatic')} ·{' '}
-          {mark + format.dateTime(entry.at)}
+          {format.line(
+            entry.userName ?? t('contracts.history.automatic'),
+            format.dateTime(entry.at),
+          )}
         </Text>
         {lines.map(line => (
-          <Text key={line}>{mark + line.replace(/ · /g, ` · ${mark}`)}</Text>
+          <Text key={line}>{line}</Text>
         ))}
         {formerly && formerly !== lines[0] && (
           <Text variant="caption" color="muted">

@@ -39,6 +39,7 @@ const RenewSheet = ({ contract, onClose }) => {
     <Sheet
       title={t('contracts.renew.title', { number: contract.number })}
       subtitle={t('contracts.renew.explained')}
+      unsaved={form.formState.isDirty}
       onClose={onClose}
       footer={<FormFooter form={form} title={t('contracts.renew.submit')} />}
     >

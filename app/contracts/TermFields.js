@@ -4,7 +4,7 @@ import { termEnd } from '../../domain/contractTerm';
 import { Chip, ChipRow, Column, DateField, Row } from '../components';
 import { space } from '../config/theme';
 
-const USUAL_YEARS = [1, 2, 3, 5];
+const USUAL_YEARS = [1, 3, 5];
 
 const TermFields = ({ form: { control, setValue } }) => {
   const { t } = useTranslation();

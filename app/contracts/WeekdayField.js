@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { Field, Row, Tap, Text, useFormat } from '../components';
-import { radius, size, themedStyles } from '../config/theme';
+import { radius, size, space, themedStyles } from '../config/theme';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
@@ -16,7 +17,7 @@ const WeekdayField = ({ control, ...frame }) => {
     );
   return (
     <Field error={fieldState.error} {...frame}>
-      <Row wrap gap={2} role="group" aria-label={frame.label}>
+      <Row gap={0} role="group" aria-label={frame.label} style={styles.week}>
         {WEEK.map(weekday => (
           <Tap
             key={weekday}
@@ -24,15 +25,17 @@ const WeekdayField = ({ control, ...frame }) => {
             label={format.weekday(weekday, 'long')}
             aria-checked={isOn(weekday)}
             onPress={() => toggle(weekday)}
-            style={[styles.day, isOn(weekday) && styles.chosen]}
+            style={styles.target}
           >
-            <Text
-              variant="caption"
-              weight="medium"
-              color={isOn(weekday) ? 'onBrand' : 'text'}
-            >
-              {format.weekday(weekday)}
-            </Text>
+            <View style={[styles.day, isOn(weekday) && styles.chosen]}>
+              <Text
+                variant="caption"
+                weight="medium"
+                color={isOn(weekday) ? 'onBrand' : 'text'}
+              >
+                {format.weekday(weekday)}
+              </Text>
+            </View>
           </Tap>
         ))}
       </Row>
@@ -41,9 +44,10 @@ const WeekdayField = ({ control, ...frame }) => {
 };
 
 const useStyles = themedStyles(({ colors }) => ({
+  // It reaches into its card's padding, so a day is 44 wide on a 360 px phone.
+  week: { marginHorizontal: -space.sm },
+  target: { flex: 1, paddingHorizontal: 1 },
   day: {
-    flexGrow: 1,
-    minWidth: size.target,
     minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',

@@ -110,7 +110,7 @@ export const describeEntry = ({ kind, details }, tools) => {
             kind,
             details,
             exception =>
-              `${exception.label} · ${describeException(exception, tools)}`,
+              format.line(exception.label, describeException(exception, tools)),
             t,
           );
   }
