@@ -43,16 +43,14 @@ const Doing = ({ worker, now }) => {
       onPress={() => open('TaskDetail', { id: task.id })}
       style={styles.doing}
     >
-      <Text variant="label" color="brand" numberOfLines={1}>
+      <Text variant="label" color="brand" numberOfLines={2}>
         {task.title}
       </Text>
       <Row gap={space.xs}>
         <Icon name="time-outline" size={13} color="muted" />
         <Column fill>
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {[lasted, task.blockedReason ?? waiting]
-              .filter(Boolean)
-              .join(' · ')}
+            {format.line(lasted, task.blockedReason ?? waiting)}
           </Text>
         </Column>
       </Row>
@@ -72,7 +70,7 @@ const CrewCard = ({ worker, now, onPress, onGive }) => {
       <ListRow
         leading={<Avatar name={worker.name} size={44} />}
         title={worker.name}
-        subtitle={[shift, worker.teamName].filter(Boolean).join(' · ')}
+        subtitle={format.line(shift, worker.teamName)}
         trailing={<CrewStatePill state={worker.state} />}
         onPress={onPress}
       />

@@ -25,6 +25,7 @@ const TYPICAL_MARK = 50;
 
 const ServiceSplit = ({ rows, openTasks }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const show = useFigureFormat();
   return (
     <Section
@@ -38,10 +39,10 @@ const ServiceSplit = ({ rows, openTasks }) => {
           leading={<ServiceTypeTile serviceType={serviceType} size={40} />}
           title={t(`messages.serviceType.${serviceType}`)}
           value={show.duration(medianS)}
-          note={[
+          note={format.line(
             t('workforce.tasks', { count }),
             t('workforce.services.typical', { time: show.duration(typicalS) }),
-          ].join(' · ')}
+          )}
           bar={{
             value: (medianS / Math.max(typicalS, 1)) * TYPICAL_MARK,
             marker: TYPICAL_MARK,

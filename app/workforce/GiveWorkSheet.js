@@ -30,7 +30,7 @@ const GiveWorkSheet = ({ worker, onClose }) => {
       filters={UNASSIGNED}
       rowOf={task => ({
         ...SERVICE_TYPE_LOOK[task.serviceType],
-        subtitle: `${format.dateTime(task.dueAt)} · ${task.zoneName}`,
+        subtitle: format.line(format.dateTime(task.dueAt), task.zoneName),
         trailing: PRESSING.includes(task.priority) && (
           <PriorityPill priority={task.priority} />
         ),

@@ -5,6 +5,7 @@ import { arrangeRows } from '../../domain/workforce';
 import { crew } from '../../services/api/crew';
 import {
   Card,
+  Column,
   Icon,
   PagedList,
   Row,
@@ -47,7 +48,13 @@ const StateTile = ({ state, count, selected, onPress }) => {
   );
 };
 
-const NowTab = () => {
+const inRowsOf = (size, items) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, row) =>
+    items.slice(row * size, (row + 1) * size),
+  );
+
+/** Who is doing what, live, with `across` cards side by side. */
+const NowTab = ({ across }) => {
   const { t } = useTranslation();
   const now = useNow();
   const open = useOpen();
@@ -57,7 +64,17 @@ const NowTab = () => {
   const [receiver, setReceiver] = useState(null);
   const found = arrangeRows(list.items, { q });
   const inState = each => found.filter(worker => worker.state === each);
+  const shown = (state ? [state] : STATES).flatMap(inState);
   const narrowed = Boolean(q || state);
+
+  const card = worker => (
+    <CrewCard
+      worker={worker}
+      now={now}
+      onPress={() => open('WorkerFigures', { id: worker.id })}
+      onGive={() => setReceiver(worker)}
+    />
+  );
 
   const header = list.items.length > 0 && (
     <>
@@ -79,15 +96,17 @@ const NowTab = () => {
   return (
     <>
       <PagedList
-        list={{ ...list, items: (state ? [state] : STATES).flatMap(inState) }}
+        list={{ ...list, items: inRowsOf(across, shown) }}
+        keyExtractor={([first]) => first.id}
         header={header}
-        renderItem={worker => (
-          <CrewCard
-            worker={worker}
-            now={now}
-            onPress={() => open('WorkerFigures', { id: worker.id })}
-            onGive={() => setReceiver(worker)}
-          />
+        renderItem={workers => (
+          <Row align="flex-start" gap={10}>
+            {Array.from({ length: across }, (_, place) => (
+              <Column key={place} fill>
+                {workers[place] && card(workers[place])}
+              </Column>
+            ))}
+          </Row>
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         empty={{

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { crew, crewTeams } from '../../services/api/crew';
 import {
   Avatar,
+  Card,
   IconTile,
   Loaded,
   Section,
@@ -50,7 +51,7 @@ const OpenLoad = ({ teamId }) => {
 
   return (
     <Section
-      flush
+      bare
       title={t('workforce.load.title')}
       hint={
         team &&
@@ -61,7 +62,7 @@ const OpenLoad = ({ teamId }) => {
       }
     >
       <Loaded compact query={members} shape="row">
-        {meters}
+        {workers => <Card flush>{meters(workers)}</Card>}
       </Loaded>
     </Section>
   );

@@ -139,7 +139,10 @@ const PerformanceTab = ({ choices, table }) => {
   );
 
   return (
-    <View aria-busy={outdated} style={[styles.fill, outdated && styles.faded]}>
+    <View
+      aria-busy={outdated}
+      style={[styles.fill, outdated && data && styles.faded]}
+    >
       <PagedList
         list={{
           items: rows.length > 0 ? [HEAD, ...rows] : [],
@@ -147,6 +150,7 @@ const PerformanceTab = ({ choices, table }) => {
           error: !data && error,
           refetch,
         }}
+        shape="block"
         header={header}
         empty={useEmptyState(table)}
         renderItem={renderRow}

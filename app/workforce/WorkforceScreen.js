@@ -11,6 +11,7 @@ import useScope from './useScope';
 import useTable from './useTable';
 
 const TABS = ['performance', 'now'];
+const CARDS_ON_A_DESK = 3;
 
 const WorkforceScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -45,7 +46,7 @@ const WorkforceScreen = ({ route }) => {
     <Screen
       title={t('common.screen.Workforce')}
       scroll={false}
-      wide={table.wide && !isNow}
+      wide={table.wide}
       actions={isNow ? [] : actions}
       tabs={
         <PageTabs
@@ -55,7 +56,11 @@ const WorkforceScreen = ({ route }) => {
         />
       }
     >
-      {isNow ? <NowTab /> : <PerformanceTab choices={choices} table={table} />}
+      {isNow ? (
+        <NowTab across={table.wide ? CARDS_ON_A_DESK : 1} />
+      ) : (
+        <PerformanceTab choices={choices} table={table} />
+      )}
       {explaining && <DefinitionsSheet onClose={() => setExplaining(false)} />}
     </Screen>
   );
