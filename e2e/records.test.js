@@ -89,7 +89,7 @@ test('an operator filters, searches and reads, but cannot write', async () => {
   assert.equal(await button(page, /Save|Delete/).count(), 0);
 });
 
-test('with no mail server, an admin is told to hand links over', async () => {
+test('with no mail server, the screens say that links are handed over', async () => {
   const { admin } = await journeys.newOrganisation();
   const page = await journeys.openApp({ as: admin, path: '/users' });
   await button(page, 'Invite user').click();
@@ -102,6 +102,11 @@ test('with no mail server, an admin is told to hand links over', async () => {
   await button(page, /Dana Example/).click();
   await button(page, 'Create a password link').click();
   await page.getByText('within 7 days').waitFor();
+
+  const guest = await journeys.openApp({ path: '/forgot-password' });
+  await field(guest, 'E-mail').fill('dana@example.com');
+  await button(guest, 'Send link').click();
+  await guest.getByText('This server sends no e-mail').waitFor();
 });
 
 test('offline, writes are disabled until the connection returns', async () => {

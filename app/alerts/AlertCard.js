@@ -5,6 +5,7 @@ import { acknowledge } from '../../services/api/alerts';
 import {
   Button,
   Card,
+  ChoiceMark,
   Column,
   Icon,
   ListRow,
@@ -62,13 +63,7 @@ const AlertCard = ({ alert, selection }) => {
         role: 'checkbox',
         'aria-checked': selected,
         onPress: choose,
-        trailing: choose && (
-          <Icon
-            name={selected ? 'checkbox' : 'square-outline'}
-            size={24}
-            color={selected ? 'brand' : 'muted'}
-          />
-        ),
+        trailing: choose && <ChoiceMark multiple selected={selected} />,
       }
     : {
         onPress: () => open(...SCREEN_OF[refType](refId)),

@@ -19,6 +19,7 @@ import {
   useAction,
   useFormat,
 } from '../components';
+import { NOTIFICATION_KIND_LOOK } from '../config/looks';
 import useSelection from '../tasks/useSelection';
 import AlertCard from './AlertCard';
 
@@ -32,6 +33,7 @@ const KindChips = ({ value, onChange }) => {
       {ALERT_KINDS.map(kind => (
         <Chip
           key={kind}
+          icon={NOTIFICATION_KIND_LOOK[kind].icon}
           label={t(`messages.notificationKind.${kind}`)}
           selected={kind === value}
           onPress={() => onChange(kind === value ? undefined : kind)}

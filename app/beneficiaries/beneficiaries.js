@@ -81,9 +81,7 @@ export default defineRecord({
   formScreen: 'BeneficiaryForm',
   blank: { name: '', type: 'municipality', contactLabel: '', notes: '' },
   Fields,
-  row: ({ type, contactLabel }, { t }) => ({
-    subtitle: [t(`messages.beneficiaryType.${type}`), contactLabel]
-      .filter(Boolean)
-      .join(' · '),
+  row: ({ type, contactLabel }, { t, format }) => ({
+    subtitle: format.line(t(`messages.beneficiaryType.${type}`), contactLabel),
   }),
 });

@@ -32,9 +32,7 @@ const KeyCard = ({ ingestKey: { id, name, kind, deviceId, lastUsedAt } }) => {
       );
   };
 
-  const scope = [t(`devices.kinds.${kind}`), deviceId]
-    .filter(Boolean)
-    .join(' · ');
+  const scope = format.line(t(`devices.kinds.${kind}`), deviceId);
   const use = lastUsedAt
     ? t('devices.keys.lastUsed', { time: format.dateTime(lastUsedAt) })
     : t('devices.keys.neverUsed');

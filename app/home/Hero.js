@@ -51,20 +51,14 @@ const Hero = ({ summary }) => {
           {...tile('fullContainers')}
           icon="trash-outline"
           alarm={summary?.fullContainers > 0}
-          note={
-            summary &&
-            t('home.threshold', {
-              percent: format.percent(summary.fullThresholdPct),
-            })
-          }
+          note={t('home.threshold', {
+            percent: format.percent(summary?.fullThresholdPct),
+          })}
         />
         <HeroTile
           {...tile('onlineVehicles')}
           icon="bus-outline"
-          note={
-            summary &&
-            t('home.fleet', { total: format.number(summary.vehicles) })
-          }
+          note={t('home.fleet', { total: format.number(summary?.vehicles) })}
         />
       </Row>
     </>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSummary } from '../../services/api/summary';
-import { Card, IconGrid, Loaded, Screen } from '../components';
+import { Card, ErrorState, IconGrid, Loaded, Screen } from '../components';
 import usePlaces from '../navigation/usePlaces';
 import CompletionChart from './CompletionChart';
 import FirstSteps from './FirstSteps';
@@ -11,6 +11,7 @@ const HomeScreen = () => {
   const { t } = useTranslation();
   const query = useSummary(useIsFocused());
   const places = usePlaces();
+  const failed = !query.data && Boolean(query.error);
   const steps = query.data?.firstSteps;
   return (
     <Screen
@@ -18,13 +19,18 @@ const HomeScreen = () => {
       hero={<Hero summary={query.data} />}
       onRefresh={query.refetch}
     >
+      {failed && (
+        <ErrorState compact error={query.error} onRetry={query.refetch} />
+      )}
       {steps && <FirstSteps taken={steps} />}
       <Card>
         <IconGrid items={places} />
       </Card>
-      <Loaded query={query} count={1} compact>
-        {({ completion }) => <CompletionChart days={completion} />}
-      </Loaded>
+      {!failed && (
+        <Loaded query={query} count={1}>
+          {({ completion }) => <CompletionChart days={completion} />}
+        </Loaded>
+      )}
     </Screen>
   );
 };

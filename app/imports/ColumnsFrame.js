@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormFooter, ListRow, Screen } from '../components';
-import useFormat from '../i18n/useFormat';
+import {
+  Button,
+  Card,
+  FormFooter,
+  ListRow,
+  Screen,
+  useFormat,
+} from '../components';
 
 /** The second step's screen: the chosen file, then the form's fields. */
 const ColumnsFrame = ({ upload, form, onRestart, children }) => {

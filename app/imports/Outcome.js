@@ -12,9 +12,10 @@ import {
   Row,
   Section,
   Text,
+  useFormat,
 } from '../components';
 import { space } from '../config/theme';
-import useFormat from '../i18n/useFormat';
+import useDirectionMark from '../i18n/useDirectionMark';
 
 const SAMPLES_SHOWN = 3;
 // Keeps "latitude, longitude" and their signs in order inside Arabic text.
@@ -48,6 +49,7 @@ const SampleRow = ({ record }) => {
 
 const BadRow = ({ row, column, message }) => {
   const { t } = useTranslation();
+  const mark = useDirectionMark();
   return (
     <Card style={styles.badRow}>
       <Row spread>
@@ -65,7 +67,7 @@ const BadRow = ({ row, column, message }) => {
           {column === 'geometry' ? t('imports.shape') : column}
         </Text>
       </Row>
-      <Text>{message}</Text>
+      <Text>{mark + message}</Text>
     </Card>
   );
 };

@@ -10,9 +10,9 @@ import {
   Row,
   Screen,
   Text,
+  useFormat,
+  useOpen,
 } from '../components';
-import useFormat from '../i18n/useFormat';
-import { useOpen } from '../navigation/useOpen';
 import Outcome from './Outcome';
 
 const LISTS = { containers: 'Containers', zones: 'Zones' };

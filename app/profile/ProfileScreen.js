@@ -7,8 +7,8 @@ import {
   askToConfirm,
   Avatar,
   Card,
+  ChoiceMark,
   Column,
-  Icon,
   IconButton,
   ListRow,
   MenuGroup,
@@ -91,12 +91,7 @@ const ProfileScreen = () => {
             label={t(`common.language.${code}`)}
             aria-checked={code === locale}
             title={t(`common.language.${code}`)}
-            chevron={false}
-            trailing={
-              code === locale && (
-                <Icon name="checkmark-circle" size={24} color="brand" />
-              )
-            }
+            trailing={<ChoiceMark selected={code === locale} />}
             onPress={() => dispatch(changeLocale(code))}
           />
         ))}

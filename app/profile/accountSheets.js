@@ -33,6 +33,7 @@ export const NameSheet = ({ name, onClose }) => {
   return (
     <Sheet
       title={t('profile.editName')}
+      unsaved={form.formState.isDirty}
       onClose={onClose}
       footer={<FormFooter form={form} />}
     >

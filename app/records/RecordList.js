@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   AddButton,
+  Button,
   Card,
   Chip,
   ChipRow,
@@ -36,6 +38,17 @@ const Filter = ({ value, onChange, ...filter }) => {
     />
   );
 };
+
+const OtherWays = ({ actions }) =>
+  actions.map(({ label, ...action }) => (
+    <Button
+      key={label}
+      variant="plain"
+      title={label}
+      style={styles.otherWay}
+      {...action}
+    />
+  ));
 
 /** The filters are the route's params, so a filtered list has an address. */
 const RecordList = ({ definition, route, navigation }) => {
@@ -85,8 +98,10 @@ const RecordList = ({ definition, route, navigation }) => {
   const untouched = !filtered && !q;
   const offersFirst = untouched && list.items.length === 0 && !list.error;
 
+  const isBare = offersFirst && !list.isLoading;
+
   const actions = (listLinks?.(t) ?? [])
-    .filter(link => canOpen(link.screen))
+    .filter(link => canWrite && canOpen(link.screen))
     .map(link => ({
       icon: link.icon,
       label: link.title,
@@ -116,7 +131,7 @@ const RecordList = ({ definition, route, navigation }) => {
       title={title ?? t(`${texts}.title`)}
       subtitle={chosen.contractId && t('records.ofContract')}
       actions={actions}
-      toolbar={toolbar}
+      toolbar={!isBare && toolbar}
       scroll={false}
       floating={
         canWrite &&
@@ -126,6 +141,9 @@ const RecordList = ({ definition, route, navigation }) => {
       <PagedList
         list={list}
         empty={untouched ? nothingYet : nothingFound}
+        {...(isBare && {
+          ListFooterComponent: <OtherWays actions={actions} />,
+        })}
         renderItem={record => (
           <Card flush>
             <ListRow
@@ -140,5 +158,10 @@ const RecordList = ({ definition, route, navigation }) => {
     </Screen>
   );
 };
+
+// Drawn up into the empty state's padding, under its own button.
+const styles = StyleSheet.create({
+  otherWay: { alignSelf: 'center', marginTop: -40 },
+});
 
 export default RecordList;

@@ -102,7 +102,10 @@ export default defineRecord({
   },
   Fields,
   row: (container, tools) => ({
-    subtitle: `${tools.t(`messages.containerType.${container.type}`)} · ${container.zoneName}`,
+    subtitle: tools.format.line(
+      tools.t(`messages.containerType.${container.type}`),
+      container.zoneName,
+    ),
     trailing: <Pill {...statusPill(container, tools)} />,
   }),
   facts: (container, { t, format }) => [
@@ -140,7 +143,7 @@ export default defineRecord({
     {
       screen: 'Import',
       icon: 'cloud-upload-outline',
-      title: t('common.screen.Import'),
+      title: t('records.containers.import'),
     },
   ],
   links: (container, t) => [mapLink(t, { containerId: container.id })],

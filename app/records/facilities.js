@@ -34,7 +34,9 @@ export default defineRecord({
   formScreen: 'FacilityForm',
   blank: { name: '', kind: '', ...BLANK_SITE },
   Fields,
-  row: facility => ({ subtitle: `${facility.kind} · ${facility.zoneName}` }),
+  row: ({ kind, zoneName }, { format }) => ({
+    subtitle: format.line(kind, zoneName),
+  }),
   facts: (facility, tools) => [
     [tools.t('records.facilities.kind'), facility.kind],
     ...siteFacts(facility, tools),

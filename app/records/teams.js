@@ -42,11 +42,11 @@ export default defineRecord({
   formScreen: 'TeamForm',
   blank: { name: '', zoneIds: [] },
   Fields,
-  row: (team, { t }) => ({
-    subtitle: [
+  row: (team, { t, format }) => ({
+    subtitle: format.line(
       t('records.teams.memberCount', { count: team.memberCount }),
       t('records.teams.zoneCount', { count: team.zoneIds.length }),
-    ].join(' · '),
+    ),
   }),
   facts: (team, { t }) => [
     [t('records.teams.members'), team.memberCount],

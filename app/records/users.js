@@ -117,12 +117,11 @@ export default defineRecord({
   presets: ({ locale }) => ({ locale }),
   Fields,
   Created,
-  row: (user, { t }) => ({
+  row: (user, { t, format }) => ({
     leading: <Avatar name={user.name} />,
-    subtitle: [t(`messages.role.${user.role}`), user.teamName]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: format.line(t(`messages.role.${user.role}`), user.teamName),
     trailing: standing(user, t),
+    chevron: true,
   }),
   facts: (user, { t }) => [
     [t('signIn.email'), user.email],

@@ -71,12 +71,10 @@ export default defineRecord({
   blank: { plate: '', trackerId: '', capacityKg: null, driverId: null },
   Fields,
   row: (vehicle, { t, format }) => ({
-    subtitle: [
+    subtitle: format.line(
       vehicle.driverName,
       vehicle.lastSeen && format.dateTime(vehicle.lastSeen),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
     trailing: <Pill {...signalPill(vehicle, t)} />,
   }),
   facts: (vehicle, { t, format }) => [

@@ -26,7 +26,7 @@ const ForgotPasswordScreen = ({ navigation }) => {
   return (
     <WaveLayout
       title={t('signIn.reset.title')}
-      subtitle={t('signIn.reset.subtitle')}
+      subtitle={reply ? null : t('signIn.reset.subtitle')}
     >
       {reply ? (
         <Notice
