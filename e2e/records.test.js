@@ -90,8 +90,12 @@ test('an operator filters, searches and reads, but cannot write', async () => {
 });
 
 test('with no mail server, the screens say that links are handed over', async () => {
-  const { admin } = await journeys.newOrganisation();
-  const page = await journeys.openApp({ as: admin, path: '/users' });
+  const { admin, add } = await journeys.newOrganisation();
+  const team = await add.team({ name: 'Night crew' });
+  const page = await journeys.openApp({
+    as: admin,
+    path: `/users?teamId=${team.id}`,
+  });
   await button(page, 'Invite user').click();
   await field(page, 'Name').fill('Dana Example');
   await field(page, 'E-mail').fill('dana@example.com');
@@ -99,7 +103,7 @@ test('with no mail server, the screens say that links are handed over', async ()
   await page.getByText('No e-mail was sent').waitFor();
   await button(page, 'Close').click();
 
-  await button(page, /Dana Example/).click();
+  await button(page, /Dana Example.*Night crew/).click();
   await button(page, 'Create a password link').click();
   await page.getByText('within 7 days').waitFor();
 

@@ -22,7 +22,7 @@ const fieldsOf = (blank, record) =>
     ]),
   );
 
-const RecordEditor = ({ definition, record, navigation }) => {
+const RecordEditor = ({ definition, record, given, navigation }) => {
   const { resource, schema, texts, blank, removable, Fields, Created } =
     definition;
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ const RecordEditor = ({ definition, record, navigation }) => {
   const remove = useRemoval(resource);
   const { settings } = useSession();
   const [opened] = useState(() =>
-    fieldsOf(blank, record ?? definition.presets?.(settings)),
+    fieldsOf(blank, record ?? { ...definition.presets?.(settings), ...given }),
   );
   const [created, setCreated] = useState(null);
 

@@ -35,7 +35,12 @@ const RecordForm = ({ definition, route, navigation }) => {
   return (
     <WhenLoaded title={t(`${definition.texts}.title`)} queries={[id && query]}>
       {record => (
-        <Body definition={definition} record={record} navigation={navigation} />
+        <Body
+          definition={definition}
+          record={record}
+          given={route.params}
+          navigation={navigation}
+        />
       )}
     </WhenLoaded>
   );

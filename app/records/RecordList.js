@@ -71,7 +71,8 @@ const RecordList = ({ definition, route, navigation }) => {
   const { title, ...chosen } = route.params ?? {};
   const list = resource.useList({ ...chosen, q });
 
-  const add = () => open(formScreen);
+  // A new record starts with the list's filters, such as its team or zone.
+  const add = () => open(formScreen, chosen);
   const filtered = Object.values(chosen).some(hasValue);
   const clearFilters = () => navigation.replaceParams({});
   const nothingFound = {
