@@ -28,7 +28,7 @@ const actions = {
     return { file };
   },
   '/restore': async ({ file }) => {
-    const store = await createTestStore();
+    const store = await createTestStore('bare');
     const db = await openDatabase(readConfig(store.env), { asItIs: true });
     await restore(db, file).finally(() => db.close());
     const restored = await startTestServer({ store });

@@ -30,7 +30,9 @@ const AWKWARD = 'حاوية "x" \\N \\u0000 {a,b}\n\r\t\u2028 🗑 null';
 
 const folder = await mkdtemp(join(tmpdir(), 'wasteops-backup-'));
 const file = join(folder, 'city.backup');
-const stores = await Promise.all([1, 2, 3].map(createTestStore));
+const stores = await Promise.all(
+  ['migrated', 'bare', 'bare'].map(createTestStore),
+);
 const [source, copy, spare] = stores;
 after(async () => {
   for (const store of stores) await store.remove();

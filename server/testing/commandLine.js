@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { QUICK_START } from './quickStart.js';
 
 const PROGRAM = fileURLToPath(
   new URL('../../bin/wasteops.js', import.meta.url),
@@ -8,7 +9,7 @@ const PROGRAM = fileURLToPath(
 const ADDRESS = /https?:\/\/127\.0\.0\.1:\d+/;
 
 const launch = (words, env) => {
-  const child = spawn(process.execPath, [PROGRAM, ...words], {
+  const child = spawn(process.execPath, [QUICK_START, PROGRAM, ...words], {
     env: { PATH: process.env.PATH, PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync, readdirSync, readFileSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { openDatabase } from '../db/database.js';
@@ -18,15 +18,27 @@ const currentTemplate = () => {
   return join(CACHE, hash.digest('hex').slice(0, 12));
 };
 
-/** Fills a folder with an empty, migrated embedded database. Making one afresh takes seconds. */
-export const copyMigratedFolder = async dataDir => {
-  const template = currentTemplate();
+// PostgreSQL's own two template databases, which hold most of a new folder's files.
+const UNUSED = /base[/\\][14]$/;
+
+/**
+ * Fills a folder with an embedded database that is `bare` or `migrated`, and has no
+ * data. Making one afresh takes seconds.
+ */
+export const copyTemplateFolder = async (kind, dataDir) => {
+  const template = `${currentTemplate()}-${kind}`;
   if (!existsSync(template)) {
     await mkdir(CACHE, { recursive: true });
     const draft = await mkdtemp(join(CACHE, 'draft-'));
-    await (await openDatabase({ dataDir: draft })).close();
+    if (kind === 'migrated') await copyTemplateFolder('bare', draft);
+    await (
+      await openDatabase({ dataDir: draft }, { asItIs: kind === 'bare' })
+    ).close();
     // Another test file may have got there first.
     await rename(draft, template).catch(() => rm(draft, { recursive: true }));
   }
-  await cp(template, dataDir, { recursive: true });
+  cpSync(template, dataDir, {
+    recursive: true,
+    filter: path => !UNUSED.test(path),
+  });
 };
