@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { lineDays } from '../../domain/schedule.js';
+import { eachDay } from '../../domain/time.js';
 import { givenRows } from '../db/fragments.js';
 import { neighbouringIds } from '../db/ids.js';
 import { Problem } from '../http/Problem.js';
@@ -46,28 +47,36 @@ export const storeDrafts = async (tx, given) => {
   return created;
 };
 
-/** The plans' line-days in a range that have no task yet, skipped ones included. */
-export const openLineDays = async (tx, plans, from, to) => {
+/**
+ * The plans' line-days in a range that have no task yet, skipped ones included.
+ * A day at a time, so that more than `limit` tasks are refused before all are worked out.
+ */
+export const openLineDays = async (tx, plans, from, to, limit = Infinity) => {
   const taken = await daysWithTasks(
     tx,
     plans.map(plan => plan.id),
     from,
     to,
   );
-  return plans
-    .flatMap(plan => lineDays(plan, from, to))
-    .filter(({ line, day }) => !taken.has(lineDayKey(line.id, day)));
+  let due = 0;
+  return eachDay(from, to).flatMap(day => {
+    const open = plans
+      .flatMap(plan => lineDays(plan, day, day))
+      .filter(({ line }) => !taken.has(lineDayKey(line.id, day)));
+    due += open.filter(({ skipped }) => !skipped).length;
+    if (due > limit)
+      throw new Problem(422, 'too_many_tasks', { params: { limit } });
+    return open;
+  });
 };
 
 /**
  * Makes the tasks that a range of days lacks, and gives their number.
  * The caller holds the contracts' locks.
  */
-export const generate = async (tx, plans, from, to, limit = Infinity) => {
-  const open = await openLineDays(tx, plans, from, to);
+export const generate = async (tx, plans, from, to, limit) => {
+  const open = await openLineDays(tx, plans, from, to, limit);
   const due = open.filter(({ skipped }) => !skipped);
-  if (due.length > limit)
-    throw new Problem(422, 'too_many_tasks', { params: { limit } });
   const { today } = tx;
   await recordSkips(
     tx,

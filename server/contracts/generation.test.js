@@ -28,6 +28,13 @@ const runJobsOnBothNodes = async () => {
   assert.deepEqual(failures.flat(), []);
 };
 
+const addDailyLines = (contract, count) =>
+  organisation.transact(tx =>
+    tx.run(sql`
+      insert into service_lines (contract_id, service_type, target_type, target_id, frequency, window_start, window_end)
+      select ${contract.id}, 'cleaning', 'zone', ${contract.zoneIds[0]}, 'daily', '06:00', '14:00' from generate_series(1, ${count}::int)`),
+  );
+
 test('generating a day twice makes one task, with the team and priority of its line', async () => {
   const [zone, team] = await Promise.all([
     add.zone({ name: 'النرجس' }),
@@ -158,11 +165,7 @@ test('a day of thousands of lines, shared among connections, is made once and wh
     make.contract(),
     make.contract(),
   ])) {
-    await organisation.transact(tx =>
-      tx.run(sql`
-      insert into service_lines (contract_id, service_type, target_type, target_id, frequency, window_start, window_end)
-      select ${contract.id}, 'cleaning', 'zone', ${contract.zoneIds[0]}, 'daily', '06:00', '14:00' from generate_series(1, 1300)`),
-    );
+    await addDailyLines(contract, 1300);
   }
   await runJobsOnBothNodes();
   assert.deepEqual(
@@ -173,6 +176,20 @@ test('a day of thousands of lines, shared among connections, is made once and wh
     ),
     { tasks: 2600, lines: 2600 },
   );
+});
+
+test('more than 50,000 tasks at once are refused, and none is made', async () => {
+  const contract = await make.contract();
+  await addDailyLines(contract, 600);
+  await assertRefused(
+    operator.request('POST', `/contracts/${contract.id}/generate`, {
+      from: '2027-03-01',
+      to: '2027-05-31',
+    }),
+    422,
+    'too_many_tasks',
+  );
+  assert.deepEqual(await make.tasksOf(contract), []);
 });
 
 test("a contract ends by itself once its last night's window has closed", async () => {
