@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { percentOf } from './percent.js';
 import { parseTypedNumber } from './text.js';
-import { dayOf, eachDay, rangeBounds } from './time.js';
+import {
+  dayOf,
+  eachDay,
+  isTimeZone,
+  rangeBounds,
+  timeZoneNames,
+} from './time.js';
 
 test('percentages round half up, and have no value without a whole', () => {
   assert.deepEqual(
@@ -29,4 +35,10 @@ test("days are the organisation's, daylight saving included", () => {
     start: new Date('2027-03-27T23:00:00Z'),
     end: new Date('2027-03-28T22:00:00Z'),
   });
+});
+
+test('a time zone is a name that the database reads in the same way', () => {
+  const names = ['Asia/Riyadh', 'UTC', 'CET', 'asia/riyadh', '+03:00'];
+  assert.deepEqual(names.filter(isTimeZone), ['Asia/Riyadh', 'UTC']);
+  assert.ok(timeZoneNames().every(isTimeZone));
 });

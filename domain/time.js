@@ -7,9 +7,14 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const utcDay = ms => new Date(ms).toISOString().slice(0, 10);
 
-export const timeZoneNames = () => moment.tz.names();
+// PostgreSQL reads these as abbreviations, with no summer time, so its days would differ.
+const AMBIGUOUS_ZONES = ['CET', 'EET', 'MET', 'WET'];
 
-export const isTimeZone = name => moment.tz.zone(name)?.name === name;
+export const isTimeZone = name =>
+  moment.tz.zone(name)?.name === name && !AMBIGUOUS_ZONES.includes(name);
+
+export const timeZoneNames = () =>
+  moment.tz.names().filter(name => !AMBIGUOUS_ZONES.includes(name));
 
 const onLocalClock = (instant, timeZone) => {
   const ms = new Date(instant).getTime();
