@@ -8,6 +8,9 @@ const LIST_SCREENS = {
   vehicle: 'Vehicles',
 };
 
+// Holds a note's line, so that the page does not jump when the figures arrive.
+const BLANK_NOTE = '\u00A0';
+
 /** Today's five figures, each of which opens the list that it counts. */
 const Hero = ({ summary }) => {
   const { t } = useTranslation();
@@ -51,14 +54,22 @@ const Hero = ({ summary }) => {
           {...tile('fullContainers')}
           icon="trash-outline"
           alarm={summary?.fullContainers > 0}
-          note={t('home.threshold', {
-            percent: format.percent(summary?.fullThresholdPct),
-          })}
+          note={
+            summary
+              ? t('home.threshold', {
+                  percent: format.percent(summary.fullThresholdPct),
+                })
+              : BLANK_NOTE
+          }
         />
         <HeroTile
           {...tile('onlineVehicles')}
           icon="bus-outline"
-          note={t('home.fleet', { total: format.number(summary?.vehicles) })}
+          note={
+            summary
+              ? t('home.fleet', { total: format.number(summary.vehicles) })
+              : BLANK_NOTE
+          }
         />
       </Row>
     </>
