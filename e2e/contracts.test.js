@@ -136,6 +136,21 @@ test('an operator writes a contract with a night line and activates it', async (
   );
 });
 
+test('a new line warns when today’s window has closed', async () => {
+  const organisation = await newOrganisation();
+  const { id } = await contractFixtures(organisation).contract();
+  const page = await openApp({
+    as: organisation.operator,
+    path: `/contracts/${id}?tab=schedule`,
+  });
+  await page.clock.setSystemTime('2050-06-01T15:00:00+03:00');
+  await press(page, 'Add service line');
+  const warning = page.getByText('Today’s window has already closed');
+  await warning.waitFor();
+  await fill(page, 'Due by', '16:00');
+  await warning.waitFor({ state: 'detached' });
+});
+
 test('Ramadan, a pause and a renewal each show at once and join the history', async () => {
   const organisation = await newOrganisation();
   const make = contractFixtures(organisation);

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { nextLineDays } from '../../domain/schedule';
+import { nextLineDays, windowClose } from '../../domain/schedule';
 import { describeWindow } from '../../domain/scheduleWords';
 import { lineTiming } from '../../domain/schemas/contracts';
 import scheduleExceptions from '../../services/api/scheduleExceptions';
-import { Field, Row, Text, useFormat } from '../components';
+import { Field, Notice, Row, Text, useFormat, useNow } from '../components';
 import { radius, space, themedStyles } from '../config/theme';
 import useWords from './useWords';
 
@@ -16,17 +16,24 @@ const NextDates = ({ control, contract }) => {
   const { t } = useTranslation();
   const words = useWords();
   const format = useFormat();
+  const now = useNow();
   const styles = useStyles();
   const { items: exceptions } = scheduleExceptions.useAll({
     contractId: contract.id,
   });
-  const { data: timing } = lineTiming.safeParse(useWatch({ control }));
+  const line = useWatch({ control });
+  const { data: timing } = lineTiming.safeParse(line);
   const plan = {
     ...contract,
     exceptions,
     lines: timing ? [{ ...timing, active: true }] : [],
   };
-  const days = nextLineDays(plan, format.today(), DATES_SHOWN);
+  const days = nextLineDays(plan, format.today(now), DATES_SHOWN);
+
+  // An edit leaves today's task alone, so only a new line can start late.
+  const startsLate =
+    !line.id &&
+    days.some(day => !day.skipped && windowClose(day, format.timeZone) <= now);
 
   const notes = days
     .filter(({ exception }) => exception)
@@ -43,38 +50,47 @@ const NextDates = ({ control, contract }) => {
   );
 
   return (
-    <Field
-      label={t('contracts.line.nextDates')}
-      hint={days.length > 0 ? [...new Set(notes)].join('\n') : nothing}
-    >
-      <Row
-        gap={space.xs}
-        align="stretch"
-        role="list"
-        aria-label={t('contracts.line.nextDates')}
+    <>
+      <Field
+        label={t('contracts.line.nextDates')}
+        hint={days.length > 0 ? [...new Set(notes)].join('\n') : nothing}
       >
-        {days.map(({ day, skipped, exception }) => {
-          const tone =
-            (skipped && 'neutral') || (exception ? 'accent' : 'brand');
-          return (
-            <View key={day} role="listitem" style={[styles.date, styles[tone]]}>
-              <Text variant="caption" tone={tone} align="center">
-                {format.weekday(day)}
-              </Text>
-              <Text
-                variant="caption"
-                weight="bold"
-                tone={tone}
-                align="center"
-                style={skipped && styles.struck}
+        <Row
+          gap={space.xs}
+          align="stretch"
+          role="list"
+          aria-label={t('contracts.line.nextDates')}
+        >
+          {days.map(({ day, skipped, exception }) => {
+            const tone =
+              (skipped && 'neutral') || (exception ? 'accent' : 'brand');
+            return (
+              <View
+                key={day}
+                role="listitem"
+                style={[styles.date, styles[tone]]}
               >
-                {format.shortDate(day)}
-              </Text>
-            </View>
-          );
-        })}
-      </Row>
-    </Field>
+                <Text variant="caption" tone={tone} align="center">
+                  {format.weekday(day)}
+                </Text>
+                <Text
+                  variant="caption"
+                  weight="bold"
+                  tone={tone}
+                  align="center"
+                  style={skipped && styles.struck}
+                >
+                  {format.shortDate(day)}
+                </Text>
+              </View>
+            );
+          })}
+        </Row>
+      </Field>
+      {startsLate && (
+        <Notice tone="warning" message={t('contracts.line.startsLate')} />
+      )}
+    </>
   );
 };
 

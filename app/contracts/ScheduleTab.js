@@ -39,7 +39,8 @@ const ScheduleTab = ({ contract }) => {
   const exceptions = scheduleExceptions.useAll({ contractId: contract.id });
   const counts = {
     lines: contract.lineCount,
-    exceptions: exceptions.items.length,
+    exceptions:
+      exceptions.isLoading || exceptions.error ? null : exceptions.items.length,
   };
 
   const header = (
