@@ -17,8 +17,10 @@ services:
       PUBLIC_URL: ${PUBLIC_URL:-http://127.0.0.1:8080}
       TRUST_PROXY:
       SMTP_URL:
+      MAIL_FROM:
       MAP_TILE_URL:
       MAP_ATTRIBUTION:
+      LOG_LEVEL:
 
   database:
     image: postgres:15-bookworm
