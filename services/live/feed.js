@@ -24,6 +24,7 @@ export const startFeed = () => (dispatch, getState, runtime) => {
   let inStep = false;
   let accountLoaded = false;
   let listsOutdated = false;
+  let hurried = false;
   let controller;
   let wake = () => {};
   let releaseLists;
@@ -88,14 +89,16 @@ export const startFeed = () => (dispatch, getState, runtime) => {
   const follow = async () => {
     while (!stopped) {
       controller = new AbortController();
+      hurried = false;
       const pauseMs = await poll().catch(recover);
-      if (pauseMs > 0 && !stopped) await pause(pauseMs);
+      if (pauseMs > 0 && !hurried) await pause(pauseMs);
     }
   };
 
   // A waiting poll may hang on a connection that is gone, so it is dropped.
   const askAgain = () => {
     inStep = false;
+    hurried = true;
     if (cursor !== null || stopped) controller.abort();
     wake();
   };
