@@ -24,12 +24,21 @@ const importByRequire = ({ template }) => ({
   },
 });
 
+const PRESET = 'module:@react-native/babel-preset';
+const WORKLETS = 'react-native-worklets/plugin';
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [PRESET],
   plugins: [
     inlineServerUrl,
     '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
+    WORKLETS,
   ],
-  env: { test: { plugins: [importByRequire] } },
+  env: {
+    test: {
+      // A module loads when it is first used, as Metro has it on a phone.
+      presets: [[PRESET, { lazyImportExportTransform: () => true }]],
+      plugins: [importByRequire, [WORKLETS, { disableSourceMaps: true }]],
+    },
+  },
 };

@@ -39,9 +39,8 @@ const project = (platform, tests) => ({
   haste: { ...preset.haste, defaultPlatform: platform },
   resolver: `${TESTING}/resolver.js`,
   transform: {
-    ...preset.transform,
-    '\\.mjs$': 'babel-jest',
-    '\\.ttf$':
+    '\\.(m?js|tsx?)$': `${TESTING}/transform.js`,
+    '\\.(png|ttf)$':
       require.resolve('@react-native/jest-preset/jest/assetFileTransformer'),
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
@@ -67,7 +66,7 @@ const project = (platform, tests) => ({
 module.exports = {
   globalSetup: `${TESTING}/startServer.js`,
   globalTeardown: `${TESTING}/stopServer.js`,
-  testTimeout: 90_000,
+  testTimeout: 180_000,
   maxWorkers: 2,
   // Everything runs as Android, and `*.platforms.test.js` as iOS too.
   projects: [

@@ -1,9 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { selectSession } from '../../services/session';
-import { startServices } from '../../services/startServices';
-import { createStore } from '../../services/store';
-import { afterTest, eventually, preparePhone } from '../../services/testing';
+import { afterTest, eventually, preparePhone, startStore } from '../../services/testing';
 
 /**
  * Renders the real app against the test server, signed in as the client `as` and
@@ -12,8 +10,7 @@ import { afterTest, eventually, preparePhone } from '../../services/testing';
  */
 export const renderApp = async ({ as, locale, path } = {}) => {
   await preparePhone({ as, locale });
-  const store = createStore();
-  const stop = startServices(store);
+  const { store, stop } = startStore();
   const { unmount } = render(
     <App store={store} initialUrl={path ? `/app${path}` : ''} />,
   );

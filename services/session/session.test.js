@@ -182,6 +182,17 @@ test('a portal and a silent server both count as offline', async () => {
   });
 });
 
+test('a network that returns during a failing request is tried at once', async () => {
+  network.intercept(/GET \/changes/, () => {
+    phone.reportConnected(false);
+    phone.reportConnected(true);
+    return faults.dropRequest();
+  });
+  await launchServices({ as: org.worker });
+  await new Promise(resolve => setTimeout(resolve));
+  expect(network.count(/GET \/changes$/)).toBe(2);
+});
+
 test("a server's address is checked before it is kept", async () => {
   const app = await launchServices();
   const refusal = typed =>

@@ -1,5 +1,6 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
+import { api } from '../api/base';
 import { saveTokens } from '../device/keychain';
 import storage from '../device/storage';
 import { selectSession } from '../session';
@@ -39,14 +40,20 @@ export const preparePhone = async ({ as, locale } = {}) => {
   });
 };
 
+/** A store whose services run until `stop()`, and whose requests end with the test. */
+export const startStore = () => {
+  const store = createStore();
+  afterTest(() => store.dispatch(api.util.resetApiState()));
+  return { store, stop: startServices(store) };
+};
+
 /**
  * Starts the services with no screens. `watch(useSomething)` mounts a hook and gives
  * `{result, rerender, unmount}`. For a restart, `await quit()` and launch without `as`.
  */
 export const launchServices = async options => {
   await preparePhone(options);
-  const store = createStore();
-  const stop = startServices(store);
+  const { store, stop } = startStore();
   const session = () => selectSession(store.getState());
   const hooks = [];
   const wrapper = ({ children }) => (

@@ -9,6 +9,7 @@ const newPhone = () => ({
     preciseLocation: true,
     camera: true,
   },
+  netInfo: { isConnected: true, type: 'wifi' },
   /** Null when the phone's location is switched off. */
   location: { lat: 24.7136, lng: 46.6753 },
   /** What the user will choose next: `{name, content}` each; none means they cancel. */
@@ -45,8 +46,10 @@ export const phone = {
   /** `active` or `background`. */
   setAppState: state => phone.emit('appState', state),
   /** Only what NetInfo says; `network` decides what gets through. */
-  reportConnected: isConnected =>
-    phone.emit('netInfo', { isConnected, type: isConnected ? 'wifi' : 'none' }),
+  reportConnected(isConnected) {
+    phone.netInfo = { isConnected, type: isConnected ? 'wifi' : 'none' };
+    phone.emit('netInfo', phone.netInfo);
+  },
   tapNotification: notification => phone.emit('tap', notification),
   moveTo(location) {
     phone.location = location;

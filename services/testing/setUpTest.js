@@ -39,7 +39,10 @@ global.__reanimatedLoggerConfig = {
 };
 
 global.fetch = phoneFetch;
-configure({ asyncUtilTimeout: 30_000 });
+// On a first run, a wait includes compiling the screen that it waits for.
+configure({ asyncUtilTimeout: 60_000 });
+// React records a stack for each element, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
 
 // A real server answers when it likes, so React is not asked to warn of updates
 // outside `act`. The testing library still turns this on inside its own calls.
@@ -79,4 +82,13 @@ afterEach(async () => {
 
 // RTK Query reports closed subscriptions half a second later, which must not
 // outlive the test file's environment.
-afterAll(() => new Promise(resolve => setTimeout(resolve, 600)));
+const timers = [];
+const startTimer = setTimeout;
+global.setTimeout = (...args) => {
+  timers.push(startTimer(...args));
+  return timers.at(-1);
+};
+afterAll(() => {
+  timers.forEach(timer => clearTimeout(timer));
+  global.setTimeout = () => {};
+});

@@ -3,7 +3,7 @@ import { phone } from '../phone';
 export default {
   configure: () => {},
   addEventListener: listener => {
-    listener({ isConnected: true, type: 'wifi' });
+    listener(phone.netInfo);
     return phone.on('netInfo', listener);
   },
 };
