@@ -216,7 +216,7 @@ test('the outbox explains a conflict, and sends a refused action again', async (
   await press('Got it');
   await press('Send again');
   await eventually(() =>
-    expect(screen.queryByText('Needs your attention')).toBeNull(),
+    expect(screen.queryByText('Needs your attention')).not.toBeOnTheScreen(),
   );
   await eventually(async () =>
     expect((await stored(refused)).status).toBe('in_progress'),
