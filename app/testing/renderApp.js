@@ -1,7 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { selectSession } from '../../services/session';
-import { afterTest, eventually, preparePhone, startStore } from '../../services/testing';
+import {
+  afterTest,
+  eventually,
+  preparePhone,
+  startStore,
+} from '../../services/testing';
 
 /**
  * Renders the real app against the test server, signed in as the client `as` and
