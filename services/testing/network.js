@@ -1,6 +1,6 @@
 import { pathOf, phone } from './phone';
 
-const directFetch = global.fetch;
+const { fetch: directFetch, AbortController } = global;
 
 export const serverUrl = process.env.TEST_SERVER_URL;
 

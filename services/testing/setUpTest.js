@@ -39,6 +39,12 @@ global.__reanimatedLoggerConfig = {
 };
 
 global.fetch = phoneFetch;
+// React Native's own, which lacks `reason`, `AbortSignal.any` and more.
+const {
+  AbortController,
+  AbortSignal,
+} = require('abort-controller/dist/abort-controller');
+Object.assign(global, { AbortController, AbortSignal });
 // On a first run, a wait includes compiling the screen that it waits for.
 configure({ asyncUtilTimeout: 60_000 });
 // React records a stack for each element, and Jest asks for 100 frames.
