@@ -7,7 +7,7 @@ import { radius, space, themedStyles } from '../config/theme';
 import { boundsOfPoints } from './shapes';
 
 // `latest` is a ref, so that a pan does not draw the buttons again.
-const Controls = ({ latest }) => {
+const Controls = ({ latest, withHome }) => {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -22,6 +22,14 @@ const Controls = ({ latest }) => {
 
   return (
     <>
+      {withHome && (
+        <IconButton
+          raised
+          icon="scan-outline"
+          label={t('map.showAll')}
+          onPress={() => latest.current.view.goHome()}
+        />
+      )}
       <IconButton
         raised
         icon="locate"
@@ -46,8 +54,8 @@ const Controls = ({ latest }) => {
 };
 const KeptControls = memo(Controls);
 
-/** Zoom and "my location", under any children, at the foot of a `MapFrame`. */
-const MapButtons = ({ view, bottom = 0, onLocated, children }) => {
+/** Zoom and "my location", and `withHome` the way back, under any children, at the foot of a `MapFrame`. */
+const MapButtons = ({ view, bottom = 0, withHome, onLocated, children }) => {
   const styles = useStyles();
   const latest = useRef(null);
   latest.current = { view, onLocated };
@@ -56,7 +64,7 @@ const MapButtons = ({ view, bottom = 0, onLocated, children }) => {
   return (
     <View style={[styles.column, { bottom: bottom + space.md }]}>
       {children}
-      <KeptControls latest={latest} />
+      <KeptControls latest={latest} withHome={withHome} />
     </View>
   );
 };

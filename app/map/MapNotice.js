@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '../../services/session';
@@ -64,4 +65,4 @@ const useStyles = themedStyles(({ shadow }) => ({
   },
 }));
 
-export default MapNotice;
+export default memo(MapNotice);

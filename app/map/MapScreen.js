@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Screen } from '../components';
+import { Screen } from '../components';
 import BandStrip from './BandStrip';
 import FinderSheet from './FinderSheet';
 import LayersSheet from './LayersSheet';
@@ -83,16 +83,7 @@ const CityMap = ({ city, filters, params }) => {
           />
           {!selection && <MapNotice city={city} filters={filters} />}
         </View>
-        {!covered && (
-          <MapButtons view={view} bottom={bottom}>
-            <IconButton
-              raised
-              icon="scan-outline"
-              label={t('map.showAll')}
-              onPress={view.goHome}
-            />
-          </MapButtons>
-        )}
+        {!covered && <MapButtons withHome view={view} bottom={bottom} />}
         {!covered && (
           <BandStrip
             filters={filters}

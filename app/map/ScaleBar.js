@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { scaleBar } from '../../domain/viewport';
 import { useSession } from '../../services/session';
@@ -8,12 +9,11 @@ const LONGEST = 84;
 // Google's logo, which must stay in sight, has the corner on phones.
 const ABOVE_LOGO = Platform.select({ web: space.sm, default: 36 });
 
-/** The scale, and in a browser the credit for the tiles. */
-const ScaleBar = ({ camera, bottom }) => {
+const Corner = ({ metres, width, bottom }) => {
   const styles = useStyles();
   const format = useFormat();
   const { mapTileUrl, mapAttribution } = useSession().settings ?? {};
-  const { metres, width } = scaleBar(camera, LONGEST);
+
   return (
     <View style={[styles.corner, { bottom: bottom + ABOVE_LOGO }]}>
       <Text variant="caption" weight="medium" style={styles.words}>
@@ -26,6 +26,16 @@ const ScaleBar = ({ camera, bottom }) => {
         </Text>
       )}
     </View>
+  );
+};
+
+const KeptCorner = memo(Corner);
+
+/** The scale, and in a browser the credit for the tiles. */
+const ScaleBar = ({ camera, bottom }) => {
+  const { metres, width } = scaleBar(camera, LONGEST);
+  return (
+    <KeptCorner metres={metres} width={Math.round(width)} bottom={bottom} />
   );
 };
 

@@ -6,6 +6,8 @@ const RADIUS = 68;
 const FAR = { minZoom: 0, maxZoom: 13 };
 const NEAR = { minZoom: FAR.maxZoom + 1, maxZoom: MAX_ZOOM + 1 };
 
+const WORLD = { west: -180, south: -90, east: 180, north: 90 };
+
 // Joining two clusters only pairs their member lists, so building stays linear.
 const flatten = (tree, members = []) => {
   const pending = [tree];
@@ -50,7 +52,10 @@ export default class PointIndex {
   }
 
   complete() {
-    [FAR, NEAR].forEach(zooms => this.tier(zooms));
+    this.tier(NEAR);
+    // From afar, listing the members of what is in view visits every point.
+    for (let level = FAR.minZoom; level <= FAR.maxZoom; level += 1)
+      this.groupsIn(WORLD, level);
   }
 
   /** Whether these are the same places in the same order. */

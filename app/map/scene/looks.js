@@ -1,4 +1,5 @@
 import { FILL_BANDS } from '../../../domain/fillBands';
+import { MINUTE_MS } from '../../../domain/time';
 import { SERVICE_TYPE_LOOK } from '../../config/looks';
 import { CREW_TONE, isPressing } from '../conditions';
 import { clusterFace, containerFace } from '../faces/containers';
@@ -44,13 +45,27 @@ export const containerLook = ({ theme, t, conditionOf, tasked }) => ({
   }),
 });
 
-export const vehicleLook = ({ theme, t, format, now, isStale }) => ({
+/** Gives `instant => '3 minutes ago'`, worded once for a fleet that was seen in the same minute. */
+export const agoAt = (format, now) => {
+  const worded = {};
+  return instant => {
+    const minutes = Math.floor(
+      Math.max(0, now - Date.parse(instant)) / MINUTE_MS,
+    );
+    return (worded[minutes] ??= format.relative(
+      now - minutes * MINUTE_MS,
+      now,
+    ));
+  };
+};
+
+export const vehicleLook = ({ theme, t, isStale, agoOf }) => ({
   kind: 'vehicle',
   layer: LAYER.vehicle,
   one: (vehicle, close) => {
     const { plate, lastHeading, lastSeen } = vehicle;
     const stale = isStale(vehicle);
-    const ago = format.relative(Math.min(now, Date.parse(lastSeen)), now);
+    const ago = agoOf(lastSeen);
     const seen = stale ? t('map.staleSince', { ago }) : ago;
     const heading =
       lastHeading === null

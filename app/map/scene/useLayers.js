@@ -4,6 +4,7 @@ import { useFormat } from '../../components';
 import { useTheme } from '../../config/theme';
 import { clusteredLayer } from './clusteredLayer';
 import {
+  agoAt,
   containerLook,
   facilityLook,
   taskLook,
@@ -67,7 +68,7 @@ const useLayers = (city, filters, switches, selection) => {
     [theme, t, conditionOf, tasked],
   );
   const vehicles = useMemo(
-    () => vehicleLook({ theme, t, format, now, isStale }),
+    () => vehicleLook({ theme, t, isStale, agoOf: agoAt(format, now) }),
     [theme, t, format, now, isStale],
   );
   const [workers, facilities, tasks] = useMemo(

@@ -5,6 +5,7 @@ import {
   polygon,
   polyline,
 } from 'leaflet';
+import { shallowEqual } from 'react-redux';
 import MarkerElement from './markerElement.web';
 import { isPress, LAYER_STEP } from './markerLayer.web';
 
@@ -78,7 +79,7 @@ const keepPaths = (map, draw, shapeField, toLatLngs, styleOf) =>
         interactive: false,
       }),
     (path, item, before) => {
-      if (item === before) return;
+      if (shallowEqual(item, before)) return;
       path.setStyle(styleOf(item));
       if (item[shapeField] !== before[shapeField])
         path.setLatLngs(toLatLngs(item[shapeField]));

@@ -5,12 +5,8 @@ import MarkerElement from './markerElement.web';
 // two hundred times, so these are plain elements in its marker pane.
 
 const GLIDE = { duration: 900, easing: 'ease-out' };
-const TRANSITION_EVENTS = [
-  'transitionrun',
-  'transitionstart',
-  'transitionend',
-  'transitioncancel',
-];
+// The pace of Leaflet's own zoom. As CSS transitions, the slides would raise three events each.
+const SLIDE = { duration: 250, easing: 'cubic-bezier(0, 0, 0.25, 1)' };
 // Within a layer the southernmost is on top, by its height at this zoom.
 const STACKING_ZOOM = 18;
 export const LAYER_STEP = 256 * 2 ** STACKING_ZOOM;
@@ -23,9 +19,7 @@ const sortOf = ({ label, face }) =>
   `${Boolean(label)} ${face.paths.length} ${face.texts.length}`;
 
 const createMarker = item => {
-  const marker = new MarkerElement(
-    `leaflet-zoom-animated ${item.label ? 'leaflet-interactive' : ''}`,
-  );
+  const marker = new MarkerElement(item.label ? 'leaflet-interactive' : '');
   if (item.label) {
     marker.element.tabIndex = 0;
     marker.element.setAttribute('role', 'button');
@@ -46,45 +40,45 @@ const reportPresses = (map, pane, events) => {
   pane.addEventListener('keypress', report);
 };
 
-// Each marker's slide in a zoom raises three events, and React would look into every one.
-const hushSlides = (map, pane) => {
-  const hush = event => {
-    if (event.target.parentNode === pane) event.stopPropagation();
-  };
-  for (const name of TRANSITION_EVENTS) {
-    window.addEventListener(name, hush, true);
-    map.on('unload', () => window.removeEventListener(name, hush, true));
-  }
-};
-
 /** Gives a function that makes the map's markers match a list. One that leaves is kept for the next to come. */
 export const keepMarkers = (map, events) => {
   const pane = map.getPane('markerPane');
   const spares = new Map();
-  const glides = new Set();
+
   let shown = new Map();
   reportPresses(map, pane, events);
-  hushSlides(map, pane);
 
   let frame;
-  const place = ({ element, spot }) => {
+  const place = marker => {
+    const { element, spot } = marker;
+    marker.motion?.finish();
+    marker.motion = null;
     const x = Math.round(spot.x * frame.scale - frame.x);
     const y = Math.round(spot.y * frame.scale - frame.y);
-    element.style.transform = `translate3d(${x}px,${y}px,0)`;
+    marker.transform = `translate3d(${x}px,${y}px,0)`;
+    element.style.transform = marker.transform;
   };
-  const placeAll = (zoom, { x, y }) => {
+  const moveSmoothly = (marker, timing) => {
+    const { element } = marker;
+    const from = marker.transform;
+    place(marker);
+    marker.motion = element.animate([{ transform: from, offset: 0 }], timing);
+  };
+  const placeAll = (zoom, { x, y }, move = place) => {
     const scale = 2 ** (zoom - STACKING_ZOOM);
     if (frame?.scale === scale && frame.x === x && frame.y === y) return;
     frame = { scale, x, y };
-    glides.forEach(glide => glide.finish());
-    shown.forEach(place);
+
+    shown.forEach(move);
   };
   const follow = () => placeAll(map.getZoom(), map.getPixelOrigin());
   follow();
   map.on('zoom viewreset', follow);
   map.on('zoomanim', ({ center, zoom }) => {
     const middle = map.containerPointToLayerPoint(map.getSize().divideBy(2));
-    placeAll(zoom, map.project(center, zoom).subtract(middle).round());
+    placeAll(zoom, map.project(center, zoom).subtract(middle).round(), marker =>
+      moveSmoothly(marker, SLIDE),
+    );
   });
 
   const update = (marker, item) => {
@@ -94,14 +88,11 @@ export const keepMarkers = (map, events) => {
     const moved = item.lat !== worn.lat || item.lng !== worn.lng;
     if (!moved && item.layer === worn.layer) return;
     const glidesThere = moved && item.glides && item.id === worn.id;
-    const from = glidesThere && element.style.transform;
+
     marker.spot = project(item, STACKING_ZOOM);
     element.style.zIndex = item.layer * LAYER_STEP + Math.round(marker.spot.y);
-    if (element.parentNode) place(marker);
-    if (!from) return;
-    const glide = element.animate([{ transform: from, offset: 0 }], GLIDE);
-    glides.add(glide);
-    glide.onfinish = () => glides.delete(glide);
+    if (glidesThere) moveSmoothly(marker, GLIDE);
+    else if (element.parentNode) place(marker);
   };
 
   const sparesLike = item => {
@@ -114,10 +105,9 @@ export const keepMarkers = (map, events) => {
     const ids = new Set(items.map(item => item.id));
     const leaving = [...shown.values()].filter(({ worn }) => !ids.has(worn.id));
     for (const marker of leaving) {
-      // What moves by itself may still be on its way, and the focus must not pass to another.
+      // The focus must not pass to another marker.
       const { worn, element } = marker;
-      if (!worn.glides && element !== document.activeElement)
-        sparesLike(worn).push(marker);
+      if (element !== document.activeElement) sparesLike(worn).push(marker);
     }
     const next = new Map();
     for (const item of items) {
