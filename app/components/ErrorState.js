@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import errorText from '../i18n/errorText';
+import { loadErrorText } from '../i18n/errorText';
 import EmptyState from './EmptyState';
 
 const ErrorState = ({ error, onRetry, compact }) => {
@@ -12,8 +12,7 @@ const ErrorState = ({ error, onRetry, compact }) => {
       }
       tone="danger"
       title={t('common.loadFailed')}
-      // The server's own words for its fault speak of saving.
-      hint={errorText(error?.status >= 500 ? null : error)}
+      hint={loadErrorText(error)}
       action={
         onRetry && {
           title: t('common.retry'),

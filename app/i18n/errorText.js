@@ -9,4 +9,8 @@ const errorText = error => {
   return fromServer ? error.message : i18next.t('common.error.unknown');
 };
 
+/** The same for what would not load. The server's own words for its fault speak of saving. */
+export const loadErrorText = error =>
+  errorText(error?.status >= 500 ? null : error);
+
 export default errorText;

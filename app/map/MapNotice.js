@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '../../services/session';
-import { errorText, Notice, useOpen } from '../components';
+import { Notice, useOpen } from '../components';
 import { radius, space, themedStyles } from '../config/theme';
+import { loadErrorText } from '../i18n/errorText';
 
 /** Says why the map is bare, and what to do next. */
 const MapNotice = ({ city: { error, retry, lists, records }, filters }) => {
@@ -17,7 +18,7 @@ const MapNotice = ({ city: { error, retry, lists, records }, filters }) => {
     if (error)
       return {
         tone: 'danger',
-        message: errorText(error),
+        message: loadErrorText(error),
         action: step('common.retry', retry),
       };
     if (lists.zone.isLoading || lists.container.isLoading)

@@ -14,6 +14,7 @@ import {
   useOpen,
 } from '../components';
 import { space, themedStyles } from '../config/theme';
+import siteName from '../tasks/siteName';
 import StepButtons from './StepButtons';
 import TaskMarks from './TaskMarks';
 
@@ -50,7 +51,7 @@ const WorkCard = ({ task, now, isNext, steps }) => {
   const format = useFormat();
   const styles = useStyles();
   const open = useOpen();
-  const place = format.line(task.site?.name, task.zoneName);
+  const place = format.line(siteName(task), task.zoneName);
   const time = task.completedAt
     ? t('myTasks.doneAt', { time: format.time(task.completedAt) })
     : t('myTasks.dueAt', { time: format.dateTime(task.dueAt, now) });

@@ -66,7 +66,7 @@ const TaskDetailScreen = ({ route, navigation }) => {
           }}
         />
       ) : (
-        <Loaded query={query}>
+        <Loaded query={query} shape="card">
           {() => (
             <>
               <Facts task={task} />

@@ -19,6 +19,7 @@ import {
 } from '../components';
 import { PRESSING_PRIORITIES } from '../config/looks';
 import { space } from '../config/theme';
+import siteName from './siteName';
 
 const Timing = ({ task }) => {
   const { t } = useTranslation();
@@ -64,15 +65,16 @@ const Holder = ({ task }) => {
   );
 };
 
-const placeOf = ({ site, stops, title, zoneName }, t) => {
+const placeOf = (task, t) => {
+  const { stops, zoneName } = task;
   const progress =
     stops.length > 0 &&
     t('tasks.card.stops', {
       done: stops.filter(stop => stop.doneAt).length,
       total: stops.length,
     });
-  const siteName = site?.name && !title.includes(site.name) && site.name;
-  return [siteName, progress, zoneName];
+
+  return [siteName(task), progress, zoneName];
 };
 
 /**

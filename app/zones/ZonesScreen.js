@@ -58,6 +58,7 @@ const ZonesScreen = ({ route: { params } }) => {
     >
       <PagedList
         list={list}
+        shape="card"
         extraData={allTeams}
         renderItem={zone => (
           <ZoneCard key={zone.id} zone={zone} teams={allTeams} />
