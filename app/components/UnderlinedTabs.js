@@ -10,19 +10,25 @@ import Text from './Text';
 const FIT_ACROSS = 5;
 
 /** Scrolls the active tab toward the middle, which also shows what lies beyond it. */
-const useCentring = value => {
+const useCentring = (tabs, value) => {
   const rtl = useIsRtl();
   const ref = useRef();
-  const [places, setPlaces] = useState({});
+  // Widths, since a browser reports no layout for a tab that has only moved.
+  const [widths, setWidths] = useState({});
   const [barWidth, setBarWidth] = useState(0);
   const [lineWidth, setLineWidth] = useState(0);
-  const middle = places[value];
+  const at = tabs.findIndex(tab => tab.value === value);
+  const fromStart = tabs
+    .slice(0, at)
+    .reduce((sum, tab) => sum + widths[tab.value], widths[value] / 2);
+
   useEffect(() => {
-    if (middle === undefined || !barWidth || lineWidth <= barWidth) return;
+    if (Number.isNaN(fromStart) || !barWidth || lineWidth <= barWidth) return;
+    const offset = fromStart - barWidth / 2;
     // Browsers count a right-to-left offset down from the right edge.
-    const origin = rtl && Platform.OS === 'web' ? lineWidth - barWidth : 0;
-    ref.current.scrollTo({ x: middle - barWidth / 2 - origin });
-  }, [barWidth, lineWidth, middle, rtl]);
+    const rightEdge = Platform.OS === 'web' ? 0 : lineWidth - barWidth;
+    ref.current.scrollTo({ x: rtl ? rightEdge - offset : offset });
+  }, [barWidth, lineWidth, fromStart, rtl]);
   return {
     bar: {
       ref,
@@ -32,7 +38,7 @@ const useCentring = value => {
     place:
       tab =>
       ({ nativeEvent: { layout } }) =>
-        setPlaces(known => ({ ...known, [tab]: layout.x + layout.width / 2 })),
+        setWidths(known => ({ ...known, [tab]: layout.width })),
   };
 };
 
@@ -40,7 +46,7 @@ const useCentring = value => {
 const UnderlinedTabs = ({ tabs, value, onChange }) => {
   const styles = useStyles();
   const format = useFormat();
-  const { bar, place } = useCentring(value);
+  const { bar, place } = useCentring(tabs, value);
   return (
     <ScrollView
       {...bar}

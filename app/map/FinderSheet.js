@@ -31,6 +31,7 @@ const FinderSheet = ({
   filters,
   switches,
   view,
+  wide,
   onChoose,
   onClose,
 }) => {
@@ -76,7 +77,7 @@ const FinderSheet = ({
           placeholder={t('map.search')}
           onSearch={setText}
         />
-        <ChipRow role="radiogroup">
+        <ChipRow wrap={wide} role="radiogroup">
           {found.map(({ kind, items }) => (
             <Chip
               key={kind}

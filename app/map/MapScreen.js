@@ -118,6 +118,7 @@ const CityMap = ({ city, filters, params }) => {
           filters={filters}
           switches={switches}
           view={view}
+          wide={layout.wide}
           onChoose={chosen.show}
           onClose={() => setSheet(null)}
         />

@@ -51,7 +51,8 @@ const ZonesScreen = ({ route: { params } }) => {
       ]}
       toolbar={<SearchField onSearch={setQ} />}
       floating={
-        !params?.contractId && (
+        !params?.contractId &&
+        list.items.length > 0 && (
           <AddButton label={t('zones.draw')} onPress={draw} />
         )
       }

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useContainerReadings } from '../../../services/api/telemetry';
 import { Column, LineChart, Loaded, Text, useFormat } from '../../components';
 import { space, useTheme } from '../../config/theme';
+import useDirectionMark from '../../i18n/useDirectionMark';
 import { Subheading } from './parts';
 
 const FillHistory = ({ containerId, thresholdPct }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const mark = useDirectionMark();
   const { tones } = useTheme();
   const readings = useContainerReadings(containerId);
   const title = t('map.container.history');
@@ -24,7 +26,7 @@ const FillHistory = ({ containerId, thresholdPct }) => {
         series={[{ key: 'fillPct', label: t('map.filter.fill') }]}
         curve="linear"
         yDomain={{ min: 0, max: 100 }}
-        formatXLabel={at => format.shortDate(new Date(at).toISOString())}
+        formatXLabel={at => mark + format.shortDate(new Date(at).toISOString())}
         labelMinGap={24}
         referenceLines={[
           {

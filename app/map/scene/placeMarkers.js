@@ -15,7 +15,7 @@ const DISTRICT_ZOOM = 14;
 const CAPTION_ZOOM = { container: 17.5, vehicle: 14, other: 16 };
 const FEW = { container: 150, vehicle: 6, groups: 5 };
 const CLEARANCE = 34;
-const RIM = 26;
+const RIM = 30;
 const STEPS = [0, -14, 14, -28, 28, -42, 42, -60, 60];
 const NAME_STEPS = STEPS.flatMap(right =>
   STEPS.map(down => [right, down]),
@@ -40,19 +40,21 @@ const dodge = (name, taken, zoom) => {
   return [{ ...name, ...shifted(name, zoom, ...step) }];
 };
 
-/** Moves a vehicle that would cover a group's count out to the group's rim. */
+/** Keeps a vehicle off a group's count: out at the group's rim, with its caption beneath the group. */
 const besideGroups = (vehicle, groups, zoom) => {
   const { x, y } = project(vehicle, zoom);
   // A fleet's marker is a pill, wider than it is high.
   const across = vehicle.group ? RIM + 12 : RIM;
   const gapTo = group =>
     Math.hypot((x - group.x) / across, (y - group.y) / RIM);
+  if (groups.every(group => gapTo(group) > 2)) return vehicle;
+  const beneath = { ...vehicle, layer: LAYER.place };
   const under = groups.find(group => gapTo(group) < 1);
-  if (!under) return vehicle;
+  if (!under) return beneath;
   const angle = Math.atan2((y - under.y) / RIM, (x - under.x) / across);
   const right = under.x + across * Math.cos(angle) - x;
   const down = under.y + RIM * Math.sin(angle) - y;
-  return { ...vehicle, ...shifted(vehicle, zoom, right, down), glides: false };
+  return { ...beneath, ...shifted(vehicle, zoom, right, down), glides: false };
 };
 
 const selectionMarkers = ({ theme, layers, selection, selected }) => {
