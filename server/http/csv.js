@@ -1,13 +1,25 @@
-import { pipeline, Readable } from 'node:stream';
-import { stringify } from 'csv-stringify';
+import { Readable } from 'node:stream';
+import { stringify } from 'csv-stringify/sync';
 import * as z from 'zod';
 
 export const formatQuery = { format: z.enum(['json', 'csv']).default('json') };
 
-const tableRows = async function* (columns, batches) {
-  yield columns.map(column => column.heading);
+const DIALECT = {
+  record_delimiter: 'windows',
+  quoted_match: /[\r\n;\t]/,
+  escape_formulas: true,
+  cast: { boolean: String },
+};
+
+// A chunk for each batch: one for each row would visit the compressor's thread every time.
+const tableText = async function* (columns, batches) {
+  const headings = columns.map(column => column.heading);
+  yield stringify([headings], { ...DIALECT, bom: true });
   for await (const batch of batches) {
-    for (const row of batch) yield columns.map(column => column.value(row));
+    yield stringify(
+      batch.map(row => columns.map(column => column.value(row))),
+      DIALECT,
+    );
   }
 };
 
@@ -25,15 +37,5 @@ export const csvReply = (reply, { fileName, columns, batches }) => {
       'content-disposition',
       `attachment; filename="${fileName.replace(/[^\w.-]+/g, '_')}.csv"`,
     );
-  const csv = stringify({
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n;\t]/,
-    escape_formulas: true,
-    cast: {
-      number: value => ({ value: String(value), escape_formulas: false }),
-      boolean: String,
-    },
-  });
-  return pipeline(Readable.from(tableRows(columns, batches)), csv, () => {});
+  return Readable.from(tableText(columns, batches), { objectMode: false });
 };
