@@ -40,10 +40,18 @@ export class Queries {
     this.client = client;
   }
 
+  // Each write to a socket wakes the database, so those of one tick leave as one.
+  #send(query) {
+    const { stream } = this.client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return this.client.query(query);
+  }
+
   /** `replan` suits a query whose best plan depends on its values. */
   #execute(query, { replan = false } = {}) {
     const { sql: text, parameters } = query.compile(compiler);
-    return this.client.query({
+    return this.#send({
       name: replan ? undefined : statementName(text),
       text,
       values: parameters,
@@ -85,6 +93,6 @@ export class Queries {
 
   /** Plain SQL text of any number of statements, with no values. */
   script(text) {
-    return this.client.query(text);
+    return this.#send(text);
   }
 }

@@ -57,11 +57,11 @@ class Database extends EventEmitter {
     }
   }
 
-  #attempt({ orgId, sessionId, locale }, work) {
+  #attempt({ orgId, sessionId, locale, readOnly }, work) {
     return this.#withClient(async client => {
       const now = this.clock();
-      const [, { rows }] = await client.query(
-        `begin; select * from enter(${literal(orgId)}, ${literal(sessionId)}, '${now.toISOString()}')`,
+      const [, { rows }] = await new Queries(client).script(
+        `begin ${readOnly ? 'read only' : ''}; select * from enter(${literal(orgId)}, ${literal(sessionId)}, '${now.toISOString()}')`,
       );
       const { org = null, user = null } = rows[0] ?? {};
       const tx = new Transaction(client, {
@@ -72,6 +72,11 @@ class Database extends EventEmitter {
         listeners: this.listeners,
       });
       const result = await work(tx);
+      if (readOnly) {
+        // Nothing hangs on this commit, and the connection's next user queues behind it.
+        tx.script('commit').catch(() => {});
+        return result;
+      }
       const changes = await tx.commit();
       if (changes.length > 0) this.emit('changes', orgId, changes);
       return result;
@@ -82,7 +87,8 @@ class Database extends EventEmitter {
    * Runs `work` as one transaction under the restricted role. With no `orgId` it
    * sees no organisation's rows. It runs again after a deadlock, so it must do
    * nothing outside the database; and it must not wait, hash or open another,
-   * since the embedded engine has one connection.
+   * since the embedded engine has one connection. `readOnly` refuses writes and
+   * saves the wait for the commit.
    */
   async transaction(scope, work) {
     for (let tries = 1; ; tries += 1) {

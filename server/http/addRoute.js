@@ -107,6 +107,7 @@ export const addRoute = (app, services, route) => {
       orgId: request.device?.orgId ?? request.claims.org,
       sessionId: request.claims?.sid,
       locale: requestedLocale(request),
+      readOnly: method === 'GET',
     };
     if (route.handleMany)
       return serveTogether(services.db, scope, { request, reply });

@@ -37,4 +37,4 @@ const readCallers = shareTransaction(async (tx, scopes) =>
 
 /** Who is calling. An organisation's callers that arrive together are read together. */
 export const readCaller = (db, scope) =>
-  readCallers(db, { orgId: scope.orgId }, scope);
+  readCallers(db, { orgId: scope.orgId, readOnly: true }, scope);

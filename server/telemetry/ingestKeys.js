@@ -73,7 +73,8 @@ const noteUse = shareTransaction(async (tx, ids) => {
 
 const admitKey = async (db, secret, kind) => {
   const key =
-    typeof secret === 'string' && (await findKey(db, {}, hashToken(secret)));
+    typeof secret === 'string' &&
+    (await findKey(db, { readOnly: true }, hashToken(secret)));
   if (!key) throw new Problem(401, 'invalid_key');
   if (key.kind !== kind) throw new Problem(403, 'wrong_key_kind');
   if (!key.lastUsedAt || db.clock() - Date.parse(key.lastUsedAt) >= MINUTE_MS)
