@@ -1,4 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as pause,
+} from 'node:timers/promises';
 import { DatabaseUnavailable } from './database.js';
 
 const MAX_SHARERS = 500;
@@ -8,9 +11,10 @@ const MAX_SHARERS = 500;
  * `work(tx, items)` gives a result for each item, where an Error refuses that item
  * alone. If it throws, each half of the group is tried apart, so a bad item fails
  * no other. Gives `submit(db, scope, item)`, which settles after the commit.
- * Up to `lanes` groups of a scope run at once; with one, they keep their order.
+ * Up to `lanes` groups of a scope run at once; with one, they keep their order. With
+ * `spacingMs`, a lane starts no group sooner than that after its last.
  */
-export const shareTransaction = (work, { lanes = 1 } = {}) => {
+export const shareTransaction = (work, { lanes = 1, spacingMs } = {}) => {
   const queuesByDatabase = new WeakMap();
 
   const settle = async (db, scope, group) => {
@@ -39,7 +43,11 @@ export const shareTransaction = (work, { lanes = 1 } = {}) => {
       await nextTurn();
       queue.gathering = false;
       const group = queue.callers.splice(0, MAX_SHARERS);
-      if (group.length > 0) await settle(db, scope, group);
+      if (group.length > 0)
+        await Promise.all([
+          settle(db, scope, group),
+          spacingMs && pause(spacingMs),
+        ]);
     }
     queue.running -= 1;
     if (queue.running === 0) forget();

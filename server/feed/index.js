@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import { shareTransaction } from '../db/shareTransaction.js';
 import { asEachCaller, refusalOf } from '../http/callers.js';
+import { sharedJson } from '../http/compression.js';
 import { EVERYONE } from '../http/roles.js';
 import { out } from '../http/wire.js';
 import { presentCursor, pruneChanges, readChanges } from './readChanges.js';
 import { addressesOf } from './Waiters.js';
 
 const MAX_WAIT_S = 12;
+// Phones answered in one round come back together with one cursor, and share a reply.
+const ROUND_MS = 20;
 
 // One change wakes a whole crew and every supervisor, so an organisation's polls share a
 // transaction. Each is admitted anew, since a sign-in may have ended while it waited.
@@ -25,7 +28,7 @@ const readTogether = shareTransaction(
     const answers = await readChanges(tx, admitted, polls[0].services);
     return refusals.map(refusal => refusal ?? answers.shift());
   },
-  { lanes: 2 },
+  { lanes: 1, spacingMs: ROUND_MS },
 );
 
 const poll = async ({ query, scope, transact, services, reply }) => {
@@ -44,7 +47,7 @@ const poll = async ({ query, scope, transact, services, reply }) => {
       const isLast = deadline - performance.now() < 5;
       const answer = await readTogether(
         db,
-        { orgId: scope.orgId },
+        { orgId: scope.orgId, readOnly: true },
         { scope, since, listen, services },
       );
       const over = isLast || waiters.closed || reply.raw.destroyed;
@@ -82,7 +85,7 @@ export default {
           z.object({ type: out.text, id: out.id, record: z.unknown() }),
         ),
       }),
-      handler: poll,
+      handler: async call => sharedJson(call.reply, await poll(call)),
     },
   ],
   jobs: [{ name: 'prune changes', run: pruneChanges }],

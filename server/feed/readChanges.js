@@ -12,7 +12,7 @@ const SCOPE_CHANGED = 'scope';
 export const expireCursors = (tx, userId) =>
   tx.changed(SCOPE_CHANGED, userId, { audience: [userId], forStaff: false });
 
-/** For each poll, the counter and the changes it may hear, as `[type, id, forStaff]`. */
+/** For each poll, the counter and the changes it may hear, as JSON text of `[type, id, forStaff]`. */
 const changesAfter = async (tx, polls) => {
   const asked = polls.map(({ since, caller: { user } }) => ({
     since,
@@ -24,15 +24,16 @@ const changesAfter = async (tx, polls) => {
     order by seq limit ${sql.lit(CHANGES_PER_REPLY)})`;
   // One statement, so that the counter and the rows come from one snapshot.
   return tx.rows(sql`
-    select counter.seq as head, counter.pruned_seq, heard.last_seq, coalesce(heard.rows, '[]') as rows
+    select counter.seq as head, counter.pruned_seq, last_seq, all_for_staff, coalesce(heard, '[]') as heard
     from change_counters counter,
       ${givenRows(asked, { since: 'bigint', staff: 'boolean', mine: 'uuid[]' })},
       lateral (
-        select max(seq) as last_seq, json_agg(json_build_array(type, id, for_staff) order by seq) as rows from (
+        select max(seq) as last_seq, bool_and(for_staff) as all_for_staff,
+          json_agg(json_build_array(type, id, for_staff) order by seq)::text as heard from (
           ${scan(sql`given.staff and (for_staff or audience && mine)`)} union all
           ${scan(sql`not given.staff and audience is not null and audience && mine`)}
         ) audible
-      ) heard
+      ) found
     order by ordinal`);
 };
 
@@ -42,14 +43,18 @@ export const presentCursor = async tx => ({
   changes: [],
 });
 
+const expired = () => new Problem(410, 'cursor_expired');
+
+/** Callers with one view see a record alike. */
+const viewOf = ({ user, locale }, forStaff) =>
+  `${forStaff && !isWorker(user) ? user.role : user.id} ${locale}`;
+
 /** Gathers the records that polls want, so that each is loaded once for all who see it alike. */
 const gatherRecords = services => {
   const loads = new Map();
   return {
     want: (caller, [type, id, forStaff]) => {
-      const { user, locale } = caller;
-      const viewer = forStaff && !isWorker(user) ? user.role : user.id;
-      const key = `${type} ${viewer} ${locale}`;
+      const key = `${type} ${viewOf(caller, forStaff)}`;
       if (!loads.has(key)) loads.set(key, { caller, type, changes: new Map() });
       const { changes } = loads.get(key);
       if (!changes.has(id)) changes.set(id, { type, id, record: null });
@@ -69,20 +74,15 @@ const gatherRecords = services => {
 
 /**
  * For each poll `{caller, since}`, the latest state of each record that changed after
- * `since`, as that caller may see it; or a Problem, if the cursor has expired.
+ * `since`, as that caller may see it; or a Problem, if the cursor has expired. Polls
+ * that hear the same get one and the same answer.
  */
 export const readChanges = async (tx, polls, services) => {
   const records = gatherRecords(services);
   const found = await changesAfter(tx, polls);
-  const answers = polls.map(({ caller, since }, index) => {
-    const { head, prunedSeq, lastSeq, rows } = found[index];
-    if (
-      since < prunedSeq ||
-      since > head ||
-      rows.some(([type]) => type === SCOPE_CHANGED)
-    ) {
-      return new Problem(410, 'cursor_expired');
-    }
+  const answerOf = ({ caller }, { head, lastSeq, heard }) => {
+    const rows = JSON.parse(heard);
+    if (rows.some(([type]) => type === SCOPE_CHANGED)) return expired();
     const changes = new Set();
     for (const row of rows) {
       const resource = services.resources.get(row[0]);
@@ -95,6 +95,14 @@ export const readChanges = async (tx, polls, services) => {
       more,
       changes: [...changes],
     };
+  };
+  const alike = new Map();
+  const answers = polls.map((poll, index) => {
+    const { head, prunedSeq, lastSeq, allForStaff, heard } = found[index];
+    if (poll.since < prunedSeq || poll.since > head) return expired();
+    const key = `${viewOf(poll.caller, allForStaff)} ${lastSeq} ${heard}`;
+    if (!alike.has(key)) alike.set(key, answerOf(poll, found[index]));
+    return alike.get(key);
   });
   await records.load();
   return answers;

@@ -8,35 +8,13 @@ import swaggerUi from '@fastify/swagger-ui';
 import Fastify from 'fastify';
 import { addRoute } from './addRoute.js';
 import { serveBrowserApp } from './browserApp.js';
+import { COMPRESSION } from './compression.js';
 import { sendError } from './errors.js';
+import { API_HEADERS, pageProtection } from './securityHeaders.js';
 
 const { version } = JSON.parse(
   readFileSync(new URL('../../package.json', import.meta.url)),
 );
-
-const tileSource = template =>
-  template
-    .match(/^https?:\/\/[^/]+/)[0]
-    .replace(/\/\/[^.]*\{\w+\}[^.]*/, '//*');
-
-const securityHeaders = ({ mapTileUrl }) => ({
-  contentSecurityPolicy: {
-    directives: {
-      imgSrc: [
-        "'self'",
-        'data:',
-        'blob:',
-        ...(mapTileUrl ? [tileSource(mapTileUrl)] : []),
-      ],
-      connectSrc: ["'self'", 'blob:', 'data:'],
-      frameSrc: ["'self'", 'blob:'],
-      fontSrc: ["'self'", 'data:'],
-      upgradeInsecureRequests: null,
-    },
-  },
-  // Tile servers ask to see which site is calling.
-  referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
-});
 
 const acceptEmptyJson = app => {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -74,15 +52,7 @@ export const buildApp = async ({ services, routes, signingKey }) => {
   app.setErrorHandler(sendError);
   acceptEmptyJson(app);
 
-  await app.register(helmet, securityHeaders(config));
-  await app.register(compress, {
-    encodings: ['gzip'],
-    threshold: 2048,
-    // Up to here, compressing at once is quicker than streaming through the thread pool.
-    syncThreshold: 256 * 1024,
-    zlibOptions: { level: 3 },
-    globalDecompression: false,
-  });
+  await app.register(compress, COMPRESSION);
   await app.register(cookie, { hook: false });
   await app.register(jwt, {
     secret: signingKey,
@@ -97,11 +67,14 @@ export const buildApp = async ({ services, routes, signingKey }) => {
       },
     },
   });
-  await app.register(swaggerUi, { routePrefix: '/docs' });
-  await serveBrowserApp(app);
+  app.register(async pages => {
+    await pages.register(helmet, pageProtection(config));
+    await pages.register(swaggerUi, { routePrefix: '/docs' });
+    await serveBrowserApp(pages);
+  });
   app.register(async api => {
     api.addHook('onRequest', (_, reply, done) => {
-      reply.header('cache-control', 'no-store');
+      reply.headers(API_HEADERS);
       done();
     });
     for (const route of routes) addRoute(api, services, route);

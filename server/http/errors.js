@@ -50,8 +50,10 @@ export const toProblem = error => {
 
 export const sendError = (error, request, reply) => {
   const problem = toProblem(error);
+  // Polls whose phones have gone may outlast the database at a shutdown.
+  const abandoned = error instanceof DatabaseUnavailable && reply.raw.destroyed;
   // Only the stack: a database error's other fields can quote the row.
-  if (problem.status >= 500)
+  if (problem.status >= 500 && !abandoned)
     request.log.error({ route: request.routeOptions.url }, error.stack);
   const t = translatorFor(requestedLocale(request) ?? request.userLocale);
   return reply

@@ -1,0 +1,25 @@
+import { gzipSync } from 'node:zlib';
+
+const oncePerObject = make => {
+  const made = new WeakMap();
+  return (object, options) =>
+    made.get(object) ?? made.set(object, make(object, options)).get(object);
+};
+
+export const COMPRESSION = {
+  encodings: ['gzip'],
+  threshold: 2048,
+  // Up to here, compressing at once is quicker than streaming through the thread pool.
+  syncThreshold: 256 * 1024,
+  zlib: { gzipSync: oncePerObject(gzipSync) },
+  zlibOptions: { level: 3 },
+  globalDecompression: false,
+};
+
+const bytesOf = oncePerObject(value => Buffer.from(JSON.stringify(value)));
+
+/** A JSON body that is written and compressed once, however many requests it answers. */
+export const sharedJson = (reply, value) => {
+  reply.type('application/json; charset=utf-8');
+  return bytesOf(value);
+};
