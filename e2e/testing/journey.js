@@ -36,8 +36,10 @@ export const setUpJourneys = serverOptions => {
       existsSync(BUILD),
       'Build the browser app first: npm run build:web',
     );
-    journeys.server = await startTestServer(serverOptions);
-    journeys.browser = await launchChromium();
+    await Promise.all([
+      startTestServer(serverOptions).then(server => (journeys.server = server)),
+      launchChromium().then(browser => (journeys.browser = browser)),
+    ]);
   });
 
   afterEach(async () => {
