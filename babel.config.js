@@ -27,6 +27,17 @@ const importByRequire = ({ template }) => ({
 const PRESET = 'module:@react-native/babel-preset';
 const WORKLETS = 'react-native-worklets/plugin';
 
+const UNDER_JEST = {
+  // A module loads when it is first used, as Metro has it on a phone.
+  lazyImportExportTransform: () => true,
+  // Node runs classes and async functions as they are, which spares compiling them.
+  unstable_transformProfile: 'hermes-stable',
+  customTransformOptions: {
+    unstable_preserveAsync: true,
+    unstable_preserveClassPrivate: true,
+  },
+};
+
 module.exports = {
   presets: [PRESET],
   plugins: [
@@ -36,8 +47,7 @@ module.exports = {
   ],
   env: {
     test: {
-      // A module loads when it is first used, as Metro has it on a phone.
-      presets: [[PRESET, { lazyImportExportTransform: () => true }]],
+      presets: [[PRESET, UNDER_JEST]],
       plugins: [importByRequire, [WORKLETS, { disableSourceMaps: true }]],
     },
   },
