@@ -207,18 +207,36 @@ test('refusals name their cause in the language asked for', async () => {
   assert.match(message, /احفظه بصيغة «CSV UTF-8»/);
 });
 
-test('progress rises batch by batch, and is gone at the end', async () => {
-  const records = Array.from({ length: 5 }, (_, index) => ({
-    code: `batch-${index}`,
+const fiveContainers = prefix =>
+  Array.from({ length: 5 }, (_, index) => ({
+    code: `${prefix}-${index}`,
     type: 'skip',
     capacityL: 1,
     lat: 1,
     lng: 1,
     zoneId: north.id,
   }));
+
+const storingAsAdmin = work =>
+  transact(tx => work(Object.assign(tx, { user: admin.user })));
+
+test('two imports of one new file at once both succeed, and double nothing', async () => {
+  const store = () =>
+    storeInBatches(
+      storingAsAdmin,
+      containerStore,
+      fiveContainers('twice'),
+      true,
+    );
+  await Promise.all([store(), store()]);
+  assert.equal((await containersLike('twice')).length, 5);
+});
+
+test('progress rises batch by batch, and is gone at the end', async () => {
+  const records = fiveContainers('batch');
   const seen = [];
   const asAdmin = async work => {
-    await transact(tx => work(Object.assign(tx, { user: admin.user })));
+    await storingAsAdmin(work);
     seen.push(await admin.get('/imports/progress'));
   };
   await storeInBatches(asAdmin, { ...containerStore, batchSize: 2 }, records);

@@ -64,7 +64,8 @@ const runImport = (job, store) => async call => {
   const { writes, reply } = await read(job, call, () =>
     transact(store.snapshot),
   );
-  if (!query.dryRun) await storeInBatches(transact, store, writes);
+  if (!query.dryRun)
+    await storeInBatches(transact, store, writes, reply.updated === 0);
   return reply;
 };
 

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { givenRows } from '../db/fragments.js';
 import { neighbouringIds } from '../db/ids.js';
 
+const UNIQUE_VIOLATION = '23505';
+
 const ZONES = sql`coalesce((
   select json_agg(json_build_object('id', id, 'name', name, 'polygon', polygon) order by name, id) from zones), '[]')`;
 
@@ -43,6 +45,10 @@ const asColumns = containers =>
     ),
   );
 
+const OR_UPDATE = sql`on conflict (org_id, code) do update set
+  type = excluded.type, capacity_l = excluded.capacity_l, lat = excluded.lat, lng = excluded.lng,
+  zone_id = excluded.zone_id, sensor_id = excluded.sensor_id`;
+
 export const containerStore = {
   snapshot: tx =>
     tx.value(sql`
@@ -52,14 +58,12 @@ export const containerStore = {
         ) c), '[]'))::text`),
   type: 'container',
   batchSize: 500,
-  write: (tx, containers) =>
+  write: (tx, containers, allNew) =>
     tx.column(sql`
       insert into containers (org_id, id, code, type, capacity_l, lat, lng, zone_id, sensor_id)
       select ${tx.org.id}::uuid, *
       from unnest(${neighbouringIds(containers.length)}::uuid[], ${asColumns(containers)})
-      on conflict (org_id, code) do update set
-        type = excluded.type, capacity_l = excluded.capacity_l, lat = excluded.lat, lng = excluded.lng,
-        zone_id = excluded.zone_id, sensor_id = excluded.sensor_id
+      ${allNew ? sql`` : OR_UPDATE}
       returning id`),
 };
 
@@ -81,16 +85,23 @@ export const readProgress = async tx =>
 /**
  * Stores records a batch to a transaction, so that other requests are served in
  * between. If it is cut short, importing the file again adds the rest.
+ * Records that were `allNew` when the file was read go in faster, with no look for
+ * a stored twin, unless another import has got there first.
  */
-export const storeInBatches = async (transact, store, records) => {
+export const storeInBatches = async (transact, store, records, allNew) => {
   for (let done = 0; done < records.length; done += store.batchSize) {
     const batch = records.slice(done, done + store.batchSize);
-    await transact(async tx => {
-      const [ids] = await Promise.all([
-        store.write(tx, batch),
-        noteProgress(tx, done + batch.length, records.length),
-      ]);
-      for (const id of ids) tx.changed(store.type, id);
+    const storeBatch = asNew =>
+      transact(async tx => {
+        const [ids] = await Promise.all([
+          store.write(tx, batch, asNew),
+          noteProgress(tx, done + batch.length, records.length),
+        ]);
+        for (const id of ids) tx.changed(store.type, id);
+      });
+    await storeBatch(allNew).catch(error => {
+      if (error.code !== UNIQUE_VIOLATION) throw error;
+      return storeBatch(false);
     });
   }
 };
