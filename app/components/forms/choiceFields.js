@@ -26,13 +26,7 @@ export const SwitchField = ({ control, name, label, hint, disabled }) => {
   );
 };
 
-const ChoiceTile = ({
-  label,
-  icon,
-  selected,
-  role = 'radio',
-  ...props
-}) => {
+const ChoiceTile = ({ label, icon, selected, role = 'radio', ...props }) => {
   const styles = useStyles();
   return (
     <Tap
