@@ -3,8 +3,9 @@ import { MAX_ZOOM } from '../../domain/viewport';
 
 const RADIUS = 68;
 // Up close nearly every point stands alone, which makes those zooms the dear ones to build.
-const FAR = { minZoom: 0, maxZoom: 13 };
-const NEAR = { minZoom: FAR.maxZoom + 1, maxZoom: MAX_ZOOM + 1 };
+// The far ones start a zoom deeper than they are shown, since a first pass packs groups tightly.
+const NEAR = { minZoom: 14, maxZoom: MAX_ZOOM + 1 };
+const FAR = { minZoom: 0, maxZoom: NEAR.minZoom };
 
 const WORLD = { west: -180, south: -90, east: 180, north: 90 };
 
@@ -54,7 +55,7 @@ export default class PointIndex {
   complete() {
     this.tier(NEAR);
     // From afar, listing the members of what is in view visits every point.
-    for (let level = FAR.minZoom; level <= FAR.maxZoom; level += 1)
+    for (let level = FAR.minZoom; level < NEAR.minZoom; level += 1)
       this.groupsIn(WORLD, level);
   }
 
@@ -70,7 +71,7 @@ export default class PointIndex {
 
   /** `{key, members}` for each group in view; members are places in the list of points. */
   groupsIn({ west, south, east, north }, level) {
-    const zooms = level <= FAR.maxZoom ? FAR : NEAR;
+    const zooms = level < NEAR.minZoom ? FAR : NEAR;
     const { clusters, groups } = this.tier(zooms);
     const found = clusters.getClusters([west, south, east, north], level);
     return found.map(({ id, properties: { tree } }) => {

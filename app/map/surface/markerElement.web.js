@@ -48,6 +48,20 @@ export default class MarkerElement {
     this.worn = { face: BLANK };
   }
 
+  /** A twin that wears the same, made in one call instead of one for each attribute. */
+  copy() {
+    const element = this.element.cloneNode(true);
+    const svg = element.firstChild;
+    const parts = [...svg.children];
+    const path = parts.splice(0, this.nodes.path.length);
+    return Object.assign(Object.create(MarkerElement.prototype), this, {
+      element,
+      svg,
+      nodes: { path, text: parts },
+      motion: null,
+    });
+  }
+
   dress(marker) {
     const { element, worn } = this;
     const { face } = marker;

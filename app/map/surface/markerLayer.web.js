@@ -1,3 +1,4 @@
+import { bounds } from 'leaflet';
 import { project } from '../../../domain/viewport';
 import MarkerElement from './markerElement.web';
 
@@ -7,6 +8,7 @@ import MarkerElement from './markerElement.web';
 const GLIDE = { duration: 900, easing: 'ease-out' };
 // The pace of Leaflet's own zoom. As CSS transitions, the slides would raise three events each.
 const SLIDE = { duration: 250, easing: 'cubic-bezier(0, 0, 0.25, 1)' };
+const SLIDE_MARGIN = 80;
 // Within a layer the southernmost is on top, by its height at this zoom.
 const STACKING_ZOOM = 18;
 export const LAYER_STEP = 256 * 2 ** STACKING_ZOOM;
@@ -57,11 +59,13 @@ export const keepMarkers = (map, events) => {
     const y = Math.round(spot.y * frame.scale - frame.y);
     marker.transform = `translate3d(${x}px,${y}px,0)`;
     element.style.transform = marker.transform;
+    return [x, y];
   };
-  const moveSmoothly = (marker, timing) => {
+  const moveSmoothly = (marker, timing, within) => {
     const { element } = marker;
     const from = marker.transform;
-    place(marker);
+    const point = place(marker);
+    if (within && !within.contains(point)) return;
     marker.motion = element.animate([{ transform: from, offset: 0 }], timing);
   };
   const placeAll = (zoom, { x, y }, move = place) => {
@@ -76,8 +80,11 @@ export const keepMarkers = (map, events) => {
   map.on('zoom viewreset', follow);
   map.on('zoomanim', ({ center, zoom }) => {
     const middle = map.containerPointToLayerPoint(map.getSize().divideBy(2));
+    // A marker that ends far outside the view would be gone within a few frames anyway.
+    const reach = map.getSize().divideBy(2).add([SLIDE_MARGIN, SLIDE_MARGIN]);
+    const near = bounds(middle.subtract(reach), middle.add(reach));
     placeAll(zoom, map.project(center, zoom).subtract(middle).round(), marker =>
-      moveSmoothly(marker, SLIDE),
+      moveSmoothly(marker, SLIDE, near),
     );
   });
 
@@ -110,10 +117,16 @@ export const keepMarkers = (map, events) => {
       if (element !== document.activeElement) sparesLike(worn).push(marker);
     }
     const next = new Map();
+    const models = new Map();
     for (const item of items) {
+      const sort = sortOf(item);
       const marker =
-        shown.get(item.id) ?? sparesLike(item).pop() ?? createMarker(item);
+        shown.get(item.id) ??
+        sparesLike(item).pop() ??
+        models.get(sort)?.copy() ??
+        createMarker(item);
       update(marker, item);
+      models.set(sort, marker);
       next.set(item.id, marker);
       if (marker.element.parentNode) continue;
       place(marker);
