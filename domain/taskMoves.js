@@ -9,8 +9,8 @@ const MOVES = {
   cancelled: [],
 };
 
-export const MIN_REASON_LENGTH = 5;
-export const ON_SITE_M = 100;
+const MIN_REASON_LENGTH = 5;
+const ON_SITE_M = 100;
 
 export const isOpen = status => status !== 'done' && status !== 'cancelled';
 

@@ -3,7 +3,7 @@ import { estimateRoute } from './routeEstimate.js';
 import { proveTour } from './tourProof.js';
 import { nearestNeighbourTour, searchTour } from './tourSearch.js';
 
-export const MIN_STOPS = 2;
+const MIN_STOPS = 2;
 export const MAX_STOPS = 25;
 // Counted in work, not time, so one input has one result. About 0.15 s.
 const MAX_TREES = 60_000;
