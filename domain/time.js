@@ -33,8 +33,10 @@ export const clockTime = (instant, timeZone) =>
     .replace('T', ' ');
 
 /** The instant at which a zone's clocks show `time` on `day`. */
-export const instantAt = (day, time, timeZone) =>
-  moment.tz(`${day}T${time}`, timeZone).toDate();
+export const instantAt = (day, time, timeZone) => {
+  const shown = Date.parse(`${day}T${time}Z`);
+  return new Date(shown + moment.tz.zone(timeZone).parse(shown) * MINUTE_MS);
+};
 
 export const addDays = (day, count) => utcDay(Date.parse(day) + count * DAY_MS);
 

@@ -21,6 +21,15 @@ export const LONGEST_SHIFT = sql.raw(`interval '${LONGEST_SHIFT_HOURS} hours'`);
 // Naming every type lets the index that starts with it serve a range of days.
 const ANY_SERVICE = sql`c.service_type in (${sql.join(SERVICE_TYPES.map(sql.lit))})`;
 
+const crewMoments = by => sql`(
+  select ${by}, n, array_agg(at order by at) as moments from crew_credits group by ${by}, n)`;
+
+// Two searches in a day's sorted moments, where a join would pair every task with every teammate.
+const doneOnShift = alias =>
+  sql.raw(`(
+  width_bucket(least(d.b, m.until) - interval '1 us', ${alias}.moments) -
+  width_bucket(greatest(d.a, m.since) - interval '1 us', ${alias}.moments))`);
+
 /** A select list with each of `names`: its value in `given`, or else zero. */
 export const sumColumns = (names, given) =>
   sql.join(names.map(name => sql`${given[name] ?? sql`0`} as ${sql.id(name)}`));
@@ -36,12 +45,12 @@ export const dailyWork = (
   { timeZone, sums = DAY_SUMS, users, since, until },
 ) => {
   const midnights = eachDay(scope.from, addDays(scope.to, 1)).map(day =>
-    instantAt(day, '00:00', timeZone),
+    instantAt(day, '00:00', timeZone).toISOString(),
   );
   const start = sql`${since ?? midnights[0]}::timestamptz`;
   const end = sql`${midnights.at(-1)}::timestamptz`;
   const stop = sql`${until ?? 'infinity'}::timestamptz`;
-  const bounds = sql`${midnights}::timestamptz[]`;
+  const bounds = sql`${`{${midnights}}`}::timestamptz[]`;
   const dayNumber = moment => sql`width_bucket(${moment}, ${bounds})`;
   const chosen = column =>
     users ? sql`${sql.ref(column)} = any(${users})` : sql`true`;
@@ -68,12 +77,16 @@ export const dailyWork = (
       ? chosen('s.user_id')
       : sql`s.user_id in (
     select user_id from team_memberships where team_id = any(array(
-      select distinct team_id from task_credits c where c.by_crew and ${credited} and ${ANY_SERVICE})))`;
+      select distinct team_id from crew_credits)))`;
 
   const shifts = sql`
     select s.user_id, m.team_id, greatest(s.started_at, ${start}) as a, least(${SHIFT_END}, ${end}) as b
     from shifts s ${joinTeamAt(sql`s.user_id`, sql`s.started_at`, chosen('user_id'))}
     where s.started_at > ${start} - ${LONGEST_SHIFT} and s.started_at < ${end} and ${needed}`;
+
+  const crewCredits = sql`
+    select team_id, user_id, at, ${dayNumber(sql`c.at`)} as n from task_credits c
+    where c.by_crew and ${credited} and ${users ? sql`c.team_id = any(array(select team_id from team_memberships where ${chosen('user_id')}))` : ANY_SERVICE}`;
 
   // Each part gives a select list of `user_id`, `team_id`, `n` and the sums it makes.
   const parts = [
@@ -109,20 +122,23 @@ export const dailyWork = (
         from task_credits c where ${credited} and ${users ? chosen('c.user_id') : ANY_SERVICE}`,
     },
     {
-      gives: { crew: sql`count(*)::int` },
+      gives: { crew: sql`crew` },
       select: list => sql`
-        select d.user_id, m.team_id, d.n, ${list}
-        from on_shift d join ${memberships(chosen('user_id'))} m on m.user_id = d.user_id
-        join task_credits c on c.team_id = m.team_id and ${dayNumber(sql`c.at`)} = d.n
-          and c.at >= greatest(d.a, m.since) and c.at < least(d.b, m.until)
-        where c.by_crew and c.user_id <> d.user_id and ${credited} and ${users ? sql`true` : ANY_SERVICE}
-        group by 1, 2, 3`,
+        select user_id, team_id, n, ${list} from (
+          select d.user_id, m.team_id, d.n, ${doneOnShift('team')} - coalesce(${doneOnShift('own')}, 0) as crew
+          from on_shift d join ${memberships(chosen('user_id'))} m on m.user_id = d.user_id
+          join ${crewMoments(sql`team_id`)} team on team.team_id = m.team_id and team.n = d.n
+          left join ${crewMoments(sql`team_id, user_id`)} own
+            on own.team_id = m.team_id and own.n = d.n and own.user_id = d.user_id
+          where greatest(d.a, m.since) < least(d.b, m.until) offset 0) counted
+        where crew > 0`,
     },
   ]
     .filter(({ gives }) => sums.some(name => gives[name]))
     .map(({ gives, select }) => select(sumColumns(sums, gives)));
 
   return sql`(
-    with active as materialized (${byDay(stretches)}), on_shift as materialized (${byDay(shifts)})
+    with crew_credits as materialized (${crewCredits}),
+      active as materialized (${byDay(stretches)}), on_shift as materialized (${byDay(shifts)})
     select *, ${scope.from}::date + (n - 1) as day from (${sql.join(parts, sql` union all `)}) parts)`;
 };

@@ -17,12 +17,14 @@ import {
 } from './upkeep.js';
 import * as wire from './wire.js';
 
-const readTable = async ({ tx, query, reply }) => {
-  if (query.format === 'json') return readWorkforce(tx, query);
-  const { workers, teams } = await readWorkforceTable(tx, query);
+const readTable = async ({ transact, t, query, reply }) => {
+  if (query.format === 'json') return readWorkforce(transact, query);
+  const { workers, teams } = await transact(tx =>
+    readWorkforceTable(tx, query),
+  );
   return csvReply(reply, {
     fileName: `workforce-${query.by}s-${query.from}-${query.to}`,
-    columns: workforceColumns(tx.t, query.by),
+    columns: workforceColumns(t, query.by),
     batches: [query.by === 'team' ? teams : workers],
   });
 };
@@ -46,8 +48,8 @@ const TEAM = {
   key: 'teamId',
   reply: wire.teamReply,
   find: (tx, id) => tx.row(sql`select id, name from teams where id = ${id}`),
-  summarise: async (tx, scope) => {
-    const { workers, ...summary } = await readWorkforce(tx, scope);
+  summarise: async (transact, scope) => {
+    const { workers, ...summary } = await readWorkforce(transact, scope);
     return { ...summary, members: workers };
   },
 };
@@ -69,7 +71,7 @@ const pageRoutes = ({ noun, roles, key, reply, find, summarise }) => {
   });
   const readPage = async (tx, scope) => {
     const [summary, byServiceType, blockReasons] = await Promise.all([
-      summarise(tx, scope),
+      summarise(work => work(tx), scope),
       readServiceSplit(tx, scope),
       readBlockReasons(tx, scope),
     ]);
@@ -101,6 +103,7 @@ export default {
       url: '/workforce',
       summary: 'Read the figures of every worker and team',
       roles: STAFF,
+      ownTransactions: true,
       query: wire.rangeQuery({
         ...wire.tableFilters,
         ...formatQuery,

@@ -68,8 +68,11 @@ export const readWorkforceTable = async (tx, query) => {
   return tableOf(sums, roster, query);
 };
 
-/** A scope's totals, those of the period before, and its days; `sums` are by holder. */
-export const readSummary = async (tx, scope) => {
+/**
+ * A scope's totals, those of the period before, and its days; `sums` are by holder.
+ * `transact(work)` runs each read, so that the two periods can be summed side by side.
+ */
+export const readSummary = async (transact, scope) => {
   const figuresOf = parts =>
     (scope.userId ? workerFigures : groupFigures)(
       addUp(parts),
@@ -77,8 +80,8 @@ export const readSummary = async (tx, scope) => {
     );
   const before = periodBefore(scope);
   const [rows, earlier] = await Promise.all([
-    readSums(tx, scope, 'holderAndDay'),
-    readSums(tx, { ...scope, ...before }, 'total'),
+    transact(tx => readSums(tx, scope, 'holderAndDay')),
+    transact(tx => readSums(tx, { ...scope, ...before }, 'total')),
   ]);
   const byDay = groupBy(rows, 'day');
   const sums = byDay.get(null) ?? [];
@@ -101,10 +104,10 @@ export const readSummary = async (tx, scope) => {
   };
 };
 
-export const readWorkforce = async (tx, query) => {
+export const readWorkforce = async (transact, query) => {
   const [{ sums, ...summary }, roster] = await Promise.all([
-    readSummary(tx, query),
-    readRoster(tx),
+    readSummary(transact, query),
+    transact(readRoster),
   ]);
   return { ...summary, ...tableOf(sums, roster, query) };
 };
