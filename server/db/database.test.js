@@ -100,3 +100,11 @@ test('worn embedded tables are vacuumed', embeddedOnly, async () => {
   assert.ok((await tidyEmbedded(db)).includes('teams'));
   assert.ok(!(await tidyEmbedded(db)).includes('teams'));
 });
+
+test('a read-only transaction refuses to write, and leaves its connection clean', async () => {
+  const addTeam = tx => tx.run(sql`insert into teams (name) values ('Night')`);
+  const reading = { orgId: ours.id, readOnly: true };
+  await assert.rejects(db.transaction(reading, addTeam), /read-only/);
+  await db.transaction(reading, tx => tx.run(sql`select from teams`));
+  assert.equal(await db.transaction({ orgId: theirs.id }, addTeam), 1);
+});

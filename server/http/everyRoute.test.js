@@ -236,3 +236,20 @@ test('a body over 1 MB is refused', async () => {
   });
   assert.deepEqual([reply.status, reply.body.code], [413, 'too_large']);
 });
+
+test('no reply may be sniffed or framed by another site, and no answer of the API is cached', async () => {
+  for (const [path, framers, isAnswer] of [
+    ['/health', 'none', true],
+    ['/tasks', 'none', true],
+    ['/docs', 'self', false],
+    ['/nowhere', 'self', false],
+  ]) {
+    const { headers } = await fetch(server.url + path);
+    assert.equal(headers.get('x-content-type-options'), 'nosniff', path);
+    assert.match(
+      headers.get('content-security-policy'),
+      new RegExp(`frame-ancestors '${framers}'`),
+    );
+    if (isAnswer) assert.equal(headers.get('cache-control'), 'no-store');
+  }
+});
