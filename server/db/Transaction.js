@@ -23,6 +23,12 @@ export class Transaction extends Queries {
     this.#listeners = listeners;
   }
 
+  /** This transaction as another user sees it, for reading only. */
+  as(user, locale) {
+    const { client, org, now } = this;
+    return new Transaction(client, { org, now, user, locale });
+  }
+
   get today() {
     return dayOf(this.now, this.org.timeZone);
   }

@@ -70,6 +70,7 @@ export default {
       summary: 'Wait for changes after a cursor',
       roles: EVERYONE,
       ownTransactions: true,
+      admitsItself: true,
       query: z.object({
         since: z.coerce.number().int().min(0).optional(),
         wait: z.coerce

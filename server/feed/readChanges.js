@@ -7,31 +7,34 @@ import { isWorker } from '../http/roles.js';
 const CHANGES_PER_REPLY = 500;
 const RETENTION_MS = DAY_MS;
 const SCOPE_CHANGED = 'scope';
+const NOBODY = '00000000-0000-0000-0000-000000000000';
+const TEAM_TASK = sql`type = 'task' and user_id <> all(audience)`;
 
 /** Expires a user's cursors, because what they may see is no longer the same. */
 export const expireCursors = (tx, userId) =>
   tx.changed(SCOPE_CHANGED, userId, { audience: [userId], forStaff: false });
 
-/** For each poll, the counter and the changes it may hear, as JSON text of `[type, id, forStaff]`. */
+/** For each poll, the counter and the changes it may hear, as JSON text of `[type, id, isShared]`. */
 const changesAfter = async (tx, polls) => {
   const asked = polls.map(({ since, caller: { user } }) => ({
     since,
     staff: !isWorker(user),
+    userId: user.id,
     mine: [user.id, user.teamId, tx.org.id].filter(Boolean),
   }));
-  const scan = audible => sql`(
-    select seq, type, id, for_staff from changes where seq > given.since and ${audible}
+  const scan = (audible, isShared) => sql`(
+    select seq, type, id, ${isShared} as is_shared from changes where seq > given.since and ${audible}
     order by seq limit ${sql.lit(CHANGES_PER_REPLY)})`;
   // One statement, so that the counter and the rows come from one snapshot.
   return tx.rows(sql`
-    select counter.seq as head, counter.pruned_seq, last_seq, all_for_staff, coalesce(heard, '[]') as heard
+    select counter.seq as head, counter.pruned_seq, last_seq, all_shared, coalesce(heard, '[]') as heard
     from change_counters counter,
-      ${givenRows(asked, { since: 'bigint', staff: 'boolean', mine: 'uuid[]' })},
+      ${givenRows(asked, { since: 'bigint', staff: 'boolean', userId: 'uuid', mine: 'uuid[]' })},
       lateral (
-        select max(seq) as last_seq, bool_and(for_staff) as all_for_staff,
-          json_agg(json_build_array(type, id, for_staff) order by seq)::text as heard from (
-          ${scan(sql`given.staff and (for_staff or audience && mine)`)} union all
-          ${scan(sql`not given.staff and audience is not null and audience && mine`)}
+        select max(seq) as last_seq, bool_and(is_shared) as all_shared,
+          json_agg(json_build_array(type, id, is_shared) order by seq)::text as heard from (
+          ${scan(sql`given.staff and (for_staff or audience && mine)`, sql`for_staff`)} union all
+          ${scan(sql`not given.staff and audience is not null and audience && mine`, TEAM_TASK)}
         ) audible
       ) found
     order by ordinal`);
@@ -45,17 +48,24 @@ export const presentCursor = async tx => ({
 
 const expired = () => new Problem(410, 'cursor_expired');
 
-/** Callers with one view see a record alike. */
-const viewOf = ({ user, locale }, forStaff) =>
-  `${forStaff && !isWorker(user) ? user.role : user.id} ${locale}`;
+/** Callers with one view see a record alike: staff by role, and a crew what only its team holds. */
+const viewOf = ({ user, locale }, isShared) => {
+  const group = isWorker(user) ? user.teamId : user.role;
+  return `${isShared ? group : user.id} ${locale}`;
+};
 
 /** Gathers the records that polls want, so that each is loaded once for all who see it alike. */
 const gatherRecords = services => {
   const loads = new Map();
   return {
-    want: (caller, [type, id, forStaff]) => {
-      const key = `${type} ${viewOf(caller, forStaff)}`;
-      if (!loads.has(key)) loads.set(key, { caller, type, changes: new Map() });
+    want: (caller, [type, id, isShared]) => {
+      const key = `${type} ${viewOf(caller, isShared)}`;
+      if (!loads.has(key)) {
+        const reader = isShared
+          ? caller.as({ ...caller.user, id: NOBODY }, caller.locale)
+          : caller;
+        loads.set(key, { caller: reader, type, changes: new Map() });
+      }
       const { changes } = loads.get(key);
       if (!changes.has(id)) changes.set(id, { type, id, record: null });
       return changes.get(id);
@@ -83,24 +93,25 @@ export const readChanges = async (tx, polls, services) => {
   const answerOf = ({ caller }, { head, lastSeq, heard }) => {
     const rows = JSON.parse(heard);
     if (rows.some(([type]) => type === SCOPE_CHANGED)) return expired();
-    const changes = new Set();
+    // A record heard of twice is seen as its last change was addressed.
+    const latest = new Map();
     for (const row of rows) {
       const resource = services.resources.get(row[0]);
       if ((resource?.hearers ?? resource?.readers)?.includes(caller.user.role))
-        changes.add(records.want(caller, row));
+        latest.set(row[0] + row[1], row);
     }
     const more = rows.length === CHANGES_PER_REPLY;
     return {
       cursor: String(more ? lastSeq : head),
       more,
-      changes: [...changes],
+      changes: [...latest.values()].map(row => records.want(caller, row)),
     };
   };
   const alike = new Map();
   const answers = polls.map((poll, index) => {
-    const { head, prunedSeq, lastSeq, allForStaff, heard } = found[index];
+    const { head, prunedSeq, lastSeq, allShared, heard } = found[index];
     if (poll.since < prunedSeq || poll.since > head) return expired();
-    const key = `${viewOf(poll.caller, allForStaff)} ${lastSeq} ${heard}`;
+    const key = `${viewOf(poll.caller, allShared)} ${lastSeq} ${heard}`;
     if (!alike.has(key)) alike.set(key, answerOf(poll, found[index]));
     return alike.get(key);
   });

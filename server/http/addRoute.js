@@ -33,7 +33,8 @@ const withoutBlanks = query =>
  *   `patch` (any of its fields; the handler checks them merged with the record);
  * - `handler({tx, params, query, body, request, reply, services})`, run as one transaction.
  *   With `ownTransactions` it gets `{transact, scope, user, org, t}` in place of `tx`, so
- *   that it can hash, wait or stream between them; a device gets only the first two;
+ *   that it can hash, wait or stream between them; a device gets only the first two.
+ *   So does a route that `admitsItself`, which must check its caller in every read;
  * - or `handleMany(tx, calls)`, which gives a result or an Error for each: calls of one
  *   sign-in that arrive together share a transaction;
  * - `identifyDevice(request, services)`: gives `{orgId, …}` for a device's key, which
@@ -118,6 +119,8 @@ export const addRoute = (app, services, route) => {
       });
     if (!route.ownTransactions)
       return transact(tx => handler({ ...callFor(request, reply), tx }));
+    if (route.admitsItself)
+      return handler({ ...callFor(request, reply), scope, transact });
     const caller = request.device ? {} : await readCaller(services.db, scope);
     admit(caller, request);
     return handler({ ...callFor(request, reply), ...caller, scope, transact });

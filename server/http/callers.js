@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { shareTransaction } from '../db/shareTransaction.js';
-import { Transaction } from '../db/Transaction.js';
 import { forbidden, Problem } from './Problem.js';
 
 export const unauthorized = () => new Problem(401, 'unauthorized');
@@ -19,11 +18,7 @@ export const asEachCaller = async (tx, scopes) => {
     from unnest((select ${scopes.map(scope => scope.sessionId)}::uuid[])) with ordinality as given(id, ordinal)
       left join enter(app_org(), given.id, app_now()) entered on true
     order by ordinal`);
-  const { client, org, now } = tx;
-  return scopes.map(
-    ({ locale }, index) =>
-      new Transaction(client, { org, now, locale, user: users[index] }),
-  );
+  return scopes.map(({ locale }, index) => tx.as(users[index], locale));
 };
 
 const readCallers = shareTransaction(async (tx, scopes) =>

@@ -13,7 +13,7 @@ import { refetchOnChange } from './refetchOnChange';
 const WAIT_S = 12;
 const AFTER_ERROR_MS = 15_000;
 // Lets a busy city's changes gather, so the screen redraws a few times a second.
-const AFTER_CHANGES_MS = 200;
+const AFTER_CHANGES_MS = 100;
 
 const teamOf = state => selectSession(state).user?.teamId;
 
