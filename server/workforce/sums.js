@@ -36,7 +36,7 @@ const usersOf = ({ userId, teamId }) => {
 };
 
 const summed = (names, sign = '') =>
-  Object.fromEntries(names.map(name => [name, sql.raw(`${sign}sum(${name})`)]));
+  Object.fromEntries(names.map(name => [name, sql.raw(`${sign}sum(${name})::float8`)]));
 
 /** The stored days, less what running shifts and stretches have yet to last. */
 const storedDays = ({ now, today, org: { timeZone } }, scope, sums) => {
@@ -109,6 +109,6 @@ export const readSums = (tx, scope, grouping) => {
   );
   return tx.rows(
     sql`select ${select(summed(SUMS))} from (${sql.join(parts, sql` union all `)}) parts group by ${groups([keys])}`,
-    { replan: narrowsTasks(scope) },
+    narrowsTasks(scope) ? { replan: true } : { onePlan: true },
   );
 };
