@@ -65,6 +65,30 @@ test('a record that is deleted, or no longer yours, arrives as null', async () =
   );
 });
 
+test("a crew's task reaches the whole crew, and stays only with the member who is given it", async () => {
+  const { operator, add } = await server.newOrganisation();
+  const team = await add.team();
+  const crew = await Promise.all(
+    [1, 2].map(() => add.user('worker', { teamId: team.id })),
+  );
+  const [prompt, late] = await Promise.all(
+    [1, 2].map(() => Promise.all(crew.map(follow))),
+  );
+  const hear = followers =>
+    Promise.all(
+      followers.map(
+        async next => (await next()).find(({ type }) => type === 'task').record,
+      ),
+    );
+  const task = await add.task({ assigneeTeamId: team.id });
+  assert.deepEqual(await hear(prompt), [task, task]);
+  const given = await operator.patch(`/tasks/${task.id}`, {
+    assigneeUserId: crew[0].user.id,
+  });
+  assert.deepEqual(await hear(prompt), [given, null]);
+  assert.deepEqual(await hear(late), [given, null]);
+});
+
 test('a cursor expires with a change of team, with age, and when it is ahead of the server', async () => {
   const { admin, worker, add } = await server.newOrganisation();
   const expired = (client, cursor) =>

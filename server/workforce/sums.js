@@ -36,7 +36,9 @@ const usersOf = ({ userId, teamId }) => {
 };
 
 const summed = (names, sign = '') =>
-  Object.fromEntries(names.map(name => [name, sql.raw(`${sign}sum(${name})::float8`)]));
+  Object.fromEntries(
+    names.map(name => [name, sql.raw(`${sign}sum(${name})::float8`)]),
+  );
 
 /** The stored days, less what running shifts and stretches have yet to last. */
 const storedDays = ({ now, today, org: { timeZone } }, scope, sums) => {
