@@ -36,10 +36,9 @@ export const setUpJourneys = serverOptions => {
       existsSync(BUILD),
       'Build the browser app first: npm run build:web',
     );
-    await Promise.all([
-      startTestServer(serverOptions).then(server => (journeys.server = server)),
-      launchChromium().then(browser => (journeys.browser = browser)),
-    ]);
+    // In turn: a server that came up after a failed launch would never be closed.
+    journeys.browser = await launchChromium();
+    journeys.server = await startTestServer(serverOptions);
   });
 
   afterEach(async () => {
