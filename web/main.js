@@ -1,6 +1,8 @@
 import './noEval';
 import { AppRegistry } from 'react-native';
 import App from '../App';
+// Part of the first script: most starts are at Home, and its pieces would load one by one.
+import '../app/home/HomeScreen';
 import i18next from '../app/i18n';
 import { preloadScreenAt } from '../app/navigation/screenParts';
 

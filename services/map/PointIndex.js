@@ -1,11 +1,11 @@
 import Supercluster from 'supercluster';
 import { MAX_ZOOM } from '../../domain/viewport';
 
-const RADIUS = 68;
 // Up close nearly every point stands alone, which makes those zooms the dear ones to build.
 // The far ones start a zoom deeper than they are shown, since a first pass packs groups tightly.
-const NEAR = { minZoom: 14, maxZoom: MAX_ZOOM + 1 };
-const FAR = { minZoom: 0, maxZoom: NEAR.minZoom };
+// Their groups stand wider apart, which leaves room for trucks and the names of zones.
+const NEAR = { minZoom: 14, maxZoom: MAX_ZOOM + 1, radius: 68 };
+const FAR = { minZoom: 0, maxZoom: NEAR.minZoom, radius: 100 };
 
 const WORLD = { west: -180, south: -90, east: 180, north: 90 };
 
@@ -36,7 +36,6 @@ export default class PointIndex {
     if (!this.tiers.has(zooms)) {
       const clusters = new Supercluster({
         ...zooms,
-        radius: RADIUS,
         extent: 256,
         reduce: (whole, part) => {
           whole.tree = [whole.tree, part.tree];

@@ -6,8 +6,8 @@ import { zoneNames } from '../zoneBackdrop';
 import { routeMarkers } from './routeShapes';
 
 const MAX_MARKERS = 200;
-// Drawn beyond the edges, so that a short pan finds its markers there.
-const MARGIN = 48;
+// Half a marker, so that one across an edge is drawn.
+const MARGIN = 24;
 const LIMITS = { vehicle: 36, worker: 14, facility: 14, task: 14, stop: 26 };
 const MAX_CHOSEN_STOPS = 90;
 const STREET_ZOOM = 16;
