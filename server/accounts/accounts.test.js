@@ -207,6 +207,19 @@ test('an invitation is mailed, and works once', async () => {
   );
 });
 
+test('an invitation counts as mailed only when the mail server takes it', async () => {
+  const { admin } = await server.newOrganisation();
+  const invite = name =>
+    admin.post('/users', {
+      name,
+      email: `${unique(name)}@example.com`,
+      role: 'worker',
+    });
+  const [taken, refused] = await Promise.all(['taken', 'refused'].map(invite));
+  assert.deepEqual([taken.inviteMailed, refused.inviteMailed], [true, false]);
+  assert.ok(tokenIn(refused.inviteUrl));
+});
+
 test('a reset ends other sign-ins, and its link lasts an hour', async () => {
   const { admin, worker } = await server.newOrganisation();
   assert.equal(

@@ -7,17 +7,23 @@ export const createMailer = ({ config, publicUrl, log }) => {
   const transport = nodemailer.createTransport(config.smtpUrl);
   const from = config.mailFrom ?? `no-reply@${new URL(publicUrl).hostname}`;
   return {
-    /** Not awaited: a slow mail server must not show whether an address is known. */
+    /** Resolves to whether the mail server took the message. */
     send: (template, { email, name, locale }, values) => {
       const t = translatorFor(locale);
-      transport
+      return transport
         .sendMail({
           from,
           to: { name, address: email },
           subject: t(`mail.${template}.subject`, values),
           text: t(`mail.${template}.text`, { name, ...values }),
         })
-        .catch(error => log.error(`Mail was not sent: ${error.message}`));
+        .then(
+          () => true,
+          error => {
+            log.error(`Mail was not sent: ${error.message}`);
+            return false;
+          },
+        );
     },
   };
 };

@@ -39,6 +39,7 @@ const requestReset = async ({ body, services: { db, mailer, publicUrl } }) => {
       await countAttempt(tx, limits);
       return createPasswordLink(tx, publicUrl, account.id, 'reset');
     });
+    // Not awaited: a slow mail server must not show whether an address is known.
     if (url) mailer.send('reset', account, { url });
   }
   return { mailConfigured: Boolean(mailer) };

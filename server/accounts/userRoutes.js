@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { profileInput, userInput } from '../../domain/schemas/accounts.js';
 import { password } from '../../domain/schemas/fields.js';
 import { updateRow } from '../db/fragments.js';
@@ -9,6 +10,19 @@ import { createPasswordLink } from './passwordLinks.js';
 import { hashPassword } from './secrets.js';
 import { users } from './users.js';
 
+// Well inside the app's 15 s, so that the link is shown whatever the mail server does.
+const MAIL_WAIT_MS = 8000;
+
+const mailInvitation = ({ mailer }, org, user) =>
+  Boolean(mailer && user.inviteUrl) &&
+  Promise.race([
+    mailer.send('invite', user, {
+      url: user.inviteUrl,
+      organisation: org.name,
+    }),
+    pause(MAIL_WAIT_MS, false, { ref: false }),
+  ]);
+
 const createUser = async ({ body, org, transact, services }) => {
   const { password: chosen, ...values } = body;
   const passwordHash = chosen ? await hashPassword(chosen) : null;
@@ -19,12 +33,7 @@ const createUser = async ({ body, org, transact, services }) => {
       : await createPasswordLink(tx, services.publicUrl, created.id, 'invite');
     return { ...created, inviteUrl };
   });
-  if (user.inviteUrl)
-    services.mailer?.send('invite', user, {
-      url: user.inviteUrl,
-      organisation: org.name,
-    });
-  return { ...user, inviteMailed: Boolean(user.inviteUrl && services.mailer) };
+  return { ...user, inviteMailed: await mailInvitation(services, org, user) };
 };
 
 const updateProfile = async ({ tx, body }) => {
@@ -48,9 +57,7 @@ export const userRoutes = [
       body: userInput.extend({ password: password.nullish() }),
       response: users.record.extend({
         inviteUrl: out.text.nullable(),
-        inviteMailed: out.flag.describe(
-          'The link was given to the mail server',
-        ),
+        inviteMailed: out.flag.describe('The mail server took the link'),
       }),
       handler: createUser,
     },
