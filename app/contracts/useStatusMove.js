@@ -31,7 +31,11 @@ const consequences = (move, preview, t, format) => {
       ? say('firstDay', { day: format.date(firstDay) })
       : say('noDays');
   };
-  return [outlook(), say(move)];
+  return [
+    outlook(),
+    preview.lateToday > 0 && say('late', { count: preview.lateToday }),
+    say(move),
+  ];
 };
 
 /** `confirm(status)` says what a move will do and asks; `move(status)` then makes it. */

@@ -95,6 +95,20 @@ test('a monthly line on day 31 falls back to the end of shorter months, within t
   );
 });
 
+test('activation says how many of its tasks will be overdue at once', async () => {
+  const contract = await make.contract({ status: 'draft' });
+  await make.line(contract);
+  await make.line(contract, { windowStart: '22:00', windowEnd: '04:00' });
+  at(2, '15:00');
+  const preview = await operator.get(
+    `/contracts/${contract.id}/status-preview?status=active`,
+  );
+  assert.deepEqual([preview.tasksToday, preview.lateToday], [2, 1]);
+  await make.setStatus(contract, 'active');
+  await runJobsOnBothNodes();
+  assert.equal((await make.tasksOf(contract, 'overdue=true')).length, 1);
+});
+
 test('a Monday line activated on a Friday first runs the next Monday', async () => {
   const contract = await make.contract({ status: 'draft' });
   await make.line(contract, { frequency: 'weekly', weekdays: [1] });

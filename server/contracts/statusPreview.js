@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
-import { nextWorkingDay } from '../../domain/schedule.js';
+import { nextWorkingDay, windowClose } from '../../domain/schedule.js';
 import { notFound } from '../http/Problem.js';
 import { out } from '../http/wire.js';
 import { IS_OPEN } from '../tasks/filters.js';
@@ -14,6 +14,7 @@ export const previewRecord = z.object({
   keptTasks: out.number.describe('Open tasks that stay'),
   activeLines: out.number,
   tasksToday: out.number.describe("Today's tasks that the job will then make"),
+  lateToday: out.number.describe('Those among them whose window has closed'),
   firstDay: out.day.nullable().describe('The next day with planned work'),
 });
 
@@ -35,11 +36,14 @@ export const previewStatus = async (tx, contractId, status) => {
   const today = starts
     ? await openLineDays(tx, [plan], tx.today, tx.today)
     : [];
+  const made = today.filter(({ skipped }) => !skipped);
   return {
     cancelledTasks: cancelled,
     keptTasks: open - cancelled,
     activeLines: plan.lines.filter(line => line.active).length,
-    tasksToday: today.filter(({ skipped }) => !skipped).length,
+    tasksToday: made.length,
+    lateToday: made.filter(day => windowClose(day, tx.org.timeZone) <= tx.now)
+      .length,
     firstDay: starts ? nextWorkingDay(plan, tx.today) : null,
   };
 };
