@@ -37,18 +37,15 @@ export class Transaction extends Queries {
    * Puts a record on the change feed when this commits. Staff hear of it unless
    * `forStaff` is false, and so do the users, teams or organisation in `audience`.
    */
-  changed(type, id, { audience = [], forStaff = true } = {}) {
-    const key = `${type} ${id}`;
-    const everyone = [
-      ...(this.#changes.get(key)?.audience ?? []),
-      ...audience.filter(Boolean),
-    ];
-    this.#changes.set(key, {
-      type,
-      id,
-      forStaff,
-      audience: everyone.length > 0 ? [...new Set(everyone)] : null,
-    });
+  changed(type, id, { audience, forStaff = true } = {}) {
+    if (!this.#changes.has(type)) this.#changes.set(type, new Map());
+    const ofType = this.#changes.get(type);
+    const change = ofType.get(id) ?? { type, id, forStaff };
+    ofType.set(id, change);
+    change.forStaff = forStaff;
+    const added = audience?.filter(Boolean);
+    if (added?.length > 0)
+      change.audience = [...new Set([...(change.audience ?? []), ...added])];
   }
 
   /**
@@ -70,7 +67,9 @@ export class Transaction extends Queries {
    * counter's row lock, so numbers become visible in order and a reader skips none.
    */
   async commit() {
-    const changes = [...this.#changes.values()];
+    const changes = [].concat(
+      ...[...this.#changes.values()].map(ofType => [...ofType.values()]),
+    );
     const numbering =
       changes.length > 0 &&
       this.run(sql`

@@ -7,13 +7,13 @@ export const addressesOf = (org, user) =>
     user.role !== 'worker' && `staff ${org.id}`,
   ].filter(Boolean);
 
-export const addressesOfChanges = (orgId, changes) =>
-  new Set(
-    changes.flatMap(({ forStaff, audience }) => [
-      ...(audience ?? []),
-      ...(forStaff ? [`staff ${orgId}`] : []),
-    ]),
-  );
+export const addressesOfChanges = (orgId, changes) => {
+  const addresses = new Set();
+  for (const { audience } of changes)
+    audience?.forEach(address => addresses.add(address));
+  if (changes.some(change => change.forStaff)) addresses.add(`staff ${orgId}`);
+  return addresses;
+};
 
 /** Polls that wait for a change, each woken only by what it may see. */
 export class Waiters {

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import {
   deviceId,
   positionInput,
@@ -14,6 +15,7 @@ const MAX_CLOCK_LEAD_MS = 10 * MINUTE_MS;
 
 /** The way in for one kind of data, whichever format it came in. */
 const defineChannel = ({ kind, input, idField, fold, apply, unknown }) => {
+  const compiled = z.compile(input);
   const discard = (sentId, reason, source, problems) => ({
     deviceId: deviceId.safeParse(sentId).data ?? null,
     reason,
@@ -23,7 +25,7 @@ const defineChannel = ({ kind, input, idField, fold, apply, unknown }) => {
 
   /** What was sent, as a message to store, or one with the `reason` why not. */
   const check = (sent, { key, now, source }) => {
-    const { data: message, problems } = validate(input, sent);
+    const { data: message, problems } = validate(compiled, sent);
     if (problems) return discard(sent?.[idField], 'invalid', source, problems);
     message.deviceId = message[idField];
     message.ms = Date.parse(message.at);
@@ -48,9 +50,9 @@ const defineChannel = ({ kind, input, idField, fold, apply, unknown }) => {
     await recordDiscards(
       tx,
       kind,
-      messages.flatMap((message, index) =>
-        reasons[index] ? { ...message, reason: reasons[index] } : [],
-      ),
+      reasons
+        .map((reason, index) => reason && { ...messages[index], reason })
+        .filter(Boolean),
     );
     return reasons;
   };

@@ -20,9 +20,9 @@ export const receipt = z.object({
 });
 
 export const receiptFor = reasons => {
-  const rejected = reasons.flatMap((code, index) =>
-    code ? { index, code } : [],
-  );
+  const rejected = reasons
+    .map((code, index) => code && { index, code })
+    .filter(Boolean);
   return { accepted: reasons.length - rejected.length, rejected };
 };
 

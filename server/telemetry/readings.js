@@ -9,20 +9,28 @@ import { timelinesOf, toMs } from './timelines.js';
 
 /** A container's columns as the state that the forecast works on. */
 export const FILL_STATE = sql`
-  fill_pct, fill_trend as trend, round(date_part('epoch', fill_at) * 1000) as at,
-  round(date_part('epoch', last_emptied_at) * 1000) as emptied_at`;
+  fill_pct as "fillPct", fill_trend as trend, round(date_part('epoch', fill_at) * 1000) as at,
+  round(date_part('epoch', last_emptied_at) * 1000) as "emptiedAt"`;
 
 /** Locks in the order of ids, so that overlapping batches cannot deadlock. */
 const lockContainers = async (tx, sensorIds) => {
   // Row-level security would not use the index for a join on lower() itself.
-  const rows = await tx.rows(sql`
+  // Node reads one JSON value in half the time of as many rows.
+  const rows = await tx.value(sql`
     with given as materialized (select sent, lower(sent) as sensor_key from unnest(${sensorIds}::text[]) sent)
-    select sent, id, code, ${FILL_STATE}
-    from given join containers c using (sensor_key)
-    order by c.id for no key update of c`);
+    select array_to_json(array(
+      select locked from (
+        select sent, id, code, ${FILL_STATE}
+        from given join containers c using (sensor_key)
+        order by c.id for no key update of c) locked))`);
   // One sensor may have been spelt in two cases.
-  const byId = new Map(rows.map(row => [row.id, row]));
-  return new Map(rows.map(row => [row.sent, byId.get(row.id)]));
+  const bySensor = new Map();
+  let container;
+  for (const row of rows) {
+    if (row.id !== container?.id) container = row;
+    bySensor.set(row.sent, container);
+  }
+  return bySensor;
 };
 
 const openAlertsOf = async (tx, ids) => {
@@ -66,17 +74,22 @@ const storeStates = (tx, moves) => {
 };
 
 /** For each container with a reading newer than its fill: those readings, and its state after them. */
-const movesOf = timelines =>
-  [...timelines].flatMap(([container, timeline]) => {
+const movesOf = timelines => {
+  const moves = [];
+  timelines.forEach((timeline, container) => {
+    const first = timeline.findIndex(
+      ({ ms }) => container.at === null || ms > container.at,
+    );
+    if (first < 0) return;
     let state = container;
-    const fills = [];
-    for (const { fillPct, ms } of timeline) {
-      if (state.at !== null && ms <= state.at) continue;
+    const fills = timeline.slice(first).map(({ fillPct, ms }) => {
       state = afterReading(state, { fillPct, at: ms });
-      fills.push(fillPct);
-    }
-    return fills.length > 0 ? { container, state, fills } : [];
+      return fillPct;
+    });
+    moves.push({ container, state, fills });
   });
+  return moves;
+};
 
 const updateAlerts = async (tx, moves, open) => {
   const silentSince = tx.now - tx.org.sensorOfflineMin * MINUTE_MS;
