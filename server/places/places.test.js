@@ -140,12 +140,20 @@ test("an operator may mark damage and set a zone's teams, and no more", async ()
   ]);
 });
 
-test('a worker sees only the places of their tasks', async () => {
-  const [needed, other] = await Promise.all([add.container(), add.container()]);
-  await add.task({ containerId: needed.id, assigneeUserId: worker.user.id });
+test('a worker sees only the places of their tasks, open or closed', async () => {
+  const [needed, past, other] = await Promise.all(
+    [1, 2, 3].map(() => add.container()),
+  );
+  const [, closed] = await Promise.all(
+    [needed, past].map(({ id }) =>
+      add.task({ containerId: id, assigneeUserId: worker.user.id }),
+    ),
+  );
+  await add.task({ containerId: other.id });
+  await operator.post(`/tasks/${closed.id}/events`, { toStatus: 'cancelled' });
   assert.deepEqual(
-    (await worker.get('/containers')).items.map(each => each.id),
-    [needed.id],
+    (await worker.get('/containers')).items.map(each => each.id).sort(),
+    [needed.id, past.id].sort(),
   );
   await assertRefused(
     worker.request('GET', `/containers/${other.id}`),

@@ -3,6 +3,7 @@ import { polygonContains } from '../../domain/geometry.js';
 import { invalidField, Problem } from '../http/Problem.js';
 import { isWorker } from '../http/roles.js';
 import { heldBy } from '../tasks/access.js';
+import { IS_OPEN } from '../tasks/filters.js';
 
 /** Refuses a new or moved point outside its zone, until the user has confirmed it. */
 export const checkInsideZone = async (tx, values, current) => {
@@ -25,6 +26,9 @@ export const checkInsideZone = async (tx, values, current) => {
 /** A worker sees a place only where a task of theirs refers to it. */
 export const neededByWorker =
   column =>
-  ({ user }) =>
-    isWorker(user) &&
-    sql`r.id in (select ${sql.ref(column)} from tasks where ${heldBy(user)})`;
+  ({ user }) => {
+    const among = which =>
+      sql`r.id in (select r.${sql.ref(column)} from tasks r where ${heldBy(user)} and ${which})`;
+    // Each half is read at most once, and the history only when the open tasks do not answer.
+    return isWorker(user) && sql`${among(IS_OPEN)} or ${among(sql`true`)}`;
+  };
