@@ -34,15 +34,23 @@ const kitByParts = () => ({
   },
 });
 
+// The React Native plugin would turn an import of a name that is not exported into `undefined`.
+const strictImports = () => ({
+  name: 'strict-imports',
+  options: options => ({ ...options, shimMissingExports: false }),
+});
+
 export default defineConfig({
   root: fromRoot('web'),
   base: '/app/',
-  plugins: [rnw(), worklets(), kitByParts()],
+  plugins: [rnw(), worklets(), kitByParts(), strictImports()],
   build: {
     outDir: fromRoot('dist'),
     emptyOutDir: true,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2500,
     reportCompressedSize: false,
+    // web/main.js brings Home into the first script on purpose.
+    rolldownOptions: { checks: { ineffectiveDynamicImport: false } },
   },
 });
