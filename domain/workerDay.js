@@ -2,15 +2,6 @@ import { isOpen } from './taskMoves.js';
 import { dayOf } from './time.js';
 import { PRIORITIES } from './vocabulary.js';
 
-const NEXT_STATUS = {
-  assigned: 'in_progress',
-  blocked: 'in_progress',
-  in_progress: 'done',
-};
-
-/** The move that carries a task forward, if it has one. */
-export const nextStatusOf = task => NEXT_STATUS[task.status];
-
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 const byDue = (a, b) =>
   compareText(a.dueAt, b.dueAt) || compareText(a.id, b.id);

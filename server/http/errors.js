@@ -33,7 +33,7 @@ const fromDatabase = error => {
 };
 
 /** The refusal that any thrown error stands for. */
-export const toProblem = error => {
+const toProblem = error => {
   if (error instanceof Problem) return error;
   if (error instanceof DatabaseUnavailable)
     return new Problem(503, 'unavailable');

@@ -37,7 +37,7 @@ export const ingestKeys = defineResource({
   order: { by: ['createdAt', 'id'], descending: true },
 });
 
-export const createIngestKey = async (tx, values) => {
+const createIngestKey = async (tx, values) => {
   const key = KEY_PREFIX + newToken().token;
   const record = await ingestKeys.create(tx, {
     ...values,

@@ -1,7 +1,6 @@
 // A worker's day at random, through a bad network and beside a busy supervisor.
 // OUTBOX_SEEDS sets how many seeds run, and OUTBOX_FIRST_SEED where they begin.
 import fc from 'fast-check';
-import { nextStatusOf } from '../../domain/workerDay';
 import { saveCacheNow } from '../cache/savedCache';
 import { retryRequested } from '../live/connectionSlice';
 import { eventually, faults, network, newOrganisation } from '../testing';
@@ -50,11 +49,19 @@ const asOperator = (method, path, body) => (day, task, n) => {
   return n % 2 === 0 && sent;
 };
 
+const NEXT_STATUS = {
+  assigned: 'in_progress',
+  blocked: 'in_progress',
+  in_progress: 'done',
+};
+
 /** Each step, with how often it comes up. */
 const STEPS = {
   advance: [
     8,
-    onShown((app, task) => app.dispatch(moveTask(task, nextStatusOf(task)))),
+    onShown((app, task) =>
+      app.dispatch(moveTask(task, NEXT_STATUS[task.status])),
+    ),
   ],
   block: [
     4,
