@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setUpJourneys } from './testing/journey.js';
+import { textsIn } from './testing/texts.js';
 
 const journeys = setUpJourneys();
 
@@ -126,6 +127,31 @@ test('offline, writes are disabled until the connection returns', async () => {
   await button(page, 'Save').click();
   await page.getByText('Saved', { exact: true }).waitFor();
   assert.equal((await admin.get('/settings')).fullThresholdPct, 75);
+});
+
+test('an Arab time zone is found by its city, its country or its identifier', async () => {
+  const t = textsIn('ar');
+  const { admin } = await journeys.newOrganisation();
+  const page = await journeys.openApp({
+    as: admin,
+    locale: 'ar',
+    path: '/settings',
+  });
+  await button(page, 'الرياض، السعودية').click();
+  const sheet = page.getByRole('dialog');
+  for (const [typed, found] of [
+    ['الامارات', 'دبي، الإمارات'],
+    ['berlin', 'Europe/Berlin'],
+    ['casablanca', 'الدار البيضاء، المغرب'],
+    ['القاهره', 'القاهرة، مصر'],
+  ]) {
+    await sheet.locator('input').fill(typed);
+    await sheet.getByRole('radio').first().getByText(found).waitFor();
+  }
+  await sheet.getByRole('radio').click();
+  await button(page, t('common.save')).click();
+  await page.getByText(t('common.saved')).waitFor();
+  assert.equal((await admin.get('/settings')).timeZone, 'Africa/Cairo');
 });
 
 test('a zone in use is not deleted, and an unused one is', async () => {

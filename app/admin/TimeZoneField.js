@@ -1,20 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { timeZoneNames } from '../../domain/time';
 import { PickerField } from '../components';
+import texts from '../locales/en/admin.json';
 
-const OPTIONS = timeZoneNames().map(value => ({
-  value,
-  label: value.replace(/_/g, ' '),
-}));
+// Hermes cannot translate a zone's name, so the Arab world's are among our texts.
+const NAMED = Object.keys(texts.timeZones);
+const OTHERS = timeZoneNames()
+  .filter(value => !NAMED.includes(value))
+  .map(value => ({ value, label: value.replace(/_/g, ' ') }));
 
 const TimeZoneField = props => {
   const { t } = useTranslation();
+  const named = NAMED.map(value => ({
+    value,
+    label: t(`admin.timeZones.${value}`),
+    subtitle: value,
+  }));
   return (
     <PickerField
       name="timeZone"
       label={t('admin.settings.timeZone')}
       hint={t('admin.settings.timeZoneHint')}
-      options={OPTIONS}
+      options={[...named, ...OTHERS]}
       {...props}
     />
   );

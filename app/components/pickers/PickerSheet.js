@@ -162,8 +162,8 @@ const RecordSheet = ({
 
 const LongOptionSheet = ({ options, ...props }) => {
   const [q, setQ] = useState('');
-  const matches = options.filter(option =>
-    foldForSearch(option.label).includes(foldForSearch(q)),
+  const matches = options.filter(({ label, subtitle }) =>
+    foldForSearch(`${label} ${subtitle ?? ''}`).includes(foldForSearch(q)),
   );
   return (
     <SearchableSheet
