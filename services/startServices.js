@@ -7,6 +7,7 @@ import { keepDay } from './outbox/keepDay';
 import { startOutbox } from './outbox/startOutbox';
 import { startPush } from './push/startPush';
 import { startRegistered } from './registry';
+import { revokeLeftCookie } from './session/leftCookie';
 import { readSavedSession, keepSessionSaved } from './session/savedSession';
 import {
   selectSession,
@@ -56,6 +57,7 @@ const run = store => async (dispatch, getState, runtime) => {
   dispatch(sessionRestored(saved));
   const stops = [
     keepSessionSaved(store),
+    dispatch(revokeLeftCookie()),
     followState(store, selectUserId, userId =>
       dispatch(startForUser(store, userId)),
     ),

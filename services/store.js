@@ -7,6 +7,7 @@ import { api } from './api/base';
 import { createJournal } from './cache/journal';
 import { keepCacheCurrent } from './cache/keepCacheCurrent';
 import { connectionSlice } from './live/connectionSlice';
+import { oneAtATime } from './oneAtATime';
 import { outboxSlice } from './outbox/outboxSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { trackingSlice } from './shift/trackingSlice';
@@ -16,6 +17,8 @@ export const createStore = () => {
   const runtime = {
     tokens: null,
     refreshing: null,
+    signInTurn: oneAtATime(),
+    cookieLeft: false,
     cursorTaken: null,
     savedCache: null,
     outbox: null,

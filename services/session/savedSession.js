@@ -6,13 +6,18 @@ import { selectSession } from './sessionSlice';
 
 const KEY = 'session';
 
-/** Thunk: the session as it was saved, without its user if the tokens are gone. */
-export const readSavedSession = () => async (dispatch, getState, runtime) => {
-  const saved = await storage
+const readSaved = () =>
+  storage
     .getItem(KEY)
     .then(JSON.parse)
     .catch(() => null);
-  const { account, ...device } = saved ?? {};
+
+export const hasSavedAccount = async () =>
+  Boolean((await readSaved())?.account);
+
+/** Thunk: the session as it was saved, without its user if the tokens are gone. */
+export const readSavedSession = () => async (dispatch, getState, runtime) => {
+  const { account, ...device } = (await readSaved()) ?? {};
   runtime.tokens = account ? await readTokens().catch(() => null) : null;
   return runtime.tokens ? { ...device, ...account } : device;
 };

@@ -6,9 +6,23 @@ import { bearer } from '../http/send';
 import { endSession } from './endSession';
 import { selectSession, signedIn } from './sessionSlice';
 
+// In turn with a late sign-out, whose reply would remove the new cookie.
+const askForTokens = (url, body) => (dispatch, getState, runtime) =>
+  runtime.signInTurn(async () => {
+    const reply = await dispatch(
+      exchange({
+        url,
+        method: 'POST',
+        body: { ...body, useCookie: usesCookie },
+      }),
+    );
+    runtime.cookieLeft = false;
+    return reply;
+  });
+
 const openSession = (url, body) => async (dispatch, getState, runtime) => {
   const { user, accessToken, refreshToken } = await dispatch(
-    exchange({ url, method: 'POST', body: { ...body, useCookie: usesCookie } }),
+    askForTokens(url, body),
   );
   const tokens = { accessToken, refreshToken };
   const settings = await dispatch(
@@ -33,10 +47,9 @@ export const setUpOrganisation = body => openSession('/setup', body);
 /** Thunk: signs out at once, and tells the server if it can be reached. */
 export const signOut = () => async (dispatch, getState, runtime) => {
   const body = { refreshToken: runtime.tokens?.refreshToken };
-  await Promise.all([
-    dispatch(endSession()),
+  const tellServer = () =>
     dispatch(exchange({ url: '/auth/logout', method: 'POST', body })).catch(
-      () => {},
-    ),
-  ]);
+      () => (runtime.cookieLeft = usesCookie),
+    );
+  await Promise.all([dispatch(endSession()), runtime.signInTurn(tellServer)]);
 };
