@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { contractFixtures } from '../server/testing/contractFixtures.js';
 import { setUpJourneys } from './testing/journey.js';
 
-const { newOrganisation, openApp } = setUpJourneys();
+const journeys = setUpJourneys();
+const { newOrganisation, openApp } = journeys;
 
 const press = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
@@ -66,6 +67,25 @@ test('generating a day twice makes one task, and ending says what it will cancel
   await answer(page, `End ${contract.number}?`, 'End contract');
   await see(page, 'The schedule is kept as a record.');
   assert.deepEqual(await make.tasksOf(contract, 'status=open'), []);
+});
+
+test('activating says how many of today’s tasks are overdue at once', async () => {
+  journeys.server.clock.set(new Date(new Date().setUTCHours(12)));
+  const organisation = await newOrganisation();
+  const make = contractFixtures(organisation);
+  const contract = await make.contract({ status: 'draft' });
+  await make.line(contract, { windowEnd: '14:00' });
+  const page = await openApp({
+    as: organisation.operator,
+    path: `/contracts/${contract.id}?tab=schedule`,
+  });
+  await press(page, 'Activate');
+  await see(page, 'It will be overdue at once');
+  await answer(page, `Activate ${contract.number}?`, 'Cancel');
+
+  await make.line(contract, { windowEnd: '23:00' });
+  await press(page, 'Activate');
+  await see(page, '1 of them will be overdue at once');
 });
 
 test('an operator writes a contract with a night line and activates it', async () => {

@@ -12,8 +12,14 @@ export const moveName = (from, to) =>
   })[to];
 
 const consequences = (move, preview, t, format) => {
-  const { cancelledTasks, keptTasks, activeLines, tasksToday, firstDay } =
-    preview;
+  const {
+    cancelledTasks,
+    keptTasks,
+    activeLines,
+    tasksToday,
+    lateToday,
+    firstDay,
+  } = preview;
   const say = (key, values) => t(`contracts.preview.${key}`, values);
   if (move === 'suspend' || move === 'end') {
     return [
@@ -33,7 +39,8 @@ const consequences = (move, preview, t, format) => {
   };
   return [
     outlook(),
-    preview.lateToday > 0 && say('late', { count: preview.lateToday }),
+    lateToday > 0 &&
+      say(lateToday === tasksToday ? 'allLate' : 'late', { count: lateToday }),
     say(move),
   ];
 };
