@@ -70,6 +70,18 @@ test('an organisation is set up, and its invited worker signs in until disabled'
   await worker.getByText('This link has expired or was already used').waitFor();
 });
 
+test('an invitation that the mail server refuses names the address', async () => {
+  const { admin } = await journeys.newOrganisation();
+  const page = await journeys.openApp({ as: admin, path: '/users/edit' });
+  await field(page, 'Name').fill('Dana Example');
+  await field(page, 'E-mail').fill('refused@example.com');
+  await button(page, 'Save').click();
+  await page
+    .getByText('did not take the message to refused@example.com')
+    .waitFor();
+  await button(page, 'Copy link').waitFor();
+});
+
 test('a forgotten password is reset through the mailed link', async () => {
   const { operator } = await journeys.newOrganisation();
   const page = await journeys.openApp();

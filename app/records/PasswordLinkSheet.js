@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Direction, Notice, Sheet, Text } from '../components';
 import useHandOver from './useHandOver';
 
-/** `kind` is invite or reset. `mailed` is whether the server also sends the link to `user`. */
+/** `kind` is invite or reset. `mail` is mailed, refused (by the mail server) or notMailed. */
 const PasswordLinkSheet = ({
   kind,
   user: { name, email },
   url,
-  mailed,
+  mail = 'notMailed',
   onClose,
 }) => {
   const { t } = useTranslation();
+  const mailed = mail === 'mailed';
   const title = t(`records.users.${kind}Title`);
   const { verb, ...button } = useHandOver(url, title);
   return (
@@ -22,10 +23,8 @@ const PasswordLinkSheet = ({
       <Notice
         tone={mailed ? 'success' : 'warning'}
         icon={mailed ? 'mail-outline' : 'hand-right-outline'}
-        title={t(`records.users.${mailed ? 'mailed' : 'notMailed'}`, { email })}
-        message={t(`records.users.${mailed ? 'mailed' : 'notMailed'}Hint`, {
-          name,
-        })}
+        title={t(`records.users.${mail}`, { email })}
+        message={t(`records.users.${mail}Hint`, { name })}
       />
       <Card>
         <Direction ltr style={null}>

@@ -75,12 +75,17 @@ const Fields = ({ form: { control, watch }, record }) => {
   );
 };
 
+const mailOutcome = ({ inviteMailed, mailConfigured }) => {
+  if (inviteMailed) return 'mailed';
+  return mailConfigured ? 'refused' : 'notMailed';
+};
+
 const Created = ({ record, onClose }) => (
   <PasswordLinkSheet
     kind="invite"
     user={record}
     url={record.inviteUrl}
-    mailed={record.inviteMailed}
+    mail={mailOutcome(record)}
     onClose={onClose}
   />
 );

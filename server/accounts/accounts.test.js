@@ -217,6 +217,7 @@ test('an invitation counts as mailed only when the mail server takes it', async 
     });
   const [taken, refused] = await Promise.all(['taken', 'refused'].map(invite));
   assert.deepEqual([taken.inviteMailed, refused.inviteMailed], [true, false]);
+  assert.equal(refused.mailConfigured, true);
   assert.ok(tokenIn(refused.inviteUrl));
 });
 

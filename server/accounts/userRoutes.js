@@ -33,7 +33,11 @@ const createUser = async ({ body, org, transact, services }) => {
       : await createPasswordLink(tx, services.publicUrl, created.id, 'invite');
     return { ...created, inviteUrl };
   });
-  return { ...user, inviteMailed: await mailInvitation(services, org, user) };
+  return {
+    ...user,
+    mailConfigured: Boolean(services.mailer),
+    inviteMailed: await mailInvitation(services, org, user),
+  };
 };
 
 const updateProfile = async ({ tx, body }) => {
@@ -57,6 +61,7 @@ export const userRoutes = [
       body: userInput.extend({ password: password.nullish() }),
       response: users.record.extend({
         inviteUrl: out.text.nullable(),
+        mailConfigured: out.flag,
         inviteMailed: out.flag.describe('The mail server took the link'),
       }),
       handler: createUser,

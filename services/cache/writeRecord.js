@@ -21,7 +21,8 @@ export const writeRecord =
       // older the feed will follow it up.
       if (!journal.close(key).has(id) || record?.version) {
         // An invitation link is for the caller alone, and is never cached.
-        const { inviteUrl, inviteMailed, ...fields } = record ?? {};
+        const { inviteUrl, inviteMailed, mailConfigured, ...fields } =
+          record ?? {};
         dispatch(changesSaved([{ type, id, record: record && fields }]));
       }
       dispatch(refetchDerived(type));
