@@ -18,6 +18,8 @@ test('a contract opens from the overview, and its figures open their tasks', asy
   await page.getByText(contract.number).waitFor();
   await page.getByText(contract.number).click();
   await page.getByRole('button', { name: 'Incomplete: 1' }).waitFor();
+  // The term spans years, so the chart's axis names them.
+  await page.locator('svg').getByText('1 Jan 2020').waitFor();
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await page.getByText('Whole month').waitFor();
   await page.getByRole('tab', { name: 'Statement' }).click();
