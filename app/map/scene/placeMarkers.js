@@ -17,6 +17,8 @@ const FEW = { container: 150, vehicle: 6, groups: 5 };
 const CLEARANCE = 34;
 const RIM = 30;
 const STEPS = [0, -14, 14, -28, 28, -42, 42, -60, 60];
+const NAME_REACH = Math.max(...STEPS);
+const NAME_GAP = { standing: 25, moving: 19 };
 const NAME_STEPS = STEPS.flatMap(right =>
   STEPS.map(down => [right, down]),
 ).sort((a, b) => Math.hypot(...a) - Math.hypot(...b));
@@ -26,15 +28,34 @@ const isClear = (taken, { x, y }, across, down = across) =>
     other => Math.abs(other.x - x) >= across || Math.abs(other.y - y) >= down,
   );
 
+/** The middle of a marker's face on screen, which for a pin is above its place. */
+const spotOf = (marker, zoom) => {
+  const { x, y } = project(marker, zoom);
+  return { x, y: y - marker.face.lift };
+};
+
+/** A vehicle's spot, and that of its caption if it has one. */
+const withCaption = ({ face }, spot) => {
+  const below = face.texts.at(-1).y;
+  return below > 0 ? [spot, { x: spot.x, y: spot.y + below }] : [spot];
+};
+
 /** Moves a zone's name to the nearest free spot inside the zone; with none, nothing is drawn. */
-const dodge = (name, taken, zoom) => {
+const dodge = (name, taken, traffic, zoom) => {
   const { x, y } = project(name, zoom);
   const across = name.face.box.width / 2 + 8;
-  const step = NAME_STEPS.find(
-    ([right, down]) =>
-      isClear(taken, { x: x + right, y: y + down }, across, 25) &&
-      polygonContains(name.zone.polygon, shifted(name, zoom, right, down)),
-  );
+  const isNear = other =>
+    Math.abs(other.x - x) < NAME_REACH + across &&
+    Math.abs(other.y - y) < NAME_REACH + NAME_GAP.standing;
+  const [standing, moving] = [taken.filter(isNear), traffic.filter(isNear)];
+  const step = NAME_STEPS.find(([right, down]) => {
+    const spot = { x: x + right, y: y + down };
+    return (
+      isClear(standing, spot, across, NAME_GAP.standing) &&
+      isClear(moving, spot, across, NAME_GAP.moving) &&
+      polygonContains(name.zone.polygon, shifted(name, zoom, right, down))
+    );
+  });
   if (!step) return [];
   taken.push({ x: x + step[0], y: y + step[1] });
   return [{ ...name, ...shifted(name, zoom, ...step) }];
@@ -113,27 +134,28 @@ export const placeMarkers = scene => {
   });
 
   // From afar the lesser kinds give way to groups of containers, whose counts matter more.
-  const place = marker => project(marker, zoom);
+  const place = marker => spotOf(marker, zoom);
   const groups = atStreet ? [] : containers.filter(({ group }) => group);
   const blocked = groups.map(place);
   const crowded = zoom < DISTRICT_ZOOM && groups.length > FEW.groups;
-  const spared = lesser.filter(marker => {
-    const { x, y } = place(marker);
-    return (
-      !crowded && isClear(blocked, { x, y: y - marker.face.lift }, CLEARANCE)
-    );
-  });
+  const spared = lesser.filter(
+    marker => !crowded && isClear(blocked, place(marker), CLEARANCE),
+  );
 
-  // Names keep clear of what stands still; dodging vehicles would make them jump about.
+  const moving = vehicles.map(vehicle => besideGroups(vehicle, blocked, zoom));
+  // From afar a vehicle lingers on a name. Closer, it soon passes, and the name would jump about.
+  const traffic =
+    zoom < DISTRICT_ZOOM
+      ? moving.flatMap(vehicle => withCaption(vehicle, place(vehicle)))
+      : [];
   const standing = [...stops, ...containers, ...spared];
-  const taken = standing.map(place);
+  const taken = [...chosen, ...standing].map(place);
   const named = names
-    .flatMap(name => dodge(name, taken, zoom))
+    .flatMap(name => dodge(name, taken, traffic, zoom))
     .map(name => ({
       ...name,
       label: t('map.marker.zone', { name: name.zone.name }),
       target: { kind: 'zone', id: name.zone.id },
     }));
-  const moving = vehicles.map(vehicle => besideGroups(vehicle, blocked, zoom));
   return [...chosen, ...moving, ...standing, ...named];
 };
