@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../domain/time.js';
+import { innerPoint } from '../domain/zoneShapes.js';
 import { DESK, setUpJourneys } from './testing/journey.js';
 import { button } from './testing/pages.js';
 
@@ -168,6 +169,25 @@ test("a vehicle keeps off a group's count", async () => {
   await group.waitFor();
   await vehicle.waitFor();
   const [a, b] = [await group.boundingBox(), await vehicle.boundingBox()];
+  assert.ok(Math.hypot(a.x - b.x, a.y - b.y) > 22);
+});
+
+test("from afar a zone's name keeps off vehicles, and their group says how many are stale", async () => {
+  const { operator, add } = await journeys.newOrganisation();
+  const zone = await add.zone();
+  for (const minutes of [1, 11]) {
+    const { trackerId } = await add.vehicle();
+    await operator.post('/vehicle-positions', {
+      trackerId,
+      ...innerPoint(zone.polygon),
+      at: minutesAgo(minutes),
+    });
+  }
+  const page = await journeys.openApp({ as: operator, path: '/map' });
+  const fleet = button(page, '2 vehicles, 1 stale');
+  assert.match(await fleet.textContent(), /1 stale$/);
+  const name = button(page, `Zone ${zone.name}`);
+  const [a, b] = [await fleet.boundingBox(), await name.boundingBox()];
   assert.ok(Math.hypot(a.x - b.x, a.y - b.y) > 22);
 });
 

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { FILL_BANDS } from '../../domain/fillBands';
 import { ListRow, Pill, TaskStatusPill, useFormat } from '../components';
 import { SERVICE_TYPE_LOOK } from '../config/looks';
-import { CONDITION_LOOK, CREW_TONE } from './conditions';
+import CrewStatePill from '../workforce/CrewStatePill';
+import { CONDITION_LOOK } from './conditions';
 import { KIND_ICON, nameOfRecord } from './kinds';
 
 const ConditionPill = ({ container, city }) => {
@@ -23,13 +24,6 @@ export const SignalPill = ({ vehicle, city }) => {
     <Pill icon="radio-outline" tone="success" label={t('map.live')} />
   );
 };
-
-export const CrewPill = ({ state }) => (
-  <Pill
-    tone={CREW_TONE[state]}
-    label={useTranslation().t(`workforce.state.${state}`)}
-  />
-);
 
 const DETAILS = {
   container: (container, { t, format, city }) => ({
@@ -53,7 +47,7 @@ const DETAILS = {
   }),
   worker: worker => ({
     subtitle: worker.teamName,
-    trailing: <CrewPill state={worker.state} />,
+    trailing: <CrewStatePill state={worker.state} />,
   }),
   facility: (facility, { format }) => ({
     subtitle: format.line(facility.kind, facility.zoneName),

@@ -8,12 +8,5 @@ export const CONDITION_LOOK = {
   unknown: { tone: 'neutral', icon: 'trash-outline' },
 };
 
-export const CREW_TONE = {
-  working: 'success',
-  blocked: 'warning',
-  idle: 'neutral',
-  off: 'neutral',
-};
-
 export const isPressing = ({ overdue, priority, status }) =>
   overdue || priority === 'urgent' || status === 'blocked';

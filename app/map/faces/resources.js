@@ -43,9 +43,11 @@ const groupOf = (theme, icon, count, color, ink) => {
   };
 };
 
-export const fleetFace = defineFace((theme, count, stale) =>
-  groupOf(theme, 'bus', count, vehicleColor(theme, stale), theme.colors.onFill),
-);
+export const fleetFace = defineFace((theme, count, stale, caption) => {
+  const color = vehicleColor(theme, stale);
+  const body = groupOf(theme, 'bus', count, color, theme.colors.onFill);
+  return captioned(theme, body, caption, 22);
+});
 
 /** One worker in the tone of what they are doing, or a `count` of them. */
 export const workerFace = defineFace((theme, tone, count, caption) => {

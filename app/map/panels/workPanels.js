@@ -8,7 +8,7 @@ import {
   useOpen,
 } from '../../components';
 import RouteFigures from '../../routes/RouteFigures';
-import { CrewPill } from '../RecordRow';
+import CrewStatePill from '../../workforce/CrewStatePill';
 import Panel from './Panel';
 import { CreateTaskHere, OpenTasks } from './parts';
 
@@ -62,7 +62,7 @@ export const WorkerPanel = ({ record: worker, city, frame }) => {
       frame={frame}
       title={worker.name}
       subtitle={worker.teamName}
-      badge={<CrewPill state={worker.state} />}
+      badge={<CrewStatePill state={worker.state} />}
       footer={
         <CreateTaskHere city={city} params={{ assigneeUserId: id, ...place }} />
       }

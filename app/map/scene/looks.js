@@ -1,7 +1,8 @@
 import { FILL_BANDS } from '../../../domain/fillBands';
 import { MINUTE_MS } from '../../../domain/time';
 import { SERVICE_TYPE_LOOK } from '../../config/looks';
-import { CREW_TONE, isPressing } from '../conditions';
+import { CREW_STATE_LOOK } from '../../workforce/CrewStatePill';
+import { isPressing } from '../conditions';
 import { clusterFace, containerFace } from '../faces/containers';
 import { pinFace } from '../faces/places';
 import {
@@ -80,7 +81,12 @@ export const vehicleLook = ({ theme, t, isStale, agoOf }) => ({
   },
   traitOf: vehicle => (isStale(vehicle) ? 1 : 0),
   many: (total, [, stale]) => ({
-    face: fleetFace(theme, total, stale === total),
+    face: fleetFace(
+      theme,
+      total,
+      stale === total,
+      stale > 0 ? t('map.staleAmong', { stale }) : null,
+    ),
     label: t('map.group.vehicle', { total, stale }),
   }),
 });
@@ -89,7 +95,12 @@ export const workerLook = ({ theme, t }) => ({
   kind: 'worker',
   layer: LAYER.stop,
   one: ({ name, state }, close) => ({
-    face: workerFace(theme, CREW_TONE[state], 1, close ? name : null),
+    face: workerFace(
+      theme,
+      CREW_STATE_LOOK[state].tone,
+      1,
+      close ? name : null,
+    ),
     label: t('map.marker.worker', { name }),
     glides: true,
   }),
