@@ -50,10 +50,13 @@ test('a period is compared with as many days before it', () => {
     [
       { amount: 25, unit: 'percent' },
       { amount: -10, unit: 'points' },
-      null,
+      { amount: 2, unit: 'fromZero' },
       null,
     ],
   );
+  assert.equal(changeOf('missed', now, row('', {})), null);
+  assert.equal(changeOf('blocked', now, before), null);
+  assert.equal(changeOf('missed', { missed: 5 }, { missed: 8 }).amount, -38);
 });
 
 test('a long trend is drawn by week, ending on a whole one', () => {

@@ -1,3 +1,5 @@
+import { FIGURES } from './workforce.js';
+
 const LONGEST_DAILY_TREND = 45;
 const WEEK = 7;
 
@@ -23,13 +25,15 @@ export const trendBars = trend => {
 
 /**
  * How a figure moved since the period before: in points for a percentage, else as a
- * percentage of what it was. Null when there is nothing to compare with.
+ * percentage of what it was, which a rise `fromZero` cannot have. Null when there is nothing to compare with.
  */
 export const changeOf = (figure, totals, previous) => {
   const [now, before] = [totals[figure], previous[figure]];
   if (now === null || before === null) return null;
+  // A newcomer's first period is no rise.
+  if (FIGURES.every(each => !previous[each])) return null;
   if (figure.endsWith('Pct')) return { amount: now - before, unit: 'points' };
-  if (before === 0) return null;
-  const amount = Math.round(((now - before) / before) * 100);
-  return { amount, unit: 'percent' };
+  if (before === 0) return now === 0 ? null : { amount: now, unit: 'fromZero' };
+  const size = Math.round((Math.abs(now - before) / before) * 100);
+  return { amount: Math.sign(now - before) * size, unit: 'percent' };
 };

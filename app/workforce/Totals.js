@@ -13,13 +13,17 @@ const ARROWS = { '-1': 'arrow-down', 1: 'arrow-up' };
 const VERDICTS = { '-1': 'danger', 1: 'success' };
 const SIZES = ['figure', 'title', 'heading', 'label'];
 const DIGIT_WIDTH_EM = 0.56;
+const ARABIC_LETTER = /[\u0621-\u064A]/g;
+
+// The Arabic letter for hours is as wide as two digits.
+const widthInDigits = text => text.replace(ARABIC_LETTER, '00').length;
 
 /** The largest type in which the longest value fits a third of the card. */
 const useValueVariant = values => {
   const { width, fontScale } = useWindowDimensions();
   const room =
     (Math.min(width, size.column) - 2 * space.gutter) / 3 - 2 * space.md;
-  const longest = Math.max(...values.map(value => value.length));
+  const longest = Math.max(...values.map(widthInDigits));
   const fits = variant =>
     longest * DIGIT_WIDTH_EM * typeScale[variant].fontSize * fontScale <= room;
   return SIZES.find(fits) ?? SIZES.at(-1);
@@ -38,9 +42,9 @@ const useRemark = (figure, { totals, previous }) => {
   if (sign === 0) return { text: t('workforce.change.none') };
   const count = Math.abs(change.amount);
   const text =
-    change.unit === 'points'
-      ? t('workforce.change.points', { count })
-      : format.percent(count);
+    change.unit === 'percent'
+      ? format.percent(count)
+      : t(`workforce.change.${change.unit}`, { count });
   return {
     text,
     spoken: t(`workforce.change.${sign > 0 ? 'up' : 'down'}`, { by: text }),
