@@ -58,6 +58,34 @@ test('from the table to a worker to the tasks behind a figure', async () => {
   ]);
 });
 
+test('a tab opens at its top, and teams are never ranked by crew tasks', async () => {
+  const { org } = await setUp();
+  await org.add.team();
+  const page = await journeys.openApp({
+    as: org.operator,
+    path: '/workforce',
+    viewport: { width: 360, height: 640 },
+  });
+  await button(page, 'More figures').click();
+  await button(page, 'Sort by Crew tasks').click();
+  await page.getByRole('radio', { name: 'Teams' }).click();
+  const exported = page.waitForRequest(/csv/);
+  await button(page, 'Export the table as CSV').click();
+  const { searchParams } = new URL((await exported).url());
+  assert.equal(searchParams.get('sort'), '-tasksCompleted');
+
+  await page.getByRole('radio', { name: 'Workers' }).click();
+  await button(page, /Amal Example/).click();
+  const attendance = page.getByRole('tab', { name: 'Attendance' });
+  await attendance.click();
+  await page.getByText('No shift or work on this day').waitFor();
+  await page.getByRole('tab', { name: 'Figures' }).click();
+  await page.getByText('Reasons for blocks').scrollIntoViewIfNeeded();
+  await attendance.click();
+  const totals = await page.getByText('Days worked').boundingBox();
+  assert.ok(totals.y > (await attendance.boundingBox()).y + 100);
+});
+
 test('a supervisor corrects a forgotten shift, and the worker can check it', async () => {
   const { org, amal, day } = await setUp();
   const path = `/workforce/workers/${amal.user.id}?day=${day}`;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSubjectFigures } from '../../services/api/workforce';
 import { Loaded, Screen } from '../components';
@@ -8,13 +7,14 @@ import MemberTable from './MemberTable';
 import OpenLoad from './OpenLoad';
 import PageTabs from './PageTabs';
 import ScopeBar, { TASK_FILTERS } from './ScopeBar';
+import usePageTab from './usePageTab';
 import useScope from './useScope';
 
 const TABS = ['figures', 'members', 'attendance'];
 
 const TeamScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
-  const [tab, setTab] = useState(TABS[0]);
+  const { tab, openTab, scrollRef } = usePageTab(TABS[0]);
   const subject = { teamId: params.id };
   const choices = useScope({ ...params, ...subject });
   const query = useSubjectFigures(subject, choices.scope);
@@ -33,8 +33,9 @@ const TeamScreen = ({ route: { params } }) => {
   return (
     <Screen
       title={query.data?.name ?? t('common.screen.Workforce')}
+      scrollRef={scrollRef}
       onRefresh={query.refetch}
-      tabs={<PageTabs tabs={TABS} value={tab} onChange={setTab} />}
+      tabs={<PageTabs tabs={TABS} value={tab} onChange={openTab} />}
     >
       {tab === 'members' && <OpenLoad teamId={params.id} />}
       {tab === 'attendance' ? (

@@ -10,6 +10,7 @@ import FiguresTab from './FiguresTab';
 import GiveWorkSheet from './GiveWorkSheet';
 import PageTabs from './PageTabs';
 import ScopeBar, { TASK_FILTERS } from './ScopeBar';
+import usePageTab from './usePageTab';
 import useScope from './useScope';
 
 const TABS = ['figures', 'attendance'];
@@ -32,7 +33,9 @@ const RightNow = ({ id }) => {
 const WorkerScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const isStaff = useSession().user.role !== 'worker';
-  const [tab, setTab] = useState(params.day ? 'attendance' : 'figures');
+  const { tab, openTab, scrollRef } = usePageTab(
+    params.day ? 'attendance' : 'figures',
+  );
   const choices = useScope(params);
   const subject = { userId: params.id };
   const query = useSubjectFigures(subject, choices.scope);
@@ -47,8 +50,9 @@ const WorkerScreen = ({ route: { params } }) => {
           ? (query.data?.name ?? t('common.screen.Workforce'))
           : t('workforce.own.title')
       }
+      scrollRef={scrollRef}
       onRefresh={query.refetch}
-      tabs={<PageTabs tabs={TABS} value={tab} onChange={setTab} />}
+      tabs={<PageTabs tabs={TABS} value={tab} onChange={openTab} />}
     >
       {tab === 'attendance' ? (
         <AttendanceTab subject={subject} firstDay={params.day} />
