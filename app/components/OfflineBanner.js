@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useConnection } from '../../services/connection';
 import { useSession } from '../../services/session';
-import { space } from '../config/theme';
+import { size, space } from '../config/theme';
 import useFormat from '../i18n/useFormat';
 import Notice from './Notice';
 
-const OfflineBanner = () => {
+/** Its colour spans the window, and its words keep to the screen's column unless that is `wide`. */
+const OfflineBanner = ({ wide }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { user } = useSession();
   const { online, lastSyncedAt, retry } = useConnection();
+  const { width } = useWindowDimensions();
   if (online) return null;
 
+  const margin = wide ? 0 : Math.max(0, width - size.column) / 2;
   const staffMessage = lastSyncedAt
     ? t('common.offline.savedAt', { time: format.dateTime(lastSyncedAt) })
     : t('common.offline.readOnly');
@@ -25,7 +28,7 @@ const OfflineBanner = () => {
         user?.role === 'worker' ? t('common.offline.worker') : staffMessage
       }
       action={{ title: t('common.retry'), onPress: () => retry() }}
-      style={styles.banner}
+      style={[styles.banner, { paddingHorizontal: margin + space.gutter }]}
     />
   );
 };
@@ -33,7 +36,6 @@ const OfflineBanner = () => {
 const styles = StyleSheet.create({
   banner: {
     borderRadius: 0,
-    paddingHorizontal: space.gutter,
     paddingVertical: 6,
   },
 });

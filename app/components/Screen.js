@@ -76,7 +76,7 @@ const Screen = ({
           </View>
         </View>
       )}
-      <OfflineBanner />
+      <OfflineBanner wide={wide} />
       {toolbar && <View style={[column, styles.toolbar]}>{toolbar}</View>}
       <View style={styles.fill}>
         {scroll ? (
