@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setUpJourneys, signInOnPage } from './testing/journey.js';
 import { button } from './testing/pages.js';
@@ -86,6 +87,13 @@ test('the page catches up when the network comes back', async () => {
   await page.context().setOffline(false);
   await page.getByText('Renamed worker').waitFor();
   await retry.waitFor({ state: 'detached' });
+});
+
+test('a record that does not exist offers no Retry', async () => {
+  const { operator } = await newOrganisation();
+  const page = await openApp({ as: operator, path: `/tasks/${randomUUID()}` });
+  await page.getByText('Could not load this').waitFor();
+  assert.equal(await page.getByRole('button', { name: 'Retry' }).count(), 0);
 });
 
 test('a screen whose code failed to arrive comes back with Retry', async () => {

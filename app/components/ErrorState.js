@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { loadErrorText } from '../i18n/errorText';
 import EmptyState from './EmptyState';
 
+// Asking again would get the same answer.
+const FINAL_STATUSES = [403, 404];
+
 const ErrorState = ({ error, onRetry, compact }) => {
   const { t } = useTranslation();
   return (
@@ -14,7 +17,8 @@ const ErrorState = ({ error, onRetry, compact }) => {
       title={t('common.loadFailed')}
       hint={loadErrorText(error)}
       action={
-        onRetry && {
+        onRetry &&
+        !FINAL_STATUSES.includes(error?.status) && {
           title: t('common.retry'),
           icon: 'refresh',
           variant: 'secondary',

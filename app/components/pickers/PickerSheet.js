@@ -63,7 +63,11 @@ const useSelection = ({ value, multiple, onChange, clearLabel }) => {
         : null,
     footer: multiple && (
       <Button
-        title={t('common.doneChoosing', { chosen: chosen.length })}
+        title={
+          chosen.length > 0
+            ? t('common.doneChoosing', { chosen: chosen.length })
+            : t('common.close')
+        }
         onPress={() => sheet.current.dismiss()}
       />
     ),
