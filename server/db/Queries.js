@@ -8,6 +8,7 @@ import {
 import { camelCase } from './names.js';
 
 const MAX_PREPARED_STATEMENTS = 1000;
+const AFTER_A_FAILURE = '25P02';
 
 // Kysely composes the SQL; `pg` runs it, prepared and pipelined.
 const compiler = new Kysely({
@@ -36,6 +37,8 @@ const statementName = text => {
  * Queries started together travel together and run in the order given.
  */
 export class Queries {
+  #failure;
+
   constructor(client) {
     this.client = client;
   }
@@ -45,7 +48,11 @@ export class Queries {
     const { stream } = this.client.connection;
     stream.cork();
     process.nextTick(() => stream.uncork());
-    return this.client.query(query);
+    return this.client.query(query).catch(error => {
+      // Statements queued behind a failed one fail too, and must not hide its cause.
+      if (error.code !== AFTER_A_FAILURE) this.#failure = error;
+      throw this.#failure ?? error;
+    });
   }
 
   /**

@@ -108,3 +108,16 @@ test('a read-only transaction refuses to write, and leaves its connection clean'
   await db.transaction(reading, tx => tx.run(sql`select from teams`));
   assert.equal(await db.transaction({ orgId: theirs.id }, addTeam), 1);
 });
+
+test('a failed statement gives its cause to those sent along with it', async () => {
+  await assert.rejects(
+    ours.transact(async tx => {
+      const [failed, behind] = [sql`select 1 / 0`, sql`select 1`].map(query =>
+        tx.run(query),
+      );
+      failed.catch(() => {});
+      await behind;
+    }),
+    /division by zero/,
+  );
+});
