@@ -46,43 +46,40 @@ export const windowClose = ({ day, ...window }, timeZone) =>
 /**
  * The days on which a plan's active lines fall, within its term and the range, in
  * order of day. A plan is `{startDate, endDate, lines, exceptions}`; each result is
- * `{line, day, skipped, exception, windowStart, windowEnd}`.
+ * `{line, day, skipped, exception, windowStart, windowEnd}`. A year of a large plan
+ * has millions, so they come one at a time.
  */
-export const lineDays = (plan, from, to) => {
+export const eachLineDay = function* (plan, from, to) {
   const lines = plan.lines.filter(line => line.active);
-  return eachDay(
+  const days = eachDay(
     laterDay(from, plan.startDate),
     earlierDay(to, plan.endDate),
-  ).flatMap(day => {
+  );
+  for (const day of days) {
     const facts = factsOf(day);
     const exception = exceptionOn(plan.exceptions, day);
     const skipped = exception?.action === 'skip';
-    return lines
-      .filter(line => matches(line, facts))
-      .map(line => {
-        const { windowStart, windowEnd } =
-          exception && !skipped ? exception : line;
-        return { line, day, skipped, exception, windowStart, windowEnd };
-      });
-  });
+    for (const line of lines) {
+      if (!matches(line, facts)) continue;
+      const { windowStart, windowEnd } =
+        exception && !skipped ? exception : line;
+      yield { line, day, skipped, exception, windowStart, windowEnd };
+    }
+  }
 };
 
+export const lineDays = (plan, from, to) => [...eachLineDay(plan, from, to)];
+
 const LOOK_AHEAD_DAYS = 366;
-const STRIDE_DAYS = 31;
 
 /** A plan's first `count` line-days from a day on, looking a year ahead at most. */
 export const nextLineDays = (plan, from, count) => {
   const first = laterDay(from, plan.startDate);
+  const last = addDays(first, LOOK_AHEAD_DAYS);
   const found = [];
-  for (
-    let ahead = 0;
-    ahead < LOOK_AHEAD_DAYS && found.length < count;
-    ahead += STRIDE_DAYS
-  ) {
-    const start = addDays(first, ahead);
-    found.push(...lineDays(plan, start, addDays(start, STRIDE_DAYS - 1)));
-  }
-  return found.slice(0, count);
+  for (const lineDay of eachLineDay(plan, first, last))
+    if (found.push(lineDay) === count) break;
+  return found;
 };
 
 /** The next day on which a plan has work that no exception skips, or null. */

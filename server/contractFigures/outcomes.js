@@ -28,13 +28,20 @@ export const countOutcomes = async (tx, contractId, from, to) => {
       where r.contract_id = ${contractId} and r.contract_day between ${from} and ${to} group by 1, 2`),
     plannedLineDays(tx, contractId, from, to),
   ]);
+  const totals = { skipped: new Map(), scheduled: new Map() };
+  for (const { serviceLineId, skipped } of withoutTasks) {
+    const byLine = skipped ? totals.skipped : totals.scheduled;
+    byLine.set(serviceLineId, (byLine.get(serviceLineId) ?? 0) + 1);
+  }
   return [
     ...counts.filter(count => count.outcome),
-    ...withoutTasks.map(({ serviceLineId, skipped }) => ({
-      serviceLineId,
-      outcome: skipped ? 'skipped' : 'scheduled',
-      tasks: 1,
-    })),
+    ...Object.entries(totals).flatMap(([outcome, byLine]) =>
+      [...byLine].map(([serviceLineId, tasks]) => ({
+        serviceLineId,
+        outcome,
+        tasks,
+      })),
+    ),
   ];
 };
 

@@ -1,15 +1,8 @@
 import { windowClose } from '../../domain/schedule.js';
+import { remembered } from '../remembered.js';
 import { translatorFor } from '../translate.js';
 
 const MAX_TITLE_LENGTH = 120;
-
-const remembered = (keyOf, work) => {
-  const known = new Map();
-  return value => {
-    const key = keyOf(value);
-    return known.get(key) ?? known.set(key, work(value)).get(key);
-  };
-};
 
 /**
  * Gives a function from a line-day to its task, as `createTasks` takes it.
@@ -18,10 +11,12 @@ const remembered = (keyOf, work) => {
 export const taskDrafter = ({ locale, timeZone }) => {
   const t = translatorFor(locale);
   const dueAtOf = remembered(
-    ({ day, windowStart, windowEnd }) => day + windowStart + windowEnd,
     lineDay => windowClose(lineDay, timeZone).toISOString(),
+    {
+      keyOf: ({ day, windowStart, windowEnd }) => day + windowStart + windowEnd,
+    },
   );
-  const titleStart = remembered(String, serviceType =>
+  const titleStart = remembered(serviceType =>
     t('schedule.titleStart', { service: t(`serviceType.${serviceType}`) }),
   );
   return lineDay => {

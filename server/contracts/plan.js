@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { earlierDay, laterDay, lineDays } from '../../domain/schedule.js';
+import { eachLineDay, earlierDay, laterDay } from '../../domain/schedule.js';
 import { rangeBounds } from '../../domain/time.js';
 import { LINE_COLUMNS, NOT_REMOVED } from './lineColumns.js';
 
@@ -48,8 +48,24 @@ export const daysWithTasks = async (tx, contractIds, from, to) =>
         and service_line_id is not null and cancel_cause is distinct from 'plan'`),
   );
 
+/** Where the plan and the record both speak of a line-day, the plan is newer. */
+const withoutTasks = function* (ahead, skips, taken) {
+  const recorded = new Map(
+    skips.map(skip => [lineDayKey(skip.serviceLineId, skip.day), skip]),
+  );
+  for (const { line, day, skipped, exception } of ahead) {
+    const key = lineDayKey(line.id, day);
+    recorded.delete(key);
+    if (taken.has(key)) continue;
+    const { id: serviceLineId, serviceType } = line;
+    const label = exception?.label ?? null;
+    yield { serviceLineId, serviceType, day, skipped, label };
+  }
+  for (const [key, skip] of recorded) if (!taken.has(key)) yield skip;
+};
+
 /**
- * A contract's line-days in a range that have NO task: those still to be generated
+ * Iterates over a contract's line-days in a range that have NO task: those still to be generated
  * and those `skipped` by an exception, as `{serviceLineId, serviceType, day, skipped,
  * label}`, where `label` is the exception's. With the contract's tasks, less those whose
  * `cancel_cause` is `plan`, they make up its whole plan, each line-day once.
@@ -63,26 +79,13 @@ export const plannedLineDays = async (tx, contractId, from, to) => {
       select service_line_id, service_type, day, true as skipped, label from skipped_days
       where contract_id = ${contractId} and day between ${from} and ${to}`),
   ]);
-  if (!plan) return [];
-  const firstDay = {
-    active: earlierDay(plan.nextDay, tx.today),
-    draft: tx.today,
-  }[plan.status];
-  const ahead = firstDay ? lineDays(plan, laterDay(from, firstDay), to) : [];
-  const found = new Map(
-    skips.map(skip => [lineDayKey(skip.serviceLineId, skip.day), skip]),
-  );
-  for (const { line, day, skipped, exception } of ahead) {
-    found.set(lineDayKey(line.id, day), {
-      serviceLineId: line.id,
-      serviceType: line.serviceType,
-      day,
-      skipped,
-      label: exception?.label ?? null,
-    });
-  }
-  taken.forEach(key => found.delete(key));
-  return [...found.values()];
+  const firstDay =
+    plan &&
+    { active: earlierDay(plan.nextDay, tx.today), draft: tx.today }[
+      plan.status
+    ];
+  const ahead = firstDay ? eachLineDay(plan, laterDay(from, firstDay), to) : [];
+  return withoutTasks(ahead, skips, taken);
 };
 
 /**

@@ -69,10 +69,10 @@ export const contractFixtures = ({ operator, add, transact }) => {
       ),
     /** The line-days between two dates of February that have no task, as "03 skipped". */
     withoutTasks: async (contract, from, to) =>
-      (
+      Array.from(
         await transact(tx =>
           plannedLineDays(tx, contract.id, feb(from), feb(to)),
-        )
+        ),
       )
         .map(
           ({ day, skipped }) =>
