@@ -19,11 +19,13 @@ const ringAreaM2 = ring => {
 export const areaM2 = ({ coordinates: [outline, ...holes] }) =>
   holes.reduce((area, hole) => area - ringAreaM2(hole), ringAreaM2(outline));
 
+export const smallestFirst = (a, b) => areaM2(a.polygon) - areaM2(b.polygon);
+
 /** The zone that holds a point: of several, the smallest. */
 export const zoneAt = (zones, point) =>
   zones
     .filter(zone => polygonContains(zone.polygon, point))
-    .sort((a, b) => areaM2(a.polygon) - areaM2(b.polygon))[0];
+    .sort(smallestFirst)[0];
 
 const crossingsAt = (rings, lat) => {
   const crossings = [];

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { daysBetween } from '../time.js';
 import { CONTRACT_STATUSES, PRIORITIES, SERVICE_TYPES } from '../vocabulary.js';
 import {
   checkDayRange,
   day,
+  dayRangeOf,
   flag,
   id,
   ids,
@@ -162,8 +162,4 @@ export const exceptionInput = z
 
 export const generationInput = z
   .object({ from: day, to: day })
-  .superRefine(({ from, to }, context) => {
-    if (to < from) flag(context, 'to', 'range_reversed');
-    else if (daysBetween(from, to) >= MAX_GENERATED_DAYS)
-      flag(context, 'to', 'range_too_long', { days: MAX_GENERATED_DAYS });
-  });
+  .superRefine(dayRangeOf(MAX_GENERATED_DAYS));

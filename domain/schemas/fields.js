@@ -33,10 +33,13 @@ export const optionalText = max =>
 export const flag = (context, field, key, params) =>
   context.addIssue({ code: 'custom', path: [field], message: key, params });
 
-/** Refines an object whose `from` and `to` are days. */
-export const checkDayRange = ({ from, to }, context) => {
-  if (to < from) flag(context, 'to', 'range_reversed');
-  else if (daysBetween(from, to) >= MAX_RANGE_DAYS) {
-    flag(context, 'to', 'range_too_long', { days: MAX_RANGE_DAYS });
-  }
-};
+/** Gives a refinement for an object whose `from` and `to` span at most so many days. */
+export const dayRangeOf =
+  days =>
+  ({ from, to }, context) => {
+    if (to < from) flag(context, 'to', 'range_reversed');
+    else if (daysBetween(from, to) >= days)
+      flag(context, 'to', 'range_too_long', { days });
+  };
+
+export const checkDayRange = dayRangeOf(MAX_RANGE_DAYS);

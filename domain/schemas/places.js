@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { polygonFault } from '../geometry.js';
+import { westernDigits } from '../text.js';
 import { CONTAINER_TYPES } from '../vocabulary.js';
 import {
   flag,
@@ -58,11 +59,16 @@ const site = {
   allowOutsideZone: z.boolean().default(false),
 };
 
+// Devices and imports give Western digits, whatever keyboard typed the record.
+const deviceName = optionalText(100).overwrite(
+  name => name && westernDigits(name),
+);
+
 export const containerInput = z.object({
-  code: text(1, 60),
+  code: text(1, 60).overwrite(westernDigits),
   type: z.enum(CONTAINER_TYPES),
   capacityL: optional(wholeNumber(1, 100000)),
-  sensorId: optionalText(100),
+  sensorId: deviceName,
   damaged: z.boolean().default(false),
   ...site,
 });
@@ -75,7 +81,7 @@ export const facilityInput = z.object({
 
 export const vehicleInput = z.object({
   plate: text(1, 30),
-  trackerId: optionalText(100),
+  trackerId: deviceName,
   capacityKg: optional(wholeNumber(1, 200000)),
   driverId: optional(id),
 });

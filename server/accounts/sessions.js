@@ -103,7 +103,10 @@ export const closeSession = (db, { org, sid }) =>
 export const pruneSignIns = async tx => {
   const cutoff = new Date(tx.now - IDLE_LIMIT_MS);
   await tx.run(sql`delete from sessions where used_at < ${cutoff}`);
-  await tx.run(sql`delete from refresh_tokens where created_at < ${cutoff}`);
+  // A phone whose last reply was lost still holds its old token.
+  await tx.run(sql`
+    delete from refresh_tokens t using sessions s
+    where s.id = t.session_id and t.generation < s.used_generation and t.created_at < ${cutoff}`);
   await tx.run(sql`delete from password_links where expires_at < app_now()`);
   await tx.run(sql`delete from attempts where expires_at < app_now()`);
 };

@@ -8,6 +8,7 @@ import {
   usedBy,
   usedByContract,
   usedByTask,
+  usedThroughTask,
 } from '../records/references.js';
 
 const zoneLinks = links('team_zones', 'teamId', 'zoneId');
@@ -41,5 +42,7 @@ export const teams = defineResource({
     usedByContract('service_lines', 'team_id'),
     usedByTask('assignee_team_id'),
     usedByTask('completed_team_id'),
+    usedThroughTask('task_charges', 'team_id'),
+    usedThroughTask('task_events', 'assignee_team_id'),
   ],
 });

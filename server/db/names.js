@@ -1,7 +1,4 @@
-const remembered = convert => {
-  const known = new Map();
-  return name => known.get(name) ?? known.set(name, convert(name)).get(name);
-};
+import { remembered } from '../remembered.js';
 
 export const camelCase = remembered(name =>
   name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),

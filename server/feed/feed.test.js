@@ -170,3 +170,45 @@ test('a waiting poll tells nothing to a user who was disabled meanwhile', async 
   await admin.patch(`/users/${operator.user.id}`, { active: false });
   await assertRefused(waiting, 403, 'account_disabled');
 });
+
+test("a worker hears when their task's site moves, or takes another place in a route", async () => {
+  const { admin, worker, add } = await server.newOrganisation();
+  const [first, second] = [await add.container(), await add.container()];
+  const [facility, vehicle] = [await add.facility(), await add.vehicle()];
+  const assigneeUserId = worker.user.id;
+  await add.task({ assigneeUserId, containerId: second.id });
+  await add.task({ assigneeUserId, facilityId: facility.id });
+  const hear = await follow(worker);
+  const heard = async read => (await hear()).map(({ record }) => read(record));
+  const latitudes = () => heard(task => task.site?.lat ?? task.stops[1].lat);
+  const orders = () => heard(task => task.routeOrder);
+
+  await admin.patch(`/containers/${second.id}`, { lat: 24.76 });
+  await admin.patch(`/facilities/${facility.id}`, { lat: 24.77 });
+  assert.deepEqual(await latitudes(), [24.76, 24.77]);
+
+  const saveRoute = () =>
+    admin.post('/routes', {
+      zoneId: first.zoneId,
+      vehicleId: vehicle.id,
+      depotLat: first.lat,
+      depotLng: first.lng,
+      stops: [first, second].map(({ id }, order) => ({
+        containerId: id,
+        order,
+      })),
+    });
+  const route = await saveRoute();
+  assert.deepEqual(await orders(), [2]);
+  await admin.delete(`/routes/${route.id}`);
+  assert.deepEqual(await orders(), [null]);
+
+  await add.task({ assigneeUserId, routeId: (await saveRoute()).id });
+  await hear();
+  await admin.post(
+    '/imports/containers',
+    `code,lat,lng\n${second.code},24.78,46.65`,
+    { 'content-type': 'text/csv' },
+  );
+  assert.deepEqual(await latitudes(), [24.78, 24.78]);
+});

@@ -1,10 +1,7 @@
 import { gzipSync } from 'node:zlib';
+import { remembered } from '../remembered.js';
 
-const oncePerObject = make => {
-  const made = new WeakMap();
-  return (object, options) =>
-    made.get(object) ?? made.set(object, make(object, options)).get(object);
-};
+const oncePerObject = work => remembered(work, { known: new WeakMap() });
 
 export const COMPRESSION = {
   encodings: ['gzip'],

@@ -28,8 +28,8 @@ const fromDatabase = error => {
   }
   if (error.code === '53100') return new Problem(507, 'storage_full');
   if (error.code === '40P01') return new Problem(503, 'busy');
-  // Class 22 is a value that no column can hold, such as text with a NUL in it.
-  return error.code.startsWith('22') ? new Problem(422, 'invalid') : null;
+  // Class 22 is a value that no column can hold, such as text with a NUL in it, and 23514 a failed check.
+  return /^(22|23514)/.test(error.code) ? new Problem(422, 'invalid') : null;
 };
 
 /** The refusal that any thrown error stands for. */

@@ -58,13 +58,16 @@ export const containerStore = {
         ) c), '[]'))::text`),
   type: 'container',
   batchSize: 500,
-  write: (tx, containers, allNew) =>
-    tx.column(sql`
+  write: async (tx, containers, allNew) => {
+    const ids = await tx.column(sql`
       insert into containers (org_id, id, code, type, capacity_l, lat, lng, zone_id, sensor_id)
       select ${tx.org.id}::uuid, *
       from unnest(${neighbouringIds(containers.length)}::uuid[], ${asColumns(containers)})
       ${allNew ? sql`` : OR_UPDATE}
-      returning id`),
+      returning id`);
+    if (!allNew) await tx.announce('sitesChanged', ids);
+    return ids;
+  },
 };
 
 export const forgetProgress = tx =>

@@ -9,7 +9,7 @@ import {
 } from '../../domain/vocabulary.js';
 import { resolveAlerts } from '../alerts/raise.js';
 import { lookUp } from '../db/fragments.js';
-import { forbidden } from '../http/Problem.js';
+import { forbidden, parse } from '../http/Problem.js';
 import { EVERYONE, STAFF } from '../http/roles.js';
 import { commaList, out, queryFlag } from '../http/wire.js';
 import { defineResource } from '../records/defineResource.js';
@@ -19,6 +19,7 @@ import {
   usedBy,
   usedByContract,
   usedByTask,
+  usedThroughTask,
 } from '../records/references.js';
 import { resourceRoutes } from '../records/resourceRoutes.js';
 import { checkInsideZone, neededByWorker } from './sites.js';
@@ -115,8 +116,9 @@ export const containers = defineResource({
     return row;
   },
   afterSave: async (tx, id, { code }, current) => {
-    if (current && current.code !== code)
-      await tx.announce('containerRenamed', id);
+    if (!current) return;
+    await tx.announce('sitesChanged', [id]);
+    if (current.code !== code) await tx.announce('containerRenamed', id);
   },
   beforeDelete: async (tx, { id }) => {
     await resolveAlerts(tx, SENSOR_ALERTS, [id]);
@@ -131,17 +133,16 @@ export const containers = defineResource({
       lookUp('routes', 'name', 'route_id'),
     ),
     usedByTask('container_id'),
-    usedBy(
-      'task',
-      'task_stops',
-      'container_id',
-      lookUp('tasks', 'title', 'task_id'),
-    ),
+    usedThroughTask('task_stops', 'container_id'),
   ],
 });
 
+const withStatus = z.looseObject({
+  status: z.enum(CONTAINER_STATUSES).optional(),
+});
+
 const updateContainer = ({ tx, params, body }) => {
-  const { status, ...patch } = body;
+  const { status, ...patch } = parse(withStatus, body);
   if (status !== undefined) patch.damaged ??= status === 'damaged';
   if (
     tx.user.role !== 'admin' &&

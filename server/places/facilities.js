@@ -45,6 +45,8 @@ export const facilities = defineResource({
     const { allowOutsideZone, ...row } = values;
     return row;
   },
+  afterSave: (tx, id, _, current) =>
+    current && tx.announce('sitesChanged', [id]),
   usedBy: [
     usedByContract('contract_facilities', 'facility_id'),
     usedByTask('facility_id'),

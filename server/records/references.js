@@ -14,6 +14,9 @@ export const usedBy = (kind, table, column, label) => ({
 
 export const usedByTask = column => usedBy('task', 'tasks', column, 'title');
 
+export const usedThroughTask = (table, column) =>
+  usedBy('task', table, column, lookUp('tasks', 'title', 'task_id'));
+
 export const usedByContract = (table, column) =>
   usedBy(
     'contract',

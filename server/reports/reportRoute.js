@@ -1,13 +1,9 @@
 import * as z from 'zod';
-import { checkDayRange, day, flag } from '../../domain/schemas/fields.js';
+import { checkDayRange, day, dayRangeOf } from '../../domain/schemas/fields.js';
 import { csvReply, formatQuery } from '../http/csv.js';
 import { pageQuery } from '../http/paging.js';
 import { STAFF } from '../http/roles.js';
 import { pageOf } from '../http/wire.js';
-
-const checkOrder = ({ from, to }, context) => {
-  if (to < from) flag(context, 'to', 'range_reversed');
-};
 
 const everyPage = async function* (first, readAfter) {
   let page = first;
@@ -43,7 +39,7 @@ export const reportRoute = ({
   ownTransactions: true,
   query: z
     .object({ from: day, to: day, ...filters, ...pageQuery, ...formatQuery })
-    .superRefine(anyLength ? checkOrder : checkDayRange),
+    .superRefine(anyLength ? dayRangeOf(Infinity) : checkDayRange),
   response: pageOf(row),
   handler: async ({ transact, query, reply, t, org }) => {
     if (query.format === 'json') return transact(tx => readPage(tx, query));

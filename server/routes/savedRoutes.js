@@ -23,6 +23,9 @@ const COLUMNS = sql.raw(`
 const containerIdsInOrder = stops =>
   stops.toSorted((a, b) => a.order - b.order).map(stop => stop.containerId);
 
+const announceOrder = (tx, stops) =>
+  tx.announce('sitesChanged', containerIdsInOrder(stops));
+
 export const routeStop = z.object({
   containerId: out.id,
   order: out.number,
@@ -76,12 +79,14 @@ export const savedRoutes = defineResource({
       ...estimateRoute({ lat: row.depotLat, lng: row.depotLng }, points),
     };
   },
-  afterSave: async (tx, id, { stops }) => {
+  afterSave: async (tx, id, { stops }, current) => {
     await tx.run(sql`delete from route_stops where route_id = ${id}`);
     await tx.run(sql`
       insert into route_stops (route_id, container_id, position)
       select ${id}, stop.* from unnest(${containerIdsInOrder(stops)}::uuid[]) with ordinality stop`);
+    await announceOrder(tx, [...stops, ...(current?.stops ?? [])]);
   },
+  beforeDelete: (tx, { stops }) => announceOrder(tx, stops),
   usedBy: [
     usedByContract('contract_routes', 'route_id'),
     usedByTask('route_id'),

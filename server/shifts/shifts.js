@@ -40,6 +40,9 @@ export const shifts = defineResource({
     userId: out.id,
     startedAt: out.instant,
     endedAt: out.instant.nullable(),
+    receivedAt: out.instant
+      .nullable()
+      .describe('When its Start reached the server'),
     autoClosed: out.flag,
     corrections: z.array(
       z.object({
@@ -54,6 +57,7 @@ export const shifts = defineResource({
   }),
   columns: () => sql`
     r.id, r.user_id, r.started_at,
+    (select received_at from shift_actions where user_id = r.user_id and kind = 'start' and id = r.id),
     case when ${FORGOTTEN} then r.started_at + ${FORGOTTEN_AFTER} else r.ended_at end as ended_at,
     r.auto_closed or ${FORGOTTEN} as auto_closed, ${CORRECTIONS} as corrections`,
   visible: ({ user }) => isWorker(user) && sql`r.user_id = ${user.id}`,

@@ -116,7 +116,12 @@ export const endShift = async (tx, input) => {
   const { at, repeat } = await recordAction(tx, 'end', input);
   const last = await lastBegunBy(tx, at);
   if (!last) {
-    const nothing = { id: null, startedAt: null, corrections: [] };
+    const nothing = {
+      id: null,
+      startedAt: null,
+      receivedAt: null,
+      corrections: [],
+    };
     return {
       shift: { ...nothing, userId: tx.user.id, endedAt: at, autoClosed: false },
     };

@@ -28,6 +28,19 @@ export const distanceFrom = (site, { lat, lng }) =>
     ? Math.round(distanceM(site, { lat, lng }))
     : null;
 
+const isHeldBy = (record, holders) =>
+  Boolean(assigneeOf(record)) && holders.includes(assigneeOf(record));
+
+/** Whether an event left its task with the caller, or with a team that they have been in since. */
+const heldSince = async (tx, event) => {
+  if (!event) return false;
+  const { id } = tx.user;
+  const teamIds = await tx.column(sql`
+    select team_at(${id}, ${event.at})
+    union select team_id from team_memberships where user_id = ${id} and since > ${event.at}`);
+  return isHeldBy(event, [id, ...teamIds]);
+};
+
 /**
  * Locks a task for an action from a phone's queue and works out where the action
  * stands: `repeat` if its id is stored already, `seenStatus` as its sender knew it,
@@ -52,14 +65,11 @@ export const beginAction = async (tx, taskId, input) => {
   const at = actionTime(input, tx.now, task.createdAt);
   const teamId = await tx.value(sql`select team_at(${user.id}, ${at})`);
   const version = Math.min(input.version ?? task.version, task.version);
-  const holds = (holder, ...teamIds) =>
-    Boolean(holder && assigneeOf(holder)) &&
-    [user.id, ...teamIds].includes(assigneeOf(holder));
-  const heldThen =
-    input.version &&
-    holds(eventAtVersion(history, version), user.teamId, teamId);
-  if (isWorker(user) && !holds(task, user.teamId) && !heldThen)
-    throw notFound();
+  const mayAct =
+    !isWorker(user) ||
+    isHeldBy(task, [user.id, user.teamId]) ||
+    (input.version && (await heldSince(tx, eventAtVersion(history, version))));
+  if (!mayAct) throw notFound();
 
   const view = viewOfSender(history, user.id, version);
   return {

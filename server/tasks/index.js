@@ -3,7 +3,7 @@ import { raiseAlerts } from '../alerts/raise.js';
 import { taskChanged } from './access.js';
 import { bulkRoutes } from './bulkRoutes.js';
 import { countRoutes } from './counts.js';
-import { IS_OVERDUE } from './filters.js';
+import { IS_OPEN, IS_OVERDUE } from './filters.js';
 import { notePhrases, rebuildPhrases, rewordPhrases } from './search.js';
 import { recountTasks, tallyChanges } from './tallies.js';
 import { taskRoutes } from './taskRoutes.js';
@@ -26,6 +26,15 @@ const checkOverdue = async tx => {
   );
 };
 
+/** A task's record holds its site, stops and route order, so its holder must hear when those change. */
+const republishAt = async (tx, siteIds) => {
+  const open = await tx.rows(sql`
+    select r.id, r.assignee_user_id, r.assignee_team_id from tasks r
+    where ${IS_OPEN} and (r.container_id = any(${siteIds}) or r.facility_id = any(${siteIds})
+      or r.id = any(array(select task_id from task_stops where container_id = any(${siteIds}) and done_at is null)))`);
+  open.forEach(task => taskChanged(tx, task));
+};
+
 const moveContractDays = async (tx, previous) => {
   if (previous.timeZone === tx.org.timeZone) return;
   const localDay = sql`(due_at at time zone ${tx.org.timeZone})::date`;
@@ -42,6 +51,7 @@ export default {
   listeners: {
     settingsChanged: moveContractDays,
     containerRenamed: rewordPhrases,
+    sitesChanged: republishAt,
     tasksChanged: (tx, changes) => {
       notePhrases(tx, changes);
       tallyChanges(tx, changes);

@@ -189,11 +189,7 @@ test('work queued for a former team still lands', async () => {
   const task = await add.task({ assigneeTeamId: team.id });
   server.clock.advance(HOUR_MS);
   await admin.patch(`/users/${member.user.id}`, { teamId: null });
-  await assertRefused(
-    tryMove(member, task, 'in_progress', { version: 1 }),
-    404,
-    'not_found',
-  );
+  await assertRefused(tryMove(member, task, 'in_progress'), 404, 'not_found');
   await move(member, task, 'in_progress', {
     version: 1,
     at: '2027-03-01T09:10:00Z',
@@ -203,6 +199,25 @@ test('work queued for a former team still lands', async () => {
     (await operator.get(`/tasks?completedTeamId=${team.id}`)).items[0].id,
     task.id,
   );
+});
+
+test('a worker moved to another team while offline still delivers the work they held', async () => {
+  server.clock.set('2027-03-01T09:00:00Z');
+  const [first, second] = await Promise.all([add.team(), add.team()]);
+  const member = await add.user('worker', { teamId: first.id });
+  const held = await add.task({ assigneeTeamId: first.id });
+  server.clock.advance(HOUR_MS);
+  await admin.patch(`/users/${member.user.id}`, { teamId: second.id });
+  server.clock.advance(HOUR_MS);
+  const neverHeld = await add.task({ assigneeTeamId: first.id });
+  await assertRefused(
+    tryMove(member, neverHeld, 'in_progress', { version: 1 }),
+    404,
+    'not_found',
+  );
+  await move(member, held, 'in_progress', { version: 1 });
+  const { task } = await move(member, held, 'done', { version: 1 });
+  assert.deepEqual([task.status, task.completedBy], ['done', member.user.id]);
 });
 
 test('a Done is marked by how far from the site it was made', async () => {

@@ -1,12 +1,14 @@
 import { sql } from 'kysely';
 
+// A tick can be taken back while its round goes on, so stops count once the round ends, however it does.
+const ENDINGS = ['done', 'blocked', 'cancelled'];
+
 // A crew's finished collection also says when a container was emptied, sensor or not.
 const noteEmptied = async (tx, whichTasks) => {
   const ids = await tx.column(
     sql`
     with collected as (
-      select id, container_id, completed_at from tasks
-      where status = 'done' and service_type = 'collection' and ${whichTasks}
+      select id, container_id, completed_at from tasks where service_type = 'collection' and ${whichTasks}
     ), latest as (
       select container_id, max(at) as at from (
         select container_id, completed_at as at from collected
@@ -24,8 +26,8 @@ export const noteFinishedCollections = async (tx, changes) => {
   const ids = changes
     .filter(
       ({ before, after }) =>
-        after.status === 'done' &&
-        before?.status !== 'done' &&
+        ENDINGS.includes(after.status) &&
+        before?.status !== after.status &&
         after.serviceType === 'collection',
     )
     .map(({ after }) => after.id);

@@ -64,14 +64,3 @@ export const applyPositions = async (tx, positions) => {
   for (const { id } of moves) tx.changed('vehicle', id);
   return vehicles;
 };
-
-/** For seeders: any number of valid `{trackerId, lat, lng, heading?, at}`, treated as one batch. */
-export const storePositions = (tx, positions) =>
-  applyPositions(
-    tx,
-    positions.map(position => ({
-      ...position,
-      deviceId: position.trackerId,
-      ms: toMs(position.at),
-    })),
-  );

@@ -23,6 +23,7 @@ create table shift_actions (
   kind text not null check (kind in ('start', 'end')),
   id uuid not null,
   at timestamptz(3) not null,
+  received_at timestamptz(3) not null default app_now(),
   primary key (org_id, user_id, kind, id),
   foreign key (org_id, user_id) references users
 );
