@@ -198,3 +198,20 @@ test('riyals are typed and shown without losing a halala', () => {
     SEEDED,
   );
 });
+
+test('the next working day is found in a plan of 5,000 lines', () => {
+  const line = {
+    active: true,
+    frequency: 'daily',
+    weekdays: [],
+    windowStart: '06:00',
+    windowEnd: '14:00',
+  };
+  const plan = {
+    startDate: '2027-01-01',
+    endDate: '2027-12-31',
+    lines: Array(5000).fill(line),
+    exceptions: [],
+  };
+  assert.equal(nextWorkingDay(plan, '2027-03-01'), '2027-03-01');
+});

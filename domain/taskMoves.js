@@ -10,7 +10,7 @@ const MOVES = {
 };
 
 const MIN_REASON_LENGTH = 5;
-const ON_SITE_M = 100;
+export const ON_SITE_M = 100;
 
 export const isOpen = status => status !== 'done' && status !== 'cancelled';
 

@@ -6,6 +6,7 @@ import { PASSWORD, unique } from '../testing/fixtures.js';
 import { startTestServer } from '../testing/harness.js';
 import { startMailServer } from '../testing/mailServer.js';
 import { createSetupLink } from './organisations.js';
+import { pruneSignIns } from './sessions.js';
 
 const smtp = await startMailServer();
 const { mailFrom } = smtp;
@@ -161,6 +162,17 @@ test('a sign-in lapses after 30 idle days, and sign-out ends it at once', async 
     401,
     'unauthorized',
   );
+});
+
+test('an old refresh token whose reply was lost is not pruned', async () => {
+  const { worker, transact } = await server.newOrganisation();
+  const refresh = () =>
+    post('/auth/refresh', { refreshToken: worker.refreshToken });
+  server.clock.advance(29 * DAY_MS);
+  await refresh();
+  server.clock.advance(2 * DAY_MS);
+  await transact(pruneSignIns);
+  assert.equal((await refresh()).status, 200);
 });
 
 test("a browser's refresh token is only ever in a guarded cookie", async () => {

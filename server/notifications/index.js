@@ -57,6 +57,17 @@ export default {
       remove: false,
     }),
     {
+      method: 'GET',
+      url: '/notifications/count',
+      summary: 'Count your unread notifications',
+      roles: EVERYONE,
+      response: z.object({ count: out.number }),
+      handler: ({ tx }) =>
+        tx.row(
+          sql`select count(*) from notifications r where ${notifications.matching(tx, { unread: true })}`,
+        ),
+    },
+    {
       method: 'POST',
       url: '/notifications/read',
       summary: 'Mark some or all of your notifications as read',

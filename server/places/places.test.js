@@ -189,6 +189,32 @@ test('a record in use is not deleted, and the refusal names what uses it', async
   );
 });
 
+test('a team that once held a task is not deleted', async () => {
+  const [first, second] = [await add.team(), await add.team()];
+  const task = await add.task({ assigneeTeamId: first.id });
+  await operator.patch(`/tasks/${task.id}`, { assigneeTeamId: second.id });
+  await assertRefused(
+    admin.request('DELETE', `/teams/${first.id}`),
+    409,
+    'in_use',
+  );
+});
+
+test('codes keep Western digits, and an unknown status changes nothing', async () => {
+  const { id, code, sensorId } = await add.container({
+    code: 'ح-٧٠',
+    sensorId: 's٤٢',
+  });
+  assert.deepEqual([code, sensorId], ['ح-70', 's42']);
+  await admin.patch(`/containers/${id}`, { status: 'damaged' });
+  await assertRefused(
+    admin.request('PATCH', `/containers/${id}`, { status: 'broken' }),
+    422,
+    'invalid',
+  );
+  assert.equal((await admin.get(`/containers/${id}`)).damaged, true);
+});
+
 test('search ignores case, marks and letter forms, alike in the database and the app', async () => {
   const name = 'حَديقة الأمير إلى Café ١٢';
   const { id } = await add.facility({ name });

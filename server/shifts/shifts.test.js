@@ -52,6 +52,16 @@ test('a shift starts and ends once, however often each is sent', async () => {
   assert.equal(changes.filter(({ type }) => type === 'shift').length, 2);
 });
 
+test('a shift sent late says when it arrived', async () => {
+  const worker = await newWorker('01T09:00');
+  await worker.post('/shifts/start', { at: at('01T05:00') });
+  const { shift } = await worker.get('/shifts/current');
+  assert.deepEqual(
+    [shift.startedAt, shift.receivedAt],
+    [at('01T05:00'), at('01T09:00')],
+  );
+});
+
 test('two shifts come out the same in every order of arrival', async () => {
   const orders = items =>
     items.length === 0

@@ -207,3 +207,32 @@ test('last emptied comes from a fall in the fill or from a finished collection',
     [null, ago(0)],
   );
 });
+
+test('a stop ticked on a round that ends blocked counts as emptied', async () => {
+  const bins = [await org.add.container(), await org.add.container()];
+  const [ticked] = bins;
+  const route = await org.operator.post('/routes', {
+    zoneId: ticked.zoneId,
+    vehicleId: (await org.add.vehicle()).id,
+    depotLat: ticked.lat,
+    depotLng: ticked.lng,
+    stops: bins.map(({ id }, index) => ({ containerId: id, order: index + 1 })),
+  });
+  const { id } = await org.add.task({
+    routeId: route.id,
+    assigneeUserId: org.worker.user.id,
+  });
+  await org.worker.post(`/tasks/${id}/events`, { toStatus: 'in_progress' });
+  await org.worker.post(`/tasks/${id}/stops`, {
+    containerId: ticked.id,
+    done: true,
+  });
+  await org.worker.post(`/tasks/${id}/events`, {
+    toStatus: 'blocked',
+    note: 'The truck broke down',
+  });
+  assert.deepEqual(
+    (await Promise.all(bins.map(read))).map(bin => bin.lastEmptiedAt),
+    [ago(0), null],
+  );
+});
