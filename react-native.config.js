@@ -1,6 +1,7 @@
 module.exports = {
   project: {
     android: { packageName: 'com.wasteops.app' },
-    ios: { automaticPodsInstallation: true },
+    // Pods need GOOGLE_MAPS_KEY, so they are installed by hand.
+    ios: { automaticPodsInstallation: false },
   },
 };

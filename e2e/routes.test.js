@@ -85,6 +85,8 @@ test('an operator optimizes a route, saves it and sends it to a team', async () 
   await page.getByText('Shortest route').waitFor();
   assert.equal((await stopsShown(page)).length, 7);
 
+  await button(page, 'Back').click();
+  await button(page, 'Optimize').click();
   await button(page, 'Discard').click();
   await page.getByRole('checkbox', { name: 'N-3' }).click();
   await button(page, 'Optimize').click();

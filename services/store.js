@@ -18,6 +18,7 @@ export const createStore = () => {
     tokens: null,
     refreshing: null,
     signInTurn: oneAtATime(),
+    preferencesTurn: oneAtATime(),
     cookieLeft: false,
     cursorTaken: null,
     savedCache: null,

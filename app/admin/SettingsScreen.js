@@ -16,6 +16,7 @@ import {
   TextField,
   useRecordForm,
 } from '../components';
+import { editedFields } from '../records/edits';
 import languageOptions from '../records/languageOptions';
 import TimeZoneField from './TimeZoneField';
 
@@ -28,7 +29,9 @@ const SettingsScreen = () => {
     schema: settingsInput,
     defaults: settings,
     onSubmit: async body => {
-      await dispatch(updateSettings(body));
+      await dispatch(
+        updateSettings(editedFields(body, form.formState.defaultValues)),
+      );
       showToast(t('common.saved'));
     },
   });

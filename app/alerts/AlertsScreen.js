@@ -23,9 +23,6 @@ import { NOTIFICATION_KIND_LOOK } from '../config/looks';
 import useSelection from '../tasks/useSelection';
 import AlertCard from './AlertCard';
 
-// Anchored to its first row, the feed would hide each new alert above it.
-const UNANCHORED = { disabled: true };
-
 const KindChips = ({ value, onChange }) => {
   const { t } = useTranslation();
   return (
@@ -155,7 +152,6 @@ const AlertsScreen = () => {
         key={`${view} ${kind}`}
         list={list}
         empty={empty}
-        maintainVisibleContentPosition={UNANCHORED}
         renderItem={alert => <AlertCard alert={alert} selection={selection} />}
       />
     </Screen>

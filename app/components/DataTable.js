@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { size, space, themedStyles } from '../config/theme';
 import { NO_VALUE } from '../i18n/createFormat';
 import Card from './Card';
-import Icon from './Icon';
 import Tap from './Tap';
 import Text from './Text';
 
@@ -18,37 +16,20 @@ const cellStyle = ({ width, numeric }) => {
   };
 };
 
-const Heading = ({ column, sort, onSort }) => {
-  const { t } = useTranslation();
+const Heading = ({ column }) => {
   const styles = useStyles();
-  const active = sort?.key === column.key;
-  const descending = active ? !sort.descending : Boolean(column.numeric);
-  const sortable = onSort && column.sortable !== false;
   return (
-    <Tap
-      label={t('common.sortBy', { column: column.title })}
-      onPress={
-        sortable ? () => onSort({ key: column.key, descending }) : undefined
-      }
-      style={[styles.cell, cellStyle(column)]}
-    >
+    <View style={[styles.cell, cellStyle(column)]}>
       <Text
         variant="caption"
         weight="medium"
-        color={active ? 'brand' : 'muted'}
+        color="muted"
         align={column.numeric ? 'end' : 'start'}
         style={styles.text}
       >
         {column.title}
       </Text>
-      {active && (
-        <Icon
-          name={sort.descending ? 'caret-down' : 'caret-up'}
-          size={11}
-          color="brand"
-        />
-      )}
-    </Tap>
+    </View>
   );
 };
 
@@ -74,17 +55,10 @@ const Cell = ({ column, row }) => {
 };
 
 /**
- * `columns` is `[{key, title, numeric?, width?, sortable?, render?(row)}]`. They share spare
- * width and scroll sideways when there is none. The caller sorts, by `{key, descending}`.
+ * `columns` is `[{key, title, numeric?, width?, render?(row)}]`. They share spare
+ * width and scroll sideways when there is none.
  */
-const DataTable = ({
-  columns,
-  rows,
-  sort,
-  onSort,
-  onRowPress,
-  keyOf = (row, index) => row.id ?? index,
-}) => {
+const DataTable = ({ columns, rows, onRowPress }) => {
   const styles = useStyles();
   return (
     <Card flush>
@@ -92,18 +66,13 @@ const DataTable = ({
         <View style={styles.grow}>
           <View style={[styles.row, styles.head]}>
             {columns.map(column => (
-              <Heading
-                key={column.key}
-                column={column}
-                sort={sort}
-                onSort={onSort}
-              />
+              <Heading key={column.key} column={column} />
             ))}
           </View>
           {rows.map((row, index) => (
             <Tap
-              key={keyOf(row, index)}
-              onPress={onRowPress && (() => onRowPress(row))}
+              key={row.id ?? index}
+              onPress={() => onRowPress(row)}
               style={[styles.row, styles.ruled]}
             >
               {columns.map(column => (
@@ -126,7 +95,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     minHeight: size.target + space.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
     padding: 6,
   },
   text: { flexShrink: 1 },

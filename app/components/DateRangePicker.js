@@ -10,13 +10,20 @@ import FormFooter from './forms/FormFooter';
 import useRecordForm from './forms/useRecordForm';
 import { RANGE_PRESETS } from './months';
 import Sheet from './Sheet';
+import useNow from './useNow';
 
 const rangeInput = z.object({ from: day, to: day }).superRefine(checkDayRange);
 
-/** `[{from, to, preset}, setRange]`, starting on a preset in the organisation's time zone. */
-export const useDateRange = (preset = 'last7') => {
+/** `[{from, to, preset}, setRange]`. A preset moves on with the organisation's day. */
+export const useDateRange = (start = { preset: 'last7' }) => {
   const format = useFormat();
-  return useState(() => ({ ...RANGE_PRESETS[preset](format.today()), preset }));
+  const today = format.today(useNow());
+  const [chosen, choose] = useState(start);
+  const { preset } = chosen;
+  return [
+    preset ? { ...RANGE_PRESETS[preset](today), preset } : chosen,
+    choose,
+  ];
 };
 
 const CustomRangeSheet = ({ value: { from, to }, onChange, onClose }) => {
@@ -52,8 +59,8 @@ const CustomRangeSheet = ({ value: { from, to }, onChange, onClose }) => {
   );
 };
 
-/** Preset chips and a custom range. `children` are more chips for the same line. */
-const DateRangePicker = ({ value, onChange, children }) => {
+/** Preset chips and a custom range. */
+const DateRangePicker = ({ value, onChange }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const [editing, setEditing] = useState(false);
@@ -72,16 +79,15 @@ const DateRangePicker = ({ value, onChange, children }) => {
           selected={custom}
           onPress={() => setEditing(true)}
         />
-        {Object.entries(RANGE_PRESETS).map(([preset, rangeOn]) => (
+        {Object.keys(RANGE_PRESETS).map(preset => (
           <Chip
             key={preset}
             role="radio"
             label={t(`common.range.${preset}`)}
             selected={preset === value.preset}
-            onPress={() => onChange({ ...rangeOn(format.today()), preset })}
+            onPress={() => onChange({ preset })}
           />
         ))}
-        {children}
       </ChipRow>
       {editing && (
         <CustomRangeSheet

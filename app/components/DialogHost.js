@@ -89,7 +89,10 @@ const Toast = ({ toast }) => {
   return (
     <View style={[styles.toastLine, { top }]}>
       <Row role="status" style={styles.toast}>
-        <Icon name="checkmark-circle" color="onHeader" />
+        <Icon
+          name={toast.ok ? 'checkmark-circle' : 'alert-circle'}
+          color="onHeader"
+        />
         <Text variant="label" color="onHeader" style={styles.toastText}>
           {toast.message}
         </Text>

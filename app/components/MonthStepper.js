@@ -6,8 +6,8 @@ import { addMonths } from './months';
 import Row from './Row';
 import Text from './Text';
 
-/** `month`, `min` and `max` are `YYYY-MM`. */
-const MonthStepper = ({ month, onChange, min, max, subtitle }) => {
+/** `month` and `max` are `YYYY-MM`. */
+const MonthStepper = ({ month, onChange, max }) => {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -15,18 +15,12 @@ const MonthStepper = ({ month, onChange, min, max, subtitle }) => {
       <IconButton
         icon="chevron-back"
         label={t('common.previousMonth')}
-        disabled={month <= min}
         onPress={() => onChange(addMonths(month, -1))}
       />
       <Column fill gap={0}>
         <Text variant="heading" align="center" aria-live="polite">
           {format.month(month)}
         </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="muted" align="center">
-            {subtitle}
-          </Text>
-        )}
       </Column>
       <IconButton
         icon="chevron-forward"

@@ -9,6 +9,7 @@ import useBottomSpace from './useBottomSpace';
 import usePullToRefresh from './usePullToRefresh';
 
 const ADD_BUTTON_ROOM = 90;
+// Anchored to its first row, a list would hide each new row above it.
 const UNANCHORED = { disabled: true };
 
 const Gap = () => <View style={styles.gap} />;
@@ -17,8 +18,7 @@ const idOf = item => item.id;
 /**
  * An endless list over what `useList` returns, for a `Screen` with `scroll={false}`.
  * `renderItem` takes the item, its index and FlashList's `target`;
- * `empty` is the props of an `EmptyState`. Unless it is `anchored`, a row that
- * joins at the top comes into view and pushes the others down.
+ * `empty` is the props of an `EmptyState`.
  */
 const PagedList = ({
   list,
@@ -26,7 +26,6 @@ const PagedList = ({
   header,
   empty,
   shape = 'row',
-  anchored = true,
   ...props
 }) => {
   const { t } = useTranslation();
@@ -60,7 +59,6 @@ const PagedList = ({
       data={items}
       keyExtractor={idOf}
       renderItem={({ item, index, target }) => renderItem(item, index, target)}
-
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null
@@ -69,7 +67,7 @@ const PagedList = ({
       ListFooterComponent={footer()}
       onEndReached={() => hasMore && !error && loadMore()}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={anchored ? undefined : UNANCHORED}
+      maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{

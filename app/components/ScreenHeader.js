@@ -3,9 +3,9 @@ import { isValidElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../services/session';
-import useAlertBadge from '../alerts/useAlertBadge';
 import { size, space } from '../config/theme';
-import { useCanOpen, useOpen } from '../navigation/useOpen';
+import useBell from '../navigation/useBell';
+import { useOpen } from '../navigation/useOpen';
 import Avatar, { initialsOf } from './Avatar';
 import Column from './Column';
 import IconButton from './IconButton';
@@ -54,8 +54,7 @@ export const BrandHeader = ({ title, subtitle, actions }) => {
   const { t } = useTranslation();
   const { user, settings } = useSession();
   const open = useOpen();
-  const feed = useCanOpen()('Alerts') ? 'Alerts' : 'Notifications';
-  const badge = useAlertBadge();
+  const { feed, badge } = useBell();
   const feedName = t(`common.screen.${feed}`);
   return (
     <Row gap={0} style={styles.brand}>

@@ -51,5 +51,5 @@ export const askToDiscard = () =>
 export const showResult = ({ ok = true, ...result }) =>
   present({ ...result, kind: ok ? 'success' : 'failure' });
 
-export const showToast = message =>
-  dialogStore.update(() => ({ toast: { message } }));
+export const showToast = (message, { ok = true } = {}) =>
+  dialogStore.update(() => ({ toast: { message, ok } }));

@@ -112,7 +112,6 @@ const StatementTab = ({ contract }) => {
         list={{ items, isLoading: isFetching && !statement, error, refetch }}
         shape="block"
         keyExtractor={keyOf}
-        maintainVisibleContentPosition={{ disabled: true }}
         header={header}
         renderItem={line => (
           <StatementLine

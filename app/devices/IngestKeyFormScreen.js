@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { INGEST_KINDS, ingestKeyInput } from '../../domain/schemas/telemetry';
 import ingestKeys from '../../services/api/ingestKeys';
 import {
+  askToConfirm,
   Button,
   ChoiceField,
   FormFooter,
@@ -12,6 +13,7 @@ import {
   Section,
   TextField,
   useRecordForm,
+  useStepBack,
 } from '../components';
 import CopyableText from './CopyableText';
 import { KIND_ICONS } from './senders';
@@ -19,6 +21,14 @@ import SenderSetup from './SenderSetup';
 
 const NewKey = ({ created, onDone }) => {
   const { t } = useTranslation();
+  useStepBack(true, async leave => {
+    const copied = await askToConfirm({
+      title: t('devices.keys.onceTitle'),
+      message: t('devices.keys.onceMessage'),
+      confirmLabel: t('devices.keys.done'),
+    });
+    if (copied) leave();
+  });
   return (
     <Screen
       title={created.name}

@@ -12,6 +12,7 @@ import {
   Text,
 } from '../components';
 import Field from '../components/forms/Field';
+import { SIGNED_KEYPAD } from '../components/forms/textFields';
 import { space } from '../config/theme';
 import CopyableText from './CopyableText';
 import { addressOf, fillParams, SENDERS } from './senders';
@@ -30,7 +31,7 @@ const FillFields = ({ typed, onChange, invalid }) => {
       />
     </Field>
   );
-  const raw = { keyboardType: 'numbers-and-punctuation', invalid };
+  const raw = { keyboardType: SIGNED_KEYPAD, invalid };
   return (
     <>
       {field(

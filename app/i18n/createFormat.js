@@ -101,7 +101,7 @@ const createFormat = (t, timeZone, directionMark = '') => {
     ),
     month: month =>
       t('common.format.month', dateParts(`${month.slice(0, 7)}-01`, 'month')),
-    /** Takes a day, or a weekday's number. `length` is short, long or narrow. */
+    /** Takes a day, or a weekday's number. `length` is short or long. */
     weekday: (value, length = 'short') => {
       const index = typeof value === 'number' ? value : weekdayOf(value);
       return t(`common.weekday.${length}.${index}`);

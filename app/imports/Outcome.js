@@ -14,12 +14,11 @@ import {
   Text,
   useFormat,
 } from '../components';
+import { coordinatesText } from '../zones/words';
 import { space } from '../config/theme';
 import useDirectionMark from '../i18n/useDirectionMark';
 
 const SAMPLES_SHOWN = 3;
-// Keeps "latitude, longitude" and their signs in order inside Arabic text.
-const leftToRight = text => `\u2066${text}\u2069`;
 
 const SampleRow = ({ record }) => {
   const { t } = useTranslation();
@@ -38,9 +37,7 @@ const SampleRow = ({ record }) => {
           type: t(`messages.containerType.${record.type}`),
           litres: number(record.capacityL),
           zone: record.zoneName,
-          position: leftToRight(
-            `${record.lat.toFixed(5)}, ${record.lng.toFixed(5)}`,
-          ),
+          position: coordinatesText(record),
         },
       )}
     />

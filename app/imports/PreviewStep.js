@@ -12,6 +12,7 @@ import {
   Text,
   useFormat,
   useOpen,
+  useStepBack,
 } from '../components';
 import Outcome from './Outcome';
 
@@ -43,6 +44,7 @@ const PreviewStep = ({ kind, upload, preview, onBack, onRestart }) => {
   const [failure, setFailure] = useState(null);
   const [result, setResult] = useState(null);
   const count = preview.created + preview.updated;
+  useStepBack(!progress && !result, onBack);
 
   const start = async () => {
     setFailure(null);

@@ -12,8 +12,9 @@ import {
   Sheet,
   useFormat,
 } from '../components';
+import { nameOf } from '../components/pickers/ChosenLabel';
 import { space } from '../config/theme';
-import { boundsOfRecord, KINDS, nameOfRecord } from './kinds';
+import { boundsOfRecord, KINDS } from './kinds';
 import RecordRow from './RecordRow';
 
 const fullestFirst = (a, b) => (b.fillPct ?? -1) - (a.fillPct ?? -1);
@@ -49,7 +50,7 @@ const FinderSheet = ({
   const found = useMemo(() => {
     const { records, passes, bounds } = opened;
     const listOf = kind => {
-      if (text) return findByName(records[kind], nameOfRecord, text);
+      if (text) return findByName(records[kind], nameOf, text);
       if (group)
         return group.kind === kind ? [...group.members].sort(fullestFirst) : [];
       if (!switches[kind]) return [];

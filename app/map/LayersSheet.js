@@ -13,7 +13,8 @@ import {
 import { space, useTheme } from '../config/theme';
 import { clusterFace, containerFace } from './faces/containers';
 import FaceView from './faces/FaceView';
-import { vehicleFace } from './faces/resources';
+import { depotFace, pinFace, stopFace } from './faces/places';
+import { facilityFace, vehicleFace, workerFace } from './faces/resources';
 import { KIND_ICON, KINDS } from './kinds';
 
 const SAMPLE_FILL = { high: 90, medium: 65, low: 20 };
@@ -27,6 +28,12 @@ const legendOf = theme => [
   ['legend.group', clusterFace(theme, 24, { high: 6, medium: 8, low: 10 })],
   ['legend.vehicle', vehicleFace(theme, false, 40)],
   ['legend.stale', vehicleFace(theme, true, 40)],
+  ['legend.task', pinFace(theme, 'accent', 'clipboard')],
+  ['legend.pressing', pinFace(theme, 'danger', 'clipboard')],
+  ['legend.worker', workerFace(theme, 'success', 1)],
+  ['legend.facility', facilityFace(theme, 1)],
+  ['legend.depot', depotFace(theme)],
+  ['legend.stop', stopFace(theme, 1, false)],
 ];
 
 const LayersSheet = ({ city, switches, onChange, onClose }) => {

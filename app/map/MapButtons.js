@@ -13,7 +13,7 @@ const Controls = ({ latest, withHome }) => {
 
   const locate = async () => {
     const here = await currentLocation();
-    if (!here) return showToast(t('map.noLocation'));
+    if (!here) return showToast(t('map.noLocation'), { ok: false });
     const { view, onLocated } = latest.current;
     if (!view.surface.current) return;
     view.fit(boundsOfPoints([here]), { maxZoom: 16 });

@@ -1,44 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { FILL_BANDS } from '../../domain/fillBands';
-import { ListRow, Pill, TaskStatusPill, useFormat } from '../components';
+import { ListRow, TaskStatusPill, useFormat } from '../components';
+import { nameOf } from '../components/pickers/ChosenLabel';
 import { SERVICE_TYPE_LOOK } from '../config/looks';
 import CrewStatePill from '../workforce/CrewStatePill';
-import { CONDITION_LOOK } from './conditions';
-import { KIND_ICON, nameOfRecord } from './kinds';
-
-const ConditionPill = ({ container, city }) => {
-  const { t } = useTranslation();
-  const condition = city.conditionOf(container);
-  const label = FILL_BANDS.includes(condition)
-    ? `${container.fillPct}%`
-    : t(`map.condition.${condition}`);
-  return <Pill label={label} {...CONDITION_LOOK[condition]} />;
-};
-
-export const SignalPill = ({ vehicle, city }) => {
-  const { t } = useTranslation();
-  if (vehicle.lastSeen === null) return <Pill label={t('map.noSignal')} />;
-  return city.isStale(vehicle) ? (
-    <Pill icon="time-outline" label={t('map.stale')} />
-  ) : (
-    <Pill icon="radio-outline" tone="success" label={t('map.live')} />
-  );
-};
+import { KIND_ICON } from './kinds';
+import { ConditionPill, SignalPill } from './statePills';
 
 const DETAILS = {
-  container: (container, { t, format, city }) => ({
+  container: (container, { t, format }) => ({
     subtitle: format.line(
       t(`messages.containerType.${container.type}`),
       container.zoneName,
     ),
-    trailing: <ConditionPill container={container} city={city} />,
+    trailing: <ConditionPill container={container} />,
   }),
   vehicle: (vehicle, { format, city }) => ({
     subtitle: format.line(
       vehicle.driverName,
       vehicle.lastSeen && format.relative(vehicle.lastSeen),
     ),
-    trailing: <SignalPill vehicle={vehicle} city={city} />,
+    trailing: (
+      <SignalPill lastSeen={vehicle.lastSeen} stale={city.isStale(vehicle)} />
+    ),
   }),
   task: (task, { format }) => ({
     ...SERVICE_TYPE_LOOK[task.serviceType],
@@ -65,7 +48,7 @@ const RecordRow = ({ kind, record, city, ...row }) => {
   return (
     <ListRow
       icon={KIND_ICON[kind]}
-      title={nameOfRecord(record)}
+      title={nameOf(record)}
       {...DETAILS[kind](record, { t, format, city })}
       {...row}
     />

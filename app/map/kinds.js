@@ -23,9 +23,6 @@ export const KIND_ICON = {
   zone: 'shapes-outline',
 };
 
-export const nameOfRecord = record =>
-  record.code ?? record.plate ?? record.title ?? record.name;
-
 /** The ground that a record covers, or null when it has no place. */
 export const boundsOfRecord = (kind, record) => {
   if (kind === 'zone') return layoutOf(record).bounds;

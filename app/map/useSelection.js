@@ -45,7 +45,7 @@ const useSelection = ({ city, view, inset, params }) => {
   /** For a choice made elsewhere: goes there. */
   const show = (target, animated) => {
     const record = recordOf(target);
-    if (!record) return showToast(t('map.gone'));
+    if (!record) return showToast(t('map.gone'), { ok: false });
     setSelection(target);
     const bounds = boundsOfRecord(target.kind, record);
     const maxZoom = target.kind === 'vehicle' ? 15 : 18;

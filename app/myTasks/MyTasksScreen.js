@@ -65,7 +65,6 @@ const Day = ({ list }) => {
         shape="card"
         list={{ ...list, items: day[part], error: !known && list.error }}
         // An urgent task joins at the top, where it must be seen.
-        anchored={false}
         header={
           part === 'open' && (
             <>

@@ -54,8 +54,12 @@ test('an urgent task rings, joins the list, and opens from its notification', as
     expect(found.body).toBe('Spill on the road');
     return found;
   });
+  await screen.findByLabelText('Notifications: 2');
   phone.tapNotification(rung);
   await screen.findByText(urgent.reference);
+  await eventually(async () =>
+    expect(await worker.get('/notifications/count')).toEqual({ count: 1 }),
+  );
 });
 
 test('Start and Done made offline survive a restart and arrive in order', async () => {

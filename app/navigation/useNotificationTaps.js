@@ -1,18 +1,23 @@
 import { useCallback, useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { markRead } from '../../services/api/notifications';
 import { PushGateway } from '../../services/push/PushGateway';
 import { useCanOpen, useOpen } from './useOpen';
 
-/** Opens what a notification is about: its task, or else the feed it came from. */
+/** Marks a notification read and opens what it is about: its task, or else the feed it came from. */
 export const useOpenNotification = () => {
+  const dispatch = useDispatch();
   const open = useOpen();
   const canOpen = useCanOpen();
   return useCallback(
-    ({ data }) => {
+    ({ id, readAt, data }) => {
+      // Offline it simply stays unread.
+      if (!readAt) dispatch(markRead([id])).catch(() => {});
       if (data?.taskId && canOpen('TaskDetail'))
         open('TaskDetail', { id: data.taskId });
       else open(canOpen('Alerts') ? 'Alerts' : 'Notifications');
     },
-    [open, canOpen],
+    [dispatch, open, canOpen],
   );
 };
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import useAlertBadge from '../alerts/useAlertBadge';
 import { HOME_GRID, PLACE_LOOK } from './places';
+import useBell from './useBell';
 import { useCanOpen, useOpen } from './useOpen';
 
 /** The named screens that this user can open, as items for `IconGrid` or `ListRow`. */
@@ -8,11 +8,11 @@ const usePlaces = (names = HOME_GRID) => {
   const { t } = useTranslation();
   const open = useOpen();
   const canOpen = useCanOpen();
-  const alertCount = useAlertBadge();
+  const { feed, badge } = useBell();
   return names.filter(canOpen).map(name => ({
     name,
     title: t(`common.screen.${name}`),
-    badge: name === 'Alerts' ? alertCount : 0,
+    badge: name === feed ? badge : 0,
     onPress: () => open(name),
     ...PLACE_LOOK[name],
   }));

@@ -27,13 +27,6 @@ const NotificationsScreen = () => {
   const openNotification = useOpenNotification();
   const list = notifications.useList();
 
-  const read = notification => {
-    // Offline it simply stays unread.
-    if (!notification.readAt)
-      dispatch(markRead([notification.id])).catch(() => {});
-    openNotification(notification);
-  };
-
   const markAll = list.items.some(item => !item.readAt) && {
     icon: 'checkmark-done',
     label: t('profile.inbox.markAllRead'),
@@ -61,7 +54,7 @@ const NotificationsScreen = () => {
               {...NOTIFICATION_KIND_LOOK[item.kind]}
               title={item.title}
               subtitle={item.body}
-              onPress={() => read(item)}
+              onPress={() => openNotification(item)}
               trailing={
                 <Column gap={space.xs} style={styles.when}>
                   <Text variant="caption" color="muted">

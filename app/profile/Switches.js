@@ -1,9 +1,8 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ALERT_KINDS, NOTIFICATION_KINDS } from '../../domain/vocabulary';
-import { updateProfile } from '../../services/session';
-import { MenuGroup, Section, SwitchRow, useAction } from '../components';
+import { changePreferences } from '../../services/session';
+import { MenuGroup, Section, SwitchRow } from '../components';
 import { NOTIFICATION_KIND_LOOK } from '../config/looks';
 import PermissionNotice from './PermissionNotice';
 
@@ -11,28 +10,11 @@ const WORKER_KINDS = NOTIFICATION_KINDS.filter(
   kind => !ALERT_KINDS.includes(kind),
 );
 
-/** Shows each change at once and saves them in order, so quick taps do not undo each other. */
-const useSwitches = user => {
-  const dispatch = useDispatch();
-  const { run } = useAction();
-  const [unsaved, setUnsaved] = useState({});
-  const lastSave = useRef(Promise.resolve());
-  const change = async patch => {
-    setUnsaved(earlier => ({ ...earlier, ...patch }));
-    const save = lastSave.current.then(() =>
-      run(() => dispatch(updateProfile(patch))),
-    );
-    lastSave.current = save;
-    await save;
-    if (lastSave.current === save) setUnsaved({});
-  };
-  return [{ ...user, ...unsaved }, change];
-};
-
 const Switches = ({ user }) => {
   const { t } = useTranslation();
-  const [{ pushEnabled, mutedKinds, shareLocation }, change] =
-    useSwitches(user);
+  const dispatch = useDispatch();
+  const { pushEnabled, mutedKinds, shareLocation } = user;
+  const change = patch => dispatch(changePreferences(patch));
   const isWorker = user.role === 'worker';
   const kinds = isWorker ? WORKER_KINDS : NOTIFICATION_KINDS;
   const setKind = (kind, on) =>
@@ -47,7 +29,6 @@ const Switches = ({ user }) => {
       {isWorker && (
         <MenuGroup title={t('profile.location')}>
           <SwitchRow
-            writes
             icon="location-outline"
             title={t('profile.shareLocation')}
             subtitle={t('profile.shareLocationHint')}
@@ -60,7 +41,6 @@ const Switches = ({ user }) => {
         {pushEnabled && <PermissionNotice />}
         <MenuGroup>
           <SwitchRow
-            writes
             icon="notifications-outline"
             title={t('profile.push')}
             value={pushEnabled}
@@ -70,7 +50,6 @@ const Switches = ({ user }) => {
             kinds.map(kind => (
               <SwitchRow
                 key={kind}
-                writes
                 icon={NOTIFICATION_KIND_LOOK[kind].icon}
                 tone="neutral"
                 title={t(`messages.notificationKind.${kind}`)}

@@ -68,7 +68,7 @@ const RecordList = ({ definition, route, navigation }) => {
   const canOpen = useCanOpen();
   const canWrite = writers.includes(useRole());
   const [q, setQ] = useState('');
-  const { title, ...chosen } = route.params ?? {};
+  const chosen = route.params ?? {};
   const list = resource.useList({ ...chosen, q });
 
   // A new record starts with the list's filters, such as its team or zone.
@@ -129,7 +129,7 @@ const RecordList = ({ definition, route, navigation }) => {
 
   return (
     <Screen
-      title={title ?? t(`${texts}.title`)}
+      title={t(`${texts}.title`)}
       subtitle={chosen.contractId && t('records.ofContract')}
       actions={actions}
       toolbar={!isBare && toolbar}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { fillBand } from '../../domain/fillBands';
 import { containerInput } from '../../domain/schemas/places';
 import {
   CONTAINER_STATUSES,
@@ -10,15 +9,13 @@ import containers from '../../services/api/containers';
 import {
   ChoiceField,
   NumberField,
-  Pill,
   Section,
   SwitchField,
   termOptions,
   TextField,
 } from '../components';
-import { CONTAINER_STATUS_LOOK } from '../config/looks';
-import { CONDITION_LOOK } from '../map/conditions';
 import LocationField from '../map/LocationField';
+import { ConditionPill } from '../map/statePills';
 import defineRecord from './defineRecord';
 import { BLANK_SITE, mapLink, siteFacts, zoneFilter } from './sites';
 
@@ -74,18 +71,6 @@ const Fields = ({ form: { control, setValue, watch }, record }) => {
   );
 };
 
-const statusPill = ({ status, fillPct }, { t, format }) => {
-  const look = CONTAINER_STATUS_LOOK[status];
-  if (status === 'damaged' || status === 'offline')
-    return { ...look, label: t(`messages.containerStatus.${status}`) };
-  if (fillPct === null) return { label: t('records.containers.noReading') };
-  return {
-    icon: status === 'full' ? look.icon : undefined,
-    tone: CONDITION_LOOK[fillBand(fillPct)].tone,
-    label: format.percent(fillPct),
-  };
-};
-
 export default defineRecord({
   resource: containers,
   schema: containerInput,
@@ -106,7 +91,7 @@ export default defineRecord({
       tools.t(`messages.containerType.${container.type}`),
       container.zoneName,
     ),
-    trailing: <Pill {...statusPill(container, tools)} />,
+    trailing: <ConditionPill container={container} />,
   }),
   facts: (container, { t, format }) => [
     [

@@ -2,13 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { vehicleInput } from '../../domain/schemas/places';
 import users from '../../services/api/users';
 import vehicles from '../../services/api/vehicles';
-import {
-  NumberField,
-  PickerField,
-  Pill,
-  Section,
-  TextField,
-} from '../components';
+import { NumberField, PickerField, Section, TextField } from '../components';
+import { SignalPill } from '../map/statePills';
 import defineRecord from './defineRecord';
 import { mapLink } from './sites';
 
@@ -51,17 +46,6 @@ const Fields = ({ form: { control } }) => {
   );
 };
 
-const signalPill = ({ lastSeen, stale }, t) => {
-  if (!lastSeen) return { label: t('records.vehicles.noSignal') };
-  if (stale)
-    return { icon: 'time-outline', label: t('records.vehicles.stale') };
-  return {
-    icon: 'radio-outline',
-    tone: 'success',
-    label: t('records.vehicles.online'),
-  };
-};
-
 export default defineRecord({
   resource: vehicles,
   schema: vehicleInput,
@@ -70,12 +54,12 @@ export default defineRecord({
   formScreen: 'VehicleForm',
   blank: { plate: '', trackerId: '', capacityKg: null, driverId: null },
   Fields,
-  row: (vehicle, { t, format }) => ({
+  row: (vehicle, { format }) => ({
     subtitle: format.line(
       vehicle.driverName,
       vehicle.lastSeen && format.dateTime(vehicle.lastSeen),
     ),
-    trailing: <Pill {...signalPill(vehicle, t)} />,
+    trailing: <SignalPill lastSeen={vehicle.lastSeen} stale={vehicle.stale} />,
   }),
   facts: (vehicle, { t, format }) => [
     [t('records.vehicles.driver'), vehicle.driverName],

@@ -10,7 +10,7 @@ import {
   Section,
   useFormat,
 } from '../components';
-import FillPill from './FillPill';
+import { ConditionPill } from '../map/statePills';
 
 const SHOWN_AT_ONCE = 40;
 
@@ -34,7 +34,8 @@ const Candidates = ({ candidates, tickedIds, onChange }) => {
     );
   }
 
-  const renderCandidate = ({ id, code, type, fillPct }) => {
+  const renderCandidate = container => {
+    const { id, code, type } = container;
     const ticked = tickedIds.includes(id);
     return (
       <ListRow
@@ -44,7 +45,7 @@ const Candidates = ({ candidates, tickedIds, onChange }) => {
         title={code}
         subtitle={t(`messages.containerType.${type}`)}
         leading={<ChoiceMark multiple selected={ticked} />}
-        trailing={<FillPill fillPct={fillPct} />}
+        trailing={<ConditionPill container={container} />}
         onPress={() =>
           onChange(
             ticked

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { optimizeInput } from '../../domain/schemas/routes';
@@ -68,10 +68,14 @@ const PlanStep = ({ zones, vehicles, containers, start, onTour }) => {
 
   // A depot rarely moves, so the zone's last route suggests it, and the vehicle too.
   const [previous] = routes.useList({ zoneId }, { skip: !zoneId }).items;
+  const suggested = useRef({});
   useEffect(() => {
+    if (!previous) return;
     for (const field of ['vehicleId', 'depotLat', 'depotLng']) {
-      if (previous && getValues(field) === null)
-        setValue(field, previous[field]);
+      if (![null, suggested.current[field]].includes(getValues(field)))
+        continue;
+      suggested.current[field] = previous[field];
+      setValue(field, previous[field]);
     }
   }, [previous, getValues, setValue]);
 

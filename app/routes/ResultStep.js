@@ -12,6 +12,7 @@ import {
   showToast,
   TextField,
   useRecordForm,
+  useStepBack,
 } from '../components';
 import TourView from './TourView';
 
@@ -26,6 +27,7 @@ const ResultStep = ({ plan, tour, onDiscard }) => {
   const navigation = useNavigation();
   const form = useRecordForm({
     schema: routeInput,
+    guard: false,
     defaults: { name: '' },
     toInput: ({ name }) => ({ ...plan, stops: tour.stops, name }),
     onSubmit: async body => {
@@ -34,6 +36,7 @@ const ResultStep = ({ plan, tour, onDiscard }) => {
       navigation.replace('RouteDetail', { id });
     },
   });
+  useStepBack(true, onDiscard);
 
   return (
     <Screen

@@ -1,39 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import routes from '../../services/api/routes';
 import {
-  askToConfirm,
   Button,
   Fact,
   Loaded,
   Screen,
   Section,
-  useAction,
   useFormat,
   useOpen,
 } from '../components';
+import useRemoval from '../records/useRemoval';
 import TourView from './TourView';
 
 const RouteDetailScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const { dateTime } = useFormat();
-  const dispatch = useDispatch();
   const open = useOpen();
-  const { run } = useAction();
+  const remove = useRemoval(routes);
   const query = routes.useOne(params.id);
   const route = query.record;
 
-  const remove = async () => {
-    const sure = await askToConfirm({
-      title: t('routes.deleteTitle', { name: route.name }),
-      message: t('routes.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (
-      sure &&
-      (await run(() => dispatch(routes.remove(route.id)), t('routes.deleted')))
-    )
+  const removeAndLeave = async () => {
+    if (await remove(route, { message: t('routes.deleteMessage') }))
       navigation.goBack();
   };
 
@@ -52,7 +40,7 @@ const RouteDetailScreen = ({ navigation, route: { params } }) => {
             icon: 'trash-outline',
             label: t('common.delete'),
             writes: true,
-            onPress: remove,
+            onPress: removeAndLeave,
           },
         ]
       }

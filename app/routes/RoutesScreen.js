@@ -94,7 +94,7 @@ const RoutesScreen = ({ route: { params } }) => {
       }
       floating={
         !contractId &&
-        list.items.length > 0 && (
+        (list.items.length > 0 || Boolean(list.error)) && (
           <AddButton
             writes={false}
             label={t('routes.optimizeRoute')}

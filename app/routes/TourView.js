@@ -4,7 +4,7 @@ import { legDistancesM } from '../../domain/routeEstimate';
 import containers from '../../services/api/containers';
 import { Card, ListRow, MenuGroup, StopNumber, useFormat } from '../components';
 import SiteMap from '../map/SiteMap';
-import FillPill from './FillPill';
+import { ConditionPill } from '../map/statePills';
 import RouteFigures from './RouteFigures';
 
 /** A route's map and figures, then `children`, then its stops with their present fill. */
@@ -15,8 +15,8 @@ const TourView = ({ tour, children }) => {
   const depot = useMemo(() => ({ lat, lng }), [lat, lng]);
   const legs = legDistancesM(depot, stops);
   const { items } = containers.useAll();
-  const fills = useMemo(
-    () => new Map(items.map(each => [each.id, each.fillPct])),
+  const known = useMemo(
+    () => new Map(items.map(each => [each.id, each])),
     [items],
   );
   const leg = index => t('routes.leg', { distance: distance(legs[index]) });
@@ -42,8 +42,8 @@ const TourView = ({ tour, children }) => {
             title={code}
             subtitle={leg(index)}
             trailing={
-              fills.has(containerId) && (
-                <FillPill fillPct={fills.get(containerId)} />
+              known.has(containerId) && (
+                <ConditionPill container={known.get(containerId)} />
               )
             }
           />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MAX_PHOTOS_PER_NOTE } from '../../domain/fieldLimits';
 import { MAX_NOTE_LENGTH } from '../../domain/schemas/tasks';
@@ -61,7 +61,8 @@ const Composer = ({ task, writes, onSent }) => {
   const { note, photoIds } = useDraft(task.id);
   const [failure, setFailure] = useState(null);
   const [contentHeight, setContentHeight] = useState(0);
-  const height = Math.min(note ? contentHeight : 0, TALLEST);
+  // A phone's input grows with its text, and a browser's must be told to.
+  const height = Platform.select({ web: note ? contentHeight : 0 });
 
   const attempt = (thunk, onDone) => {
     setFailure(null);
@@ -102,7 +103,7 @@ const Composer = ({ task, writes, onSent }) => {
               setContentHeight(nativeEvent.contentSize.height)
             }
             trailing={picker('library', 'images-outline', styles.library)}
-            style={{ minHeight: LINE_HEIGHT, height }}
+            style={{ minHeight: LINE_HEIGHT, maxHeight: TALLEST, height }}
           />
         </Column>
         <IconButton

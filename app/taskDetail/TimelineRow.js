@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { siteCheckOf } from '../../domain/taskMoves';
-import { MINUTE_MS } from '../../domain/time';
 import {
   Column,
   IconTile,
@@ -14,6 +13,7 @@ import {
 } from '../components';
 import { radius, space, themedStyles } from '../config/theme';
 import { ENTRY_STATE_LOOK, lookOf, nameAction } from '../myTasks/entryLooks';
+import lateArrival from './lateArrival';
 import Thumbnail from './Thumbnail';
 
 const statesOf = ({ kind, unsent, refusal, conflict, applied }) =>
@@ -79,13 +79,11 @@ const TimelineRow = ({ event, isLast, onViewPhoto }) => {
   const format = useFormat();
   const styles = useStyles();
   const { kind, at, receivedAt, details, note, photos, refusal } = event;
-  const arrivedLate = Date.parse(receivedAt) - Date.parse(at) >= MINUTE_MS;
   const explanation = explain(t, format, details);
   const byline = [
     kind !== 'created' && (event.userName ?? t('myTasks.detail.automatic')),
     format.dateTime(at),
-    arrivedLate &&
-      t('myTasks.detail.received', { time: format.dateTime(receivedAt) }),
+    lateArrival(t, format, at, receivedAt),
   ];
 
   return (

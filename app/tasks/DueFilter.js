@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '../../domain/time';
-import DateTimePicker from '../../services/device/DateTimePicker';
 import {
   Chip,
   ChoiceMark,
   Icon,
   ListRow,
+  MomentPicker,
   Sheet,
   useFormat,
 } from '../components';
@@ -28,7 +28,7 @@ export const dueFilters = (due, today) => {
 };
 
 const DueFilter = ({ value, onChange }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState(false);
   const sheet = useRef(null);
@@ -69,12 +69,11 @@ const DueFilter = ({ value, onChange }) => {
             onPress={() => pick(preset)}
           />
         ))}
-        <DateTimePicker
+        <MomentPicker
           mode="date"
           value={day}
           label={t('tasks.due.pick')}
-          locale={i18n.language}
-          onChange={picked => picked && pick(picked)}
+          onChange={pick}
         >
           <ListRow
             title={t('tasks.due.pick')}
@@ -87,7 +86,7 @@ const DueFilter = ({ value, onChange }) => {
               )
             }
           />
-        </DateTimePicker>
+        </MomentPicker>
       </Sheet>
     </>
   );

@@ -100,7 +100,6 @@ const TaskBoard = ({
         empty={empty}
         header={header}
         // The rows are held still instead, and at the top a new task should come into view.
-        anchored={false}
         onScroll={({ nativeEvent }) =>
           setScrolledIn(
             nativeEvent.contentOffset.y > TOP_SLACK ? listKey : null,

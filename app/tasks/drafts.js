@@ -1,3 +1,4 @@
+import { serviceFor } from '../../domain/fillBands';
 import { addDays, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { END_OF_WORKDAY } from '../components';
 
@@ -32,7 +33,7 @@ export const suggestTitle = (t, serviceType, site) =>
 export const SITE_KINDS = {
   container: {
     name: record => record.code,
-    serviceType: record => (record.damaged ? 'repair' : 'collection'),
+    serviceType: record => serviceFor(record.status),
   },
   facility: { name: record => record.name, serviceType: () => 'cleaning' },
   route: { name: record => record.name, serviceType: () => 'collection' },

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import uuid from 'react-native-uuid';
 import { useDispatch } from 'react-redux';
 import tasks from '../../services/api/tasks';
+import { editedFields } from '../records/edits';
 
 const ASSIGNEE = ['assigneeUserId', 'assigneeTeamId'];
 
 const differences = (body, task) => {
-  const fields = Object.keys(body).filter(field => body[field] !== task[field]);
+  const fields = Object.keys(editedFields(body, task));
   const reassigned = fields.some(field => ASSIGNEE.includes(field));
   return Object.fromEntries(
     [...fields, ...(reassigned ? ASSIGNEE : [])].map(field => [

@@ -8,6 +8,7 @@ import {
   useFormat,
   useOpen,
 } from '../components';
+import lateArrival from '../taskDetail/lateArrival';
 import { OUTCOME_TONES, outcomeOf } from './DayLanes';
 import useOpenTasks from './useOpenTasks';
 
@@ -40,7 +41,12 @@ const ShiftRows = ({ shift, timesOf, onCorrect }) => {
         icon={shift.autoClosed ? 'warning-outline' : 'time-outline'}
         tone={shift.autoClosed ? 'warning' : 'brand'}
         title={t(`workforce.day.${shift.autoClosed ? 'forgotten' : 'shift'}`)}
-        subtitle={timesOf(shift)}
+        subtitle={[
+          timesOf(shift),
+          lateArrival(t, format, shift.startedAt, shift.receivedAt),
+        ]
+          .filter(Boolean)
+          .join('\n')}
         trailing={
           onCorrect && (
             <Button

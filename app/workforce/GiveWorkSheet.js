@@ -10,10 +10,9 @@ import {
   useFormat,
   useOpen,
 } from '../components';
-import { SERVICE_TYPE_LOOK } from '../config/looks';
+import { PRESSING_PRIORITIES, SERVICE_TYPE_LOOK } from '../config/looks';
 
 const UNASSIGNED = { status: 'new', sort: 'dueAt' };
-const PRESSING = ['high', 'urgent'];
 
 /** Hands a worker an unassigned task, or starts a new one for them. */
 const GiveWorkSheet = ({ worker, onClose }) => {
@@ -31,7 +30,7 @@ const GiveWorkSheet = ({ worker, onClose }) => {
       rowOf={task => ({
         ...SERVICE_TYPE_LOOK[task.serviceType],
         subtitle: format.line(format.dateTime(task.dueAt), task.zoneName),
-        trailing: PRESSING.includes(task.priority) && (
+        trailing: PRESSING_PRIORITIES.includes(task.priority) && (
           <PriorityPill priority={task.priority} />
         ),
       })}

@@ -108,7 +108,6 @@ const NowTab = ({ across }) => {
             ))}
           </Row>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         empty={{
           icon: 'people-outline',
           title: t(narrowed ? 'common.noResults' : 'workforce.empty.worker'),

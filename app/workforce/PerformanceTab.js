@@ -156,7 +156,6 @@ const PerformanceTab = ({ choices, table }) => {
         renderItem={renderRow}
         getItemType={row => (row === HEAD ? 'head' : 'row')}
         stickyHeaderIndices={rows.length > 0 ? STICKY : undefined}
-        maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={null}
         ListFooterComponent={<FewTasksFootnote rows={rows} columns={columns} />}
       />

@@ -5,7 +5,6 @@ import { areaM2 } from '../../domain/zoneShapes';
 import zones, { distributeTasks } from '../../services/api/zones';
 import {
   ActionMenu,
-  askToConfirm,
   Button,
   Card,
   Column,
@@ -21,6 +20,7 @@ import {
   useOpen,
 } from '../components';
 import { space } from '../config/theme';
+import useRemoval from '../records/useRemoval';
 import { areaText } from './words';
 import ZoneShape from './ZoneShape';
 
@@ -52,6 +52,7 @@ const ZoneCard = ({ zone, teams }) => {
   const open = useOpen();
   const dispatch = useDispatch();
   const { run, busy } = useAction();
+  const remove = useRemoval(zones);
   const [menuOpen, setMenuOpen] = useState(false);
   const [result, setResult] = useState(null);
   const { id, name, teamIds } = zone;
@@ -60,15 +61,6 @@ const ZoneCard = ({ zone, teams }) => {
   const distribute = () => {
     setResult(null);
     run(async () => setResult(await dispatch(distributeTasks(id))));
-  };
-  const remove = async () => {
-    const sure = await askToConfirm({
-      title: t('records.deleteQuestion', { name }),
-      message: t('records.deleteWarning'),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (sure) run(() => dispatch(zones.remove(id)), t('records.deleted'));
   };
 
   return (
@@ -158,7 +150,7 @@ const ZoneCard = ({ zone, teams }) => {
             icon: 'trash-outline',
             danger: true,
             writes: true,
-            onPress: remove,
+            onPress: () => remove(zone),
           },
         ]}
       />

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { polygonContains } from '../../domain/geometry';
@@ -6,7 +7,6 @@ import teams from '../../services/api/teams';
 import zones from '../../services/api/zones';
 import {
   FormFooter,
-  Loaded,
   PickerField,
   Row,
   Screen,
@@ -14,13 +14,16 @@ import {
   TextField,
   useRecordForm,
 } from '../components';
+import { editedFields } from '../records/edits';
+import WhenLoaded from '../records/WhenLoaded';
 import OutlineField from './OutlineField';
 import { cornersOf, ringOf } from './outlineShapes';
 
 const ZoneForm = ({ title, zone, navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [outline = [], ...holes] = zone?.polygon.coordinates ?? [];
+  const [opened] = useState(zone);
+  const [outline = [], ...holes] = opened?.polygon.coordinates ?? [];
   // An imported zone keeps the holes that its new outline still surrounds.
   const holesFor = corners =>
     holes.filter(([[lng, lat]]) =>
@@ -42,7 +45,11 @@ const ZoneForm = ({ title, zone, navigation }) => {
       },
     }),
     onSubmit: async body => {
-      await dispatch(zone ? zones.update(zone.id, body) : zones.create(body));
+      await dispatch(
+        zone
+          ? zones.update(zone.id, editedFields(body, opened))
+          : zones.create(body),
+      );
       showToast(t('common.saved'));
       navigation.goBack();
     },
@@ -92,14 +99,11 @@ const ZoneEditorScreen = ({ route: { params }, navigation }) => {
   const { t } = useTranslation();
   const query = zones.useOne(params?.id);
   const title = t(params?.id ? 'zones.edit' : 'zones.draw');
-  if (params?.id && !query.record) {
-    return (
-      <Screen title={title}>
-        <Loaded query={query} />
-      </Screen>
-    );
-  }
-  return <ZoneForm title={title} zone={query.record} navigation={navigation} />;
+  return (
+    <WhenLoaded title={title} queries={[Boolean(params?.id) && query]}>
+      {zone => <ZoneForm title={title} zone={zone} navigation={navigation} />}
+    </WhenLoaded>
+  );
 };
 
 export default ZoneEditorScreen;

@@ -21,8 +21,7 @@ const ZonesScreen = ({ route: { params } }) => {
   const draw = () => open('ZoneEditor');
 
   const empty = () => {
-    if (q || params?.teamId)
-      return { icon: 'search-outline', hint: t('common.noResultsHint') };
+    if (q) return { icon: 'search-outline', hint: t('common.noResultsHint') };
     if (params?.contractId)
       return {
         icon: 'shapes-outline',

@@ -21,7 +21,7 @@ const useOutline = ({ value, onChange, finished }) => {
   const [restarted, setRestarted] = useState(false);
 
   const commit = next => {
-    setPast([...past, value]);
+    setPast([...past, { value, restarted }]);
     setChosen(null);
     onChange(next);
   };
@@ -52,7 +52,8 @@ const useOutline = ({ value, onChange, finished }) => {
     undo: () => {
       setPast(past.slice(0, -1));
       setChosen(null);
-      onChange(past.at(-1));
+      setRestarted(past.at(-1).restarted);
+      onChange(past.at(-1).value);
     },
   };
 };

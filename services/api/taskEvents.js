@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
+import { reload } from '../cache/refetch';
 import { changesReceived } from '../live/changes';
 import { onAction } from '../live/onAction';
 import { api } from './base';
@@ -17,14 +18,6 @@ const { taskEvents } = api.injectEndpoints({
   }),
 }).endpoints;
 
-// A load that is under way may have been answered before the change.
-const reload = taskId => async dispatch => {
-  await dispatch(api.util.getRunningQueryThunk(taskEvents.name, taskId));
-  dispatch(
-    taskEvents.initiate(taskId, { subscribe: false, forceRefetch: true }),
-  );
-};
-
 /** A task's events in the order stored, reloaded when the feed names that task. */
 export const useTaskEvents = taskId => {
   const dispatch = useDispatch();
@@ -32,7 +25,8 @@ export const useTaskEvents = taskId => {
     () =>
       dispatch(
         onAction([changesReceived], ({ payload }) => {
-          if (payload.some(({ id }) => id === taskId)) dispatch(reload(taskId));
+          if (payload.some(({ id }) => id === taskId))
+            dispatch(reload(taskEvents.name, taskId));
         }),
       ),
     [dispatch, taskId],

@@ -13,18 +13,23 @@ const findEntries = shown => (dispatch, getState) => {
   );
 };
 
+/** Thunk: loads a query again, after any load under way, which may predate a change. */
+export const reload = (endpointName, args) => async dispatch => {
+  await dispatch(api.util.getRunningQueryThunk(endpointName, args));
+  dispatch(
+    api.endpoints[endpointName].initiate(args, {
+      subscribe: false,
+      forceRefetch: true,
+    }),
+  );
+};
+
 const refetchShown = matches => dispatch =>
   dispatch(findEntries(true))
     .filter(([, entry]) => matches(entry))
-    .forEach(async ([, { endpointName, originalArgs }]) => {
-      await dispatch(api.util.getRunningQueryThunk(endpointName, originalArgs));
-      dispatch(
-        api.endpoints[endpointName].initiate(originalArgs, {
-          subscribe: false,
-          forceRefetch: true,
-        }),
-      );
-    });
+    .forEach(([, { endpointName, originalArgs }]) =>
+      dispatch(reload(endpointName, originalArgs)),
+    );
 
 const evict = ([queryCacheKey]) =>
   api.internalActions.removeQueryResult({ queryCacheKey, evict: true });

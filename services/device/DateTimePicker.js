@@ -21,33 +21,33 @@ const toValue = (mode, date) =>
     ? date.toISOString().slice(0, 10)
     : date.toISOString().slice(11, 16);
 
-/** Picks a `YYYY-MM-DD` date or an `HH:mm` time when its children are pressed. */
+/**
+ * Picks a `YYYY-MM-DD` date or an `HH:mm` time when its children are pressed.
+ * iOS has wheels but no dialog, so they go in a `Frame`, which takes `onApply` and `onClose`.
+ */
 const DateTimePicker = ({
   mode,
   value,
   onChange,
   label,
   locale,
-  disabled,
+  Frame,
   children,
 }) => {
-  const [expanded, setExpanded] = useState(false);
-  const picker = {
-    mode,
-    value: toDate(mode, value),
-    timeZoneName: 'UTC',
-    onValueChange: (event, date) => onChange(toValue(mode, date)),
-  };
+  const [onWheels, setOnWheels] = useState(null);
+  const shared = { mode, timeZoneName: 'UTC' };
+  const choose = date => onChange(toValue(mode, date));
 
   const open = () => {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ ...picker, is24Hour: true });
-      return;
-    }
-    // iOS reports only changes, so what it first shows must be the value.
-    if (!expanded && !value) onChange(toValue(mode, picker.value));
-    setExpanded(!expanded);
+    const start = toDate(mode, value);
+    if (Platform.OS !== 'android') return setOnWheels(start);
+    return DateTimePickerAndroid.open({
+      ...shared,
+      value: start,
+      is24Hour: true,
+      onValueChange: (event, date) => choose(date),
+    });
   };
 
   return (
@@ -56,20 +56,27 @@ const DateTimePicker = ({
         accessibilityRole="button"
         accessibilityLabel={label}
         accessibilityValue={{ text: value ?? '' }}
-        disabled={disabled}
         onPress={open}
         style={({ pressed }) => pressed && styles.pressed}
       >
         {children}
       </Pressable>
-      {expanded && (
-        <NativePicker
-          {...picker}
-          display="spinner"
-          // Saudi phones default to the Hijri calendar; the app's dates are Gregorian.
-          locale={`${locale ?? 'en'}@calendar=gregorian;numbers=latn`}
-          style={styles.wheels}
-        />
+      {onWheels && (
+        <Frame
+          title={label}
+          onApply={() => choose(onWheels)}
+          onClose={() => setOnWheels(null)}
+        >
+          <NativePicker
+            {...shared}
+            value={onWheels}
+            onValueChange={(event, date) => setOnWheels(date)}
+            display="spinner"
+            // Saudi phones default to the Hijri calendar; the app's dates are Gregorian.
+            locale={`${locale}@calendar=gregorian;numbers=latn`}
+            style={styles.wheels}
+          />
+        </Frame>
       )}
     </View>
   );

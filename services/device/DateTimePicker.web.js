@@ -2,15 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // The browser's own input lies unseen over the face, and takes its clicks and keys.
-const DateTimePicker = ({
-  mode,
-  value,
-  onChange,
-  label,
-  locale,
-  disabled,
-  children,
-}) => {
+const DateTimePicker = ({ mode, value, onChange, label, locale, children }) => {
   const [focused, setFocused] = useState(false);
   return (
     <View style={focused && styles.focused}>
@@ -19,7 +11,6 @@ const DateTimePicker = ({
         type={mode}
         aria-label={label}
         lang={locale}
-        disabled={disabled}
         max={mode === 'date' ? '9999-12-31' : undefined}
         value={value ?? ''}
         onChange={({ target }) => target.value && onChange(target.value)}

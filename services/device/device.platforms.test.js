@@ -1,5 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform, Text } from 'react-native';
 import { shareDownload } from '../api/shareDownload';
 import {
   afterTest,
@@ -27,6 +27,13 @@ test.each([
         value={value}
         onChange={onChange}
         label="Start"
+        locale="en"
+        Frame={({ onApply, children }) => (
+          <>
+            {children}
+            <Text onPress={onApply}>Apply</Text>
+          </>
+        )}
       >
         <Text>{value}</Text>
       </DateTimePicker>,
@@ -34,7 +41,11 @@ test.each([
     fireEvent.press(screen.getByRole('button', { name: 'Start' }));
     expect(phone.dateDialog.timeZoneName).toBe('UTC');
     expect(phone.dateDialog.value.toISOString()).toContain(value);
-    phone.dateDialog.onValueChange({}, new Date(picked));
+    act(() => phone.dateDialog.onValueChange({}, new Date(picked)));
+    if (Platform.OS === 'ios') {
+      expect(onChange).not.toHaveBeenCalled();
+      fireEvent.press(screen.getByText('Apply'));
+    }
     expect(onChange.mock.calls).toEqual([[expected]]);
   },
 );

@@ -5,7 +5,7 @@ const KEEP_MS = 60_000;
 const photos = new Map();
 
 export const downloadFile = async (url, { headers, signal }) =>
-  readReply(await fetch(url, { headers, signal }), 'blob');
+  readReply(await fetch(url, { headers, signal }), { file: true });
 
 export const shareDownloaded = async (blob, { fileName }) => {
   const link = document.createElement('a');

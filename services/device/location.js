@@ -16,7 +16,10 @@ export const configureLocation = authorizationLevel =>
 
 configureLocation('whenInUse');
 
+let askedAndroid = false;
+
 const askAndroid = async () => {
+  askedAndroid = true;
   const { PERMISSIONS, RESULTS } = PermissionsAndroid;
   const answers = await PermissionsAndroid.requestMultiple([
     PERMISSIONS.ACCESS_FINE_LOCATION,
@@ -53,8 +56,13 @@ export const mayBePrecise = async () =>
   Platform.OS !== 'android' ||
   PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.ACCESS_FINE_LOCATION);
 
-/** `{lat, lng, accuracyM}`, or null when denied, switched off or too slow. */
-export const currentLocation = async ({ timeout = 5000 } = {}) => {
-  if ((await isLocationRefused()) && !(await askAndroid())) return null;
+/**
+ * `{lat, lng, accuracyM}`, or null when denied, switched off or too slow.
+ * With `askOnce`, a refusal stands until the app is next opened.
+ */
+export const currentLocation = async ({ timeout = 5000, askOnce } = {}) => {
+  const mayAsk = !(askOnce && askedAndroid);
+  if ((await isLocationRefused()) && !(mayAsk && (await askAndroid())))
+    return null;
   return readFix(Geolocation, timeout, await mayBePrecise());
 };

@@ -20,8 +20,7 @@ const queryString = (params = {}) => {
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 };
 
-const fetchReply = async (url, { responseType, ...init }) =>
-  readReply(await fetch(url, init), responseType);
+const fetchReply = async (url, init) => readReply(await fetch(url, init));
 
 const noteReachable = reachable => (dispatch, getState) => {
   if (selectConnection(getState()).online === reachable) return;
@@ -38,7 +37,6 @@ export const exchange = request => async (dispatch, getState) => {
     params,
     body,
     headers,
-    responseType = 'json',
     timeout = TIMEOUT_MS,
     signal,
     transport = fetchReply,
@@ -61,7 +59,6 @@ export const exchange = request => async (dispatch, getState) => {
       },
       body: isJson ? JSON.stringify(body) : body,
       signal: controller.signal,
-      responseType,
     });
   } catch {
     if (signal?.aborted) throw localError('network', locale);

@@ -53,7 +53,7 @@ const replaceTokens = expired => (dispatch, getState, runtime) => {
 };
 
 /**
- * Thunk: `{url, method, body, params, headers, timeout, responseType, signal}` as
+ * Thunk: `{url, method, body, params, headers, timeout, signal}` as
  * the signed-in user. Objects and arrays go as JSON, other bodies as they are.
  * Gives the reply's data or throws `{status, code, message, fields}`.
  */

@@ -3,7 +3,7 @@ import { dropHidden, reloadAll, retryFailed } from '../cache/refetch';
 import { onForeground } from '../device/appState';
 import { onNetworkChange } from '../device/network';
 import { send } from '../http/send';
-import { loadAccount, sendUnsentLocale } from '../session/profile';
+import { loadAccount, sendUnsentPreferences } from '../session/profile';
 import { selectSession } from '../session/sessionSlice';
 import { changesReceived, feedStarted } from './changes';
 import { retryRequested, synced, wentOnline } from './connectionSlice';
@@ -61,7 +61,7 @@ export const startFeed = () => (dispatch, getState, runtime) => {
     dispatch(synced(new Date().toISOString()));
     if (!inStep) {
       dispatch(retryFailed());
-      dispatch(sendUnsentLocale());
+      dispatch(sendUnsentPreferences());
     }
     inStep = true;
     return reply.changes.length > 0 ? AFTER_CHANGES_MS : 0;

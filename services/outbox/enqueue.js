@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import { ON_SITE_M } from '../../domain/taskMoves';
 import { currentLocation } from '../device/location';
 import { localError } from '../http/errors';
 import { selectSession } from '../session/sessionSlice';
@@ -17,8 +18,9 @@ export const commit = decide => (dispatch, getState, runtime) =>
 
 const addCoordinates = ids => async (dispatch, getState, runtime) => {
   const { outbox } = runtime;
-  const fix = await currentLocation({ timeout: FIX_TIMEOUT_MS });
-  const point = fix && { lat: fix.lat, lng: fix.lng };
+  const fix = await currentLocation({ timeout: FIX_TIMEOUT_MS, askOnce: true });
+  // A rough fix would put a worker who is on site somewhere else.
+  const point = fix?.accuracyM <= ON_SITE_M && { lat: fix.lat, lng: fix.lng };
   await outbox.commit(state => ({
     entries: byId(
       ids

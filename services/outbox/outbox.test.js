@@ -269,7 +269,7 @@ test('the queue outlasts a sign-out, and is never sent as another user', async (
   );
 });
 
-test('an action has coordinates only with the permission and the switch', async () => {
+test('an action has coordinates only with the permission, the switch and a fine fix', async () => {
   const container = await org.add.container();
   phone.location = { lat: container.lat + 0.002, lng: container.lng };
   const finish = async app => {
@@ -282,10 +282,29 @@ test('an action has coordinates only with the permission and the switch', async 
   };
   const app = await launch();
   expect(await finish(app)).toEqual(['off_site', 222]);
+  phone.location = { ...phone.location, accuracyM: 2000 };
+  expect(await finish(app)).toEqual(['unverified', null]);
+  phone.location = { ...phone.location, accuracyM: 5 };
   phone.permissions.location = false;
   expect(await finish(app)).toEqual(['unverified', null]);
   phone.permissions.location = true;
   await org.worker.patch('/me', { shareLocation: false });
   await eventually(() => expect(app.session().user.shareLocation).toBe(false));
   expect(await finish(app)).toEqual(['unverified', null]);
+});
+
+test('a draft on a task that is given to another still reaches its timeline', async () => {
+  const task = await mine();
+  const app = await launch();
+  await eventually(() => expect(app.shown(task)).toBeDefined());
+  await app.dispatch(typeNote(task.id, 'The lid is cracked'));
+  await org.operator.patch(`/tasks/${task.id}`, {
+    assigneeUserId: colleague.user.id,
+  });
+  await eventually(async () =>
+    expect(await eventsOf(org.operator, task)).toContainEqual(
+      expect.objectContaining({ note: 'The lid is cracked' }),
+    ),
+  );
+  expect(app.store.getState().outbox.drafts).toEqual({});
 });

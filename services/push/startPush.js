@@ -35,7 +35,6 @@ export const startPush = () => (dispatch, getState) => {
   let unregister;
   let missedSome = false;
 
-  // A notification that the device cannot show is still in the app's list.
   const queue = oneAtATime();
   const inTurn = step => queue(step).catch(() => {});
 
@@ -52,7 +51,12 @@ export const startPush = () => (dispatch, getState) => {
     for (const { id, kind, title, body, data } of wanted.slice(
       -SHOWN_AT_ONCE,
     )) {
-      await PushGateway.send(userId, title, body, data, { id, kind, channel });
+      // One that the device cannot show is still in the app's list.
+      await PushGateway.send(userId, title, body, data, {
+        id,
+        kind,
+        channel,
+      }).catch(() => {});
     }
     await storage.setItem(key, JSON.stringify(seen));
     await dismissNotifications(

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { selectSession } from './sessionSlice';
 
 export { canChangeServer } from '../device/environment';
-export { changeLocale, updateProfile } from './profile';
+export { changeLocale, changePreferences, updateProfile } from './profile';
 export { changeServerUrl } from './serverUrl';
 export {
   selectSession,

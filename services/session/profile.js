@@ -1,7 +1,7 @@
 import { send } from '../http/send';
 import {
-  localeChosen,
-  localeSent,
+  preferencesChosen,
+  preferencesSent,
   selectSession,
   settingsReceived,
   userReceived,
@@ -24,18 +24,21 @@ export const updateProfile = patch => async dispatch => {
   return user;
 };
 
-/** Thunk: stores the chosen language on the account. If it fails, the feed asks again. */
-export const sendUnsentLocale = () => async (dispatch, getState) => {
-  const { locale, localeUnsent } = selectSession(getState());
-  if (!localeUnsent) return;
-  await dispatch(updateProfile({ locale })).then(
-    () => dispatch(localeSent(locale)),
-    () => {},
-  );
+/** Thunk: stores the preferences chosen here on the account. If it fails, the feed asks again. */
+export const sendUnsentPreferences = () => (dispatch, getState, runtime) =>
+  runtime.preferencesTurn(async () => {
+    const { unsent } = selectSession(getState());
+    if (Object.keys(unsent).length === 0) return;
+    await dispatch(updateProfile(unsent)).then(
+      () => dispatch(preferencesSent(unsent)),
+      () => {},
+    );
+  });
+
+/** Thunk: applies a language or a switch at once, offline too. */
+export const changePreferences = patch => dispatch => {
+  dispatch(preferencesChosen(patch));
+  return dispatch(sendUnsentPreferences());
 };
 
-/** Thunk: switches the language at once, offline too. */
-export const changeLocale = locale => dispatch => {
-  dispatch(localeChosen(locale));
-  return dispatch(sendUnsentLocale());
-};
+export const changeLocale = locale => changePreferences({ locale });

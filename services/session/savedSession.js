@@ -22,12 +22,12 @@ export const readSavedSession = () => async (dispatch, getState, runtime) => {
   return runtime.tokens ? { ...device, ...account } : device;
 };
 
-const serialise = ({ locale, serverUrl, user, settings, localeUnsent }) =>
+const serialise = ({ locale, serverUrl, user, settings, unsent }) =>
   JSON.stringify({
     locale,
     // The built-in address is left out, so that a later build can move it.
     ...(serverUrl !== defaultServerUrl && { serverUrl }),
-    ...(user && { account: { user, settings, localeUnsent } }),
+    ...(user && { account: { user, settings, unsent } }),
   });
 
 export const saveSession = session => storage.setItem(KEY, serialise(session));

@@ -14,7 +14,13 @@ import {
   preparePhone,
   serverUrl,
 } from '../testing';
-import { changeLocale, changeServerUrl, signIn, signOut } from '.';
+import {
+  changeLocale,
+  changePreferences,
+  changeServerUrl,
+  signIn,
+  signOut,
+} from '.';
 
 const REFRESH = /POST \/auth\/refresh/;
 const cacheKeys = () =>
@@ -142,18 +148,24 @@ test("one user's late reply does not reach the next user", async () => {
   expect(app.session().user.id).toBe(org.worker.user.id);
 });
 
-test('a language chosen offline holds over a restart and then reaches the account', async () => {
+test('a language and switches chosen offline hold over a restart and then reach the account', async () => {
   const worker = await org.add.user('worker');
   network.goOffline();
   const first = await launchServices({ as: worker });
+  const switches = { shareLocation: false, mutedKinds: ['task_assigned'] };
   await first.dispatch(changeLocale('ar'));
+  await first.dispatch(changePreferences(switches));
   await first.quit();
 
   const app = await launchServices();
-  expect(app.session()).toMatchObject({ status: 'signedIn', locale: 'ar' });
+  expect(app.session()).toMatchObject({
+    status: 'signedIn',
+    locale: 'ar',
+    user: switches,
+  });
   network.goOnline();
-  await eventually(() => expect(app.session().user.locale).toBe('ar'));
-  expect((await worker.get('/me')).locale).toBe('ar');
+  await eventually(() => expect(app.session().unsent).toEqual({}));
+  expect(await worker.get('/me')).toMatchObject({ locale: 'ar', ...switches });
 });
 
 test('a portal and a silent server both count as offline', async () => {

@@ -1,11 +1,11 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, current } from '@reduxjs/toolkit';
 import { defaultServerUrl, deviceLocale } from '../device/environment';
 import { changesReceived, changesSaved } from '../live/changes';
 
 const takeUser = (state, user) => {
   if (user.id !== state.user?.id) return;
-  state.user = user;
-  if (!state.localeUnsent) state.locale = user.locale;
+  state.user = { ...user, ...state.unsent };
+  state.locale = state.user.locale;
 };
 
 const takeChanges = (state, { payload }) => {
@@ -15,7 +15,8 @@ const takeChanges = (state, { payload }) => {
   }
 };
 
-const nobody = { user: null, settings: null, localeUnsent: false };
+// `unsent` holds the preferences chosen here that the account does not have yet.
+const nobody = { user: null, settings: null, unsent: {} };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -54,12 +55,16 @@ export const sessionSlice = createSlice({
     serverChosen: (state, { payload }) => {
       state.serverUrl = payload;
     },
-    localeChosen: (state, { payload }) => {
-      state.locale = payload;
-      state.localeUnsent = state.user !== null;
+    preferencesChosen: (state, { payload }) => {
+      state.locale = payload.locale ?? state.locale;
+      if (!state.user) return;
+      Object.assign(state.user, payload);
+      Object.assign(state.unsent, payload);
     },
-    localeSent: (state, { payload }) => {
-      if (state.locale === payload) state.localeUnsent = false;
+    preferencesSent: (state, { payload }) => {
+      const { unsent } = current(state);
+      for (const [name, value] of Object.entries(payload))
+        if (unsent[name] === value) delete state.unsent[name];
     },
   },
   extraReducers: builder =>
@@ -69,8 +74,8 @@ export const sessionSlice = createSlice({
 });
 
 export const {
-  localeChosen,
-  localeSent,
+  preferencesChosen,
+  preferencesSent,
   serverChosen,
   sessionRestored,
   settingsReceived,

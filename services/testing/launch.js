@@ -36,7 +36,7 @@ export const preparePhone = async ({ as, locale } = {}) => {
     locale: user.locale,
     user,
     settings,
-    localeUnsent: false,
+    unsent: {},
   });
 };
 

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import DateTimePicker from '../../../services/device/DateTimePicker';
 import useFormat from '../../i18n/useFormat';
 import Column from '../Column';
+import MomentPicker from '../pickers/MomentPicker';
 import Row from '../Row';
 import Field from './Field';
 import ValueBox from './ValueBox';
@@ -13,20 +13,14 @@ export const END_OF_WORKDAY = '17:00';
 const NARROW_WINDOW = 400;
 
 const MomentBox = ({ mode, value, onChange, label, invalid, half }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const format = useFormat();
   const { width } = useWindowDimensions();
   const isDate = mode === 'date';
   const icon = isDate ? 'calendar-outline' : 'time-outline';
   const cramped = isDate && half && width < NARROW_WINDOW;
   return (
-    <DateTimePicker
-      mode={mode}
-      value={value}
-      onChange={onChange}
-      label={label}
-      locale={i18n.language}
-    >
+    <MomentPicker mode={mode} value={value} onChange={onChange} label={label}>
       <ValueBox
         icon={cramped ? null : icon}
         endIcon={null}
@@ -34,7 +28,7 @@ const MomentBox = ({ mode, value, onChange, label, invalid, half }) => {
         placeholder={t('common.choose')}
         invalid={invalid}
       />
-    </DateTimePicker>
+    </MomentPicker>
   );
 };
 

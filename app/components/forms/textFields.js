@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { parseTypedNumber } from '../../../domain/text';
 import { space } from '../../config/theme';
 import IconButton from '../IconButton';
@@ -80,26 +80,21 @@ const valueOf = text => {
   return Number.isNaN(number) ? text : number;
 };
 
-/** Holds a number, or null when blank. `decimal` and `signed` widen the keypad. */
-export const NumberField = ({
-  control,
-  name,
-  unit,
-  decimal,
-  signed,
-  ...props
-}) => {
+/** A keypad with a minus sign and a point. The digit pads of iOS have no minus. */
+export const SIGNED_KEYPAD = Platform.select({
+  android: 'numeric',
+  default: 'numbers-and-punctuation',
+});
+
+/** Holds a number, or null when blank. `signed` widens the keypad. */
+export const NumberField = ({ control, name, unit, signed, ...props }) => {
   const controller = useController({ control, name });
   const value = controller.field.value ?? null;
   const [typed, setTyped] = useState('');
-  const digitPad = decimal ? 'decimal' : 'numeric';
   return (
     <BoundInput
       controller={controller}
-      // The digit pads of iOS have no minus sign.
-      {...(signed
-        ? { keyboardType: 'numbers-and-punctuation' }
-        : { inputMode: digitPad })}
+      {...(signed ? { keyboardType: SIGNED_KEYPAD } : { inputMode: 'numeric' })}
       value={valueOf(typed) === value ? typed : String(value ?? '')}
       onChangeText={text => {
         setTyped(text);

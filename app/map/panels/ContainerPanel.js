@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { serviceFor } from '../../../domain/fillBands';
 import { MINUTE_MS } from '../../../domain/time';
 import containers from '../../../services/api/containers';
 import {
@@ -71,11 +70,7 @@ const ContainerPanel = ({ record: container, city, frame }) => {
         <CreateTaskHere
           city={city}
           place={container}
-          params={{
-            containerId: id,
-            zoneId,
-            serviceType: serviceFor(condition),
-          }}
+          params={{ containerId: id, zoneId }}
         />
       }
     >

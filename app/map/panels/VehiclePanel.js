@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { distanceM } from '../../../domain/geometry';
 import { useVehicleTrail } from '../../../services/api/telemetry';
 import { Button, Fact, Notice, useFormat, useOpen } from '../../components';
-import { SignalPill } from '../RecordRow';
+import { SignalPill } from '../statePills';
 import Panel from './Panel';
 import { CreateTaskHere, Related } from './parts';
 
@@ -33,7 +33,9 @@ const VehiclePanel = ({ record: vehicle, city, frame, onShow }) => {
     <Panel
       frame={frame}
       title={vehicle.plate}
-      badge={<SignalPill vehicle={vehicle} city={city} />}
+      badge={
+        <SignalPill lastSeen={vehicle.lastSeen} stale={city.isStale(vehicle)} />
+      }
       footer={
         <CreateTaskHere
           city={city}

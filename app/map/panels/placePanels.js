@@ -28,7 +28,7 @@ export const FacilityPanel = ({ record: facility, city, frame }) => {
         <CreateTaskHere
           city={city}
           place={facility}
-          params={{ facilityId: id, zoneId, serviceType: 'cleaning' }}
+          params={{ facilityId: id, zoneId }}
         />
       }
     >

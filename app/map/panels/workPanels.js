@@ -108,12 +108,7 @@ export const RoutePanel = ({ record: route, city, frame, onShow }) => {
       frame={frame}
       title={route.name}
       subtitle={route.zoneName}
-      footer={
-        <CreateTaskHere
-          city={city}
-          params={{ routeId: id, zoneId, serviceType: 'collection' }}
-        />
-      }
+      footer={<CreateTaskHere city={city} params={{ routeId: id, zoneId }} />}
     >
       <RouteFigures tour={route} />
       <Fact

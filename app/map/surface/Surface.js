@@ -117,6 +117,8 @@ const Surface = ({
         start.current.ready = true;
         setReady(true);
         if (start.current.camera) moveTo(start.current.camera);
+        // Android says so again each time the screen comes back.
+        start.current.camera = null;
       }}
       onPress={press}
       onPoiClick={press}

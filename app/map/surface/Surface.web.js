@@ -44,12 +44,12 @@ const openMap = (element, { initialCamera, gestures, events }) => {
   let byUser = false;
   for (const name of GESTURES)
     element.addEventListener(name, () => (byUser = moves), { passive: true });
-  map.on('moveend', () =>
+  const reportCamera = () =>
     events.current.onCamera(
       { ...map.getCenter(), zoom: map.getZoom() },
       byUser,
-    ),
-  );
+    );
+  map.on('moveend', reportCamera);
   let press;
   map.on('click', ({ latlng }) => {
     const report = () => events.current.onPress?.({ ...latlng });
@@ -87,9 +87,12 @@ const openMap = (element, { initialCamera, gestures, events }) => {
     showPolygons: keepPolygons(map),
     showLines: keepLines(map),
     close: () => {
-      // Otherwise the end of a zoom under way would reach a map that is gone.
-      map._animatingZoom = false;
-      map.remove();
+      map.off('moveend', reportCamera);
+      waiting = null;
+      // The end of a zoom under way would throw on a map that is gone.
+      if (zooming)
+        map.once('zoomend', () => queueMicrotask(() => map.remove()));
+      else map.remove();
     },
   };
 };

@@ -15,9 +15,9 @@ const errorOf = ({ enableHighAccuracy } = {}) => {
 
 const report = (succeed, fail, options) => {
   if (errorOf(options)) return fail?.(errorOf(options));
-  const { lat: latitude, lng: longitude } = phone.location;
+  const { lat: latitude, lng: longitude, accuracyM = 5 } = phone.location;
   return succeed({
-    coords: { latitude, longitude, accuracy: 5 },
+    coords: { latitude, longitude, accuracy: accuracyM },
     timestamp: Date.now(),
   });
 };
