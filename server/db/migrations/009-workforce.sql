@@ -18,8 +18,9 @@ create table work_stretches (
   service_type text not null,
   primary key (org_id, task_id, position)
 );
--- The trailing columns, here and below, spare a filtered read most of the table.
-create index on work_stretches (org_id, ended_at, zone_id, contract_id);
+create index on work_stretches (org_id, ended_at);
+create index on work_stretches (org_id, zone_id, ended_at);
+create index on work_stretches (org_id, contract_id, ended_at);
 create index on work_stretches (org_id, user_id, ended_at);
 
 -- One row for each task done.
@@ -39,8 +40,11 @@ create table task_credits (
   by_crew boolean not null,
   service_type text not null
 );
-create index on task_credits (org_id, service_type, at, zone_id, contract_id);
+create index on task_credits (org_id, service_type, at);
+create index on task_credits (org_id, zone_id, at);
+create index on task_credits (org_id, contract_id, at);
 create index on task_credits (org_id, user_id, at);
+-- The trailing columns spare a filtered read most of the table.
 create index on task_credits (org_id, team_id, at, zone_id, contract_id);
 
 -- Who answers for a missed task that changed after it fell due. For any other
