@@ -1,4 +1,3 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -22,11 +21,9 @@ const startOnce = () => {
 
 const App = ({ store = startOnce(), initialUrl }) => (
   <Provider store={store}>
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Shell initialUrl={initialUrl} />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Shell initialUrl={initialUrl} />
+    </SafeAreaProvider>
   </Provider>
 );
 

@@ -1,16 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 import { space, useTheme } from '../config/theme';
 import Card from './Card';
 import Column from './Column';
 import Divider from './Divider';
+import { DRIVER, play } from './motion';
 import Row from './Row';
 
 const Bone = ({ width = '100%', height = 12 }) => {
@@ -64,17 +59,24 @@ const SHAPES = { row: RowBones, card: CardBones, block: BlockBones };
 /** Stands in for what is loading. `shape` is row, card or block. */
 const Skeleton = ({ shape = 'row', count = 5 }) => {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
+  const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    opacity.value = withRepeat(withTiming(0.45, { duration: 800 }), -1, true);
+    const fades = [0.45, 1].map(toValue =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: 800,
+        isInteraction: false,
+        ...DRIVER,
+      }),
+    );
+    return play(Animated.loop(Animated.sequence(fades)));
   }, [opacity]);
-  const fade = useAnimatedStyle(() => ({ opacity: opacity.value }));
   const Shape = SHAPES[shape];
   return (
     <Animated.View
       role="progressbar"
       aria-label={t('common.loading')}
-      style={fade}
+      style={{ opacity }}
     >
       <Column>
         {Array.from({ length: count }, (_, index) => (

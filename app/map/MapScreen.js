@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Screen } from '../components';
 import BandStrip from './BandStrip';
 import FinderSheet from './FinderSheet';
@@ -137,7 +138,9 @@ const MapScreen = ({ route }) => {
   const { t } = useTranslation();
   return (
     <Screen wide scroll={false} title={t('common.screen.Map')}>
-      <LiveMap params={route.params} />
+      <GestureHandlerRootView>
+        <LiveMap params={route.params} />
+      </GestureHandlerRootView>
     </Screen>
   );
 };

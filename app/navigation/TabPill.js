@@ -1,12 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import { Animated, View } from 'react-native';
 import { Icon, Tap, Text } from '../components';
+import { DRIVER, play } from '../components/motion';
 import { radius, size, space, themedStyles } from '../config/theme';
 import useIsRtl from '../i18n/useIsRtl';
 
@@ -21,13 +17,22 @@ const TabPill = ({ tabs, state, navigation, insets }) => {
   const [width, setWidth] = useState(0);
   const slot = width / (tabs.length - 1 + ACTIVE_SHARE);
 
-  const position = useSharedValue(state.index);
-  useEffect(() => {
-    position.value = withSpring(state.index, SPRING);
-  }, [position, state.index]);
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: position.value * slot * sign }],
-  }));
+  const [position] = useState(() => new Animated.Value(state.index));
+  useEffect(
+    () =>
+      play(
+        Animated.spring(position, {
+          toValue: state.index,
+          ...SPRING,
+          ...DRIVER,
+        }),
+        () => position.setValue(state.index),
+      ),
+    [position, state.index],
+  );
+  const slide = {
+    transform: [{ translateX: Animated.multiply(position, slot * sign) }],
+  };
 
   return (
     <View style={[styles.dock, { bottom: insets.bottom + space.md }]}>
