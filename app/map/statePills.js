@@ -20,7 +20,7 @@ export const SignalPill = ({ lastSeen, stale }) => {
   const { t } = useTranslation();
   if (lastSeen === null) return <Pill label={t('map.noSignal')} />;
   return stale ? (
-    <Pill icon="time-outline" label={t('map.stale')} />
+    <Pill icon="time-outline" label={t('map.silent')} />
   ) : (
     <Pill icon="radio-outline" tone="success" label={t('map.live')} />
   );
