@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { SQUARE } from '../server/testing/fixtures.js';
 import { setUpJourneys } from './testing/journey.js';
@@ -70,5 +73,32 @@ test('a new organisation imports its zones, then its containers', async () => {
       ['00123', 24.75, 'skip', 'Olaya'],
       ['00125', 24.77, 'skip', 'Olaya'],
     ],
+  );
+});
+
+test('a file saved again after its preview is imported as previewed', async t => {
+  const { admin, add } = await journeys.newOrganisation();
+  await add.zone();
+  const folder = await mkdtemp(join(tmpdir(), 'wasteops-import-'));
+  t.after(() => rm(folder, { recursive: true }));
+  const path = join(folder, 'bins.csv');
+  await writeFile(path, 'code,type,lat,lng\nA-1,skip,24.75,46.65');
+  const page = await journeys.openApp({ as: admin, path: '/import' });
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, 'Choose a file'),
+  ]);
+  await chooser.setFiles(path);
+  await press(page, 'Preview');
+  await page.getByText('First rows').waitFor();
+  await press(page, 'Back');
+  await writeFile(path, 'something else');
+  await press(page, 'Preview');
+  await press(page, 'Import 1 container');
+  await page.getByText('Import finished').waitFor();
+  const { items } = await admin.get('/containers');
+  assert.deepEqual(
+    items.map(({ code }) => code),
+    ['A-1'],
   );
 });
