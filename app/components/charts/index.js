@@ -41,11 +41,14 @@ export const Legend = ({ items }) => (
 const AxisChart = ({ height = 200, series, ...props }) => {
   const format = useFormat();
   const [width, setWidth] = useState(0);
-  const top = Math.max(
-    4,
-    ...props.data.flatMap(point => series.map(({ key }) => point[key] ?? 0)),
-  );
-  const stacked = props.mode?.startsWith('stacked');
+  const heightOf = point => {
+    const values = series.map(({ key }) => point[key] ?? 0);
+    return props.mode === 'stacked'
+      ? values.reduce((sum, value) => sum + value, 0)
+      : Math.max(...values);
+  };
+  // A lower axis would be marked in parts of a task.
+  const top = Math.max(4, ...props.data.map(heightOf));
   return (
     <Column gap={space.sm}>
       <Direction
@@ -58,7 +61,7 @@ const AxisChart = ({ height = 200, series, ...props }) => {
             width={width}
             height={height}
             series={series}
-            yDomain={stacked ? undefined : { min: 0, max: top, nice: true }}
+            yDomain={{ min: 0, max: top, nice: true }}
             formatYLabel={value => format.number(value, 1)}
             {...props}
           />
