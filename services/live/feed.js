@@ -59,10 +59,8 @@ export const startFeed = () => (dispatch, getState, runtime) => {
     if (reply.changes.length > 0) dispatch(changesReceived(reply.changes));
     if (reply.more) return 0;
     dispatch(synced(new Date().toISOString()));
-    if (!inStep) {
-      dispatch(retryFailed());
-      dispatch(sendUnsentPreferences());
-    }
+    if (!inStep) dispatch(retryFailed());
+    dispatch(sendUnsentPreferences());
     inStep = true;
     return reply.changes.length > 0 ? AFTER_CHANGES_MS : 0;
   };

@@ -168,6 +168,19 @@ test('a language and switches chosen offline hold over a restart and then reach 
   expect(await worker.get('/me')).toMatchObject({ locale: 'ar', ...switches });
 });
 
+test('a switch that the server failed to store is sent again', async () => {
+  const worker = await org.add.user('worker');
+  const app = await launchServices({ as: worker });
+  await eventually(() => expect(network.count(/wait=12/)).toBe(1));
+  network.intercept(/PATCH \/me/, faults.serverError);
+  await app.dispatch(changePreferences({ pushEnabled: false }));
+  expect((await worker.get('/me')).pushEnabled).toBe(true);
+  await org.add.task({ assigneeUserId: worker.user.id });
+  await eventually(async () =>
+    expect((await worker.get('/me')).pushEnabled).toBe(false),
+  );
+});
+
 test('a portal and a silent server both count as offline', async () => {
   const app = await launchServices({ as: org.worker });
   const connection = app.watch(useConnection).result;
