@@ -64,7 +64,6 @@ const Day = ({ list }) => {
         key={part}
         shape="card"
         list={{ ...list, items: day[part], error: !known && list.error }}
-        // An urgent task joins at the top, where it must be seen.
         header={
           part === 'open' && (
             <>

@@ -99,7 +99,6 @@ const TaskBoard = ({
         list={list}
         empty={empty}
         header={header}
-        // The rows are held still instead, and at the top a new task should come into view.
         onScroll={({ nativeEvent }) =>
           setScrolledIn(
             nativeEvent.contentOffset.y > TOP_SLACK ? listKey : null,
