@@ -91,6 +91,8 @@ test('an operator optimizes a route, saves it and sends it to a team', async () 
   await page.getByRole('checkbox', { name: 'N-3' }).click();
   await button(page, 'Optimize').click();
   await page.getByLabel('Route name').fill('North line');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   const proposed = await stopsShown(page);
   assert.deepEqual(proposed.toSorted(), [
     'N-1',

@@ -27,7 +27,6 @@ const ResultStep = ({ plan, tour, onDiscard }) => {
   const navigation = useNavigation();
   const form = useRecordForm({
     schema: routeInput,
-    guard: false,
     defaults: { name: '' },
     toInput: ({ name }) => ({ ...plan, stops: tour.stops, name }),
     onSubmit: async body => {
@@ -36,7 +35,8 @@ const ResultStep = ({ plan, tour, onDiscard }) => {
       navigation.replace('RouteDetail', { id });
     },
   });
-  useStepBack(true, onDiscard);
+  // Once a name is typed, the form itself asks before Back loses it.
+  useStepBack(!form.formState.isDirty, onDiscard);
 
   return (
     <Screen
